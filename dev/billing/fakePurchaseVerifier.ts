@@ -1,0 +1,1 @@
+export { storePurchaseVerifier as fakePurchaseVerifier } from '../../functions/src/adapters/storePurchaseVerifier';

@@ -1,0 +1,40 @@
+import { type CallableContract, type Member } from '@rigwright/domain';
+import { type CallableFunction, type CallableRequest } from 'firebase-functions/https';
+
+import { createFunctions, type CloudFunctions } from '../../functions/src/createFunctions';
+import { type FunctionDependencies } from '../../functions/src/dependencies';
+import { createDevFunctionDependencies } from './createDevFunctionDependencies';
+
+export type Caller = Pick<Member, 'id' | 'email'>;
+
+/** The functions in the current process, against the Firestore and Auth emulators. */
+export interface InProcessBackend extends FunctionDependencies {
+  functions: CloudFunctions;
+  /** Runs a callable as `caller`, or signed out for `null`. Rejects with an `HttpsError`. */
+  call<Request, Response>(
+    caller: Caller | null,
+    contract: CallableContract<Request, Response>,
+    request: Request,
+  ): Promise<Response>;
+}
+
+export function createInProcessBackend(overrides: Partial<FunctionDependencies> = {}): InProcessBackend {
+  const dependencies = { ...createDevFunctionDependencies(), ...overrides };
+  const functions = createFunctions(dependencies);
+
+  return {
+    ...dependencies,
+    functions,
+    call<Request, Response>(
+      caller: Caller | null,
+      contract: CallableContract<Request, Response>,
+      request: Request,
+    ) {
+      const callable = Reflect.get(functions, contract.name) as CallableFunction<unknown, Promise<Response>>;
+      const auth = caller
+        ? { uid: caller.id, token: { email: caller.email, auth_time: dependencies.getTime() / 1000 } }
+        : undefined;
+      return callable.run({ auth, data: request } as CallableRequest);
+    },
+  };
+}

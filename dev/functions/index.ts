@@ -1,0 +1,4 @@
+import { createFunctions } from '../../functions/src/createFunctions';
+import { createDevFunctionDependencies } from './createDevFunctionDependencies';
+
+export = createFunctions(createDevFunctionDependencies());

@@ -1,0 +1,3 @@
+export * from './company';
+export * from './errorCodes';
+export * from './member';

@@ -1,0 +1,1 @@
+export type TeamErrorCode = never;

@@ -1,0 +1,5 @@
+import type * as english from '../en/billing';
+
+export const billing: typeof english.billing = {};
+
+export const billingErrors: typeof english.billingErrors = {};

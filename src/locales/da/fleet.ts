@@ -1,0 +1,5 @@
+import type * as english from '../en/fleet';
+
+export const fleet: typeof english.fleet = {};
+
+export const fleetErrors: typeof english.fleetErrors = {};

@@ -1,0 +1,7 @@
+import { type AccountErrorCode } from '@rigwright/domain';
+
+import { type ErrorTable } from '../errorTable';
+
+export const account = {};
+
+export const accountErrors: ErrorTable<AccountErrorCode> = {};

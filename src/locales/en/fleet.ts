@@ -1,0 +1,7 @@
+import { type FleetErrorCode } from '@rigwright/domain';
+
+import { type ErrorTable } from '../errorTable';
+
+export const fleet = {};
+
+export const fleetErrors: ErrorTable<FleetErrorCode> = {};

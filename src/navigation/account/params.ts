@@ -1,0 +1,1 @@
+export type AccountParamList = Record<never, never>;

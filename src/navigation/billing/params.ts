@@ -1,0 +1,1 @@
+export type BillingParamList = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ChatParamList = Record<never, never>;

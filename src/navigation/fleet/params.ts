@@ -1,0 +1,1 @@
+export type FleetParamList = Record<never, never>;

@@ -1,0 +1,1 @@
+export type MediaParamList = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ServiceJobParamList = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TeamParamList = Record<never, never>;
