@@ -1,0 +1,1 @@
+export { findMakes, namesMachine, normalizeMake, removeMakeNames } from './makeNames';
