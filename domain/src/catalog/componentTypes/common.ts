@@ -1,0 +1,47 @@
+import { NETWORK } from '../failureModes';
+import type { AdviceTemplate, Fault } from '../types';
+
+/** For a part without its own bus connection, whose value another control unit transmits. */
+export const MISSING_NETWORK_DATA: Fault = {
+  fmis: NETWORK,
+  en: [
+    'Valid data for {part} is not arriving over the CAN bus',
+    'Scan all control units and start with the one that sends this value: read its own codes.',
+    'If it does not answer, check its fuse, ground and plug.',
+    'With power off, measure CAN-H to CAN-L: about 60 Ω.',
+  ],
+  da: [
+    'Der kommer ikke gyldige data for {part} over CAN-bussen',
+    'Scan alle styreenheder, og begynd med den, der sender værdien: udlæs dens egne koder.',
+    'Svarer den ikke, så kontrollér dens sikring, stel og stik.',
+    'Mål mellem CAN-H og CAN-L med strømmen afbrudt: ca. 60 Ω.',
+  ],
+};
+
+export const HIDDEN_WIRE_BREAK: AdviceTemplate = {
+  en: [
+    'A hidden break or loose terminal between {part} and the control unit',
+    'Watch the live value while bending the harness section by section.',
+    'Check the grip of each terminal with a matching test pin.',
+    'Disconnect both ends and load each wire with a bulb: an ohmmeter misses a nearly broken wire.',
+  ],
+  da: [
+    'Skjult brud eller løst ben mellem {part} og styreenheden',
+    'Følg værdien i livedata, mens ledningsnettet bøjes stykke for stykke.',
+    'Prøv med en passende testpind, om hvert ben griber.',
+    'Frakobl begge ender, og belast hver ledning med en pære: et ohmmeter overser en næsten knækket ledning.',
+  ],
+};
+
+export const OUTDATED_SOFTWARE: AdviceTemplate = {
+  en: [
+    'Outdated software or a wrong parameter for {part}',
+    'Compare the software version with the maker’s service bulletins.',
+    'Check that the parameters match the equipment fitted, above all after a parts change.',
+  ],
+  da: [
+    'Forældet software eller forkert parameter for {part}',
+    'Sammenhold softwareversionen med producentens servicemeddelelser.',
+    'Kontrollér, at parametrene passer til det monterede udstyr, især efter udskiftning af dele.',
+  ],
+};

@@ -1,0 +1,49 @@
+import type { Language, Localized } from '../common/language';
+import type { AdviceTemplate, Component, FaultAdvice, HarnessLocation } from './types';
+
+const INSPECTIONS: Record<HarnessLocation, Localized<string>> = {
+  engine: {
+    en: 'Unplug {part}. Look for oil in the plug and wires chafed on engine brackets.',
+    da: 'Træk stikket til {part}. Se efter olie i stikket og ledninger, der har gnavet mod motorens beslag.',
+  },
+  exhaust: {
+    en: 'Let the exhaust cool and unplug {part}. Look for water, green pins and melted wires.',
+    da: 'Lad udstødningen køle af, og træk stikket til {part}. Se efter vand, irrede ben og smeltede ledninger.',
+  },
+  def: {
+    en: 'Unplug {part}. Look for white DEF crystals and green pins.',
+    da: 'Træk stikket til {part}. Se efter hvide AdBlue-krystaller og irrede ben.',
+  },
+  gearbox: {
+    en: 'Open the gearbox plug for {part}. Look for oil, water and wires pinched against the housing.',
+    da: 'Åbn gearkassens stik til {part}. Se efter olie, vand og ledninger i klemme mod huset.',
+  },
+  axle: {
+    en: 'Follow the cable from {part} to the frame. Look for breaks where it flexes and water in the plug.',
+    da: 'Følg kablet fra {part} til rammen. Se efter brud, hvor det bøjer, og vand i stikket.',
+  },
+  chassis: {
+    en: 'Unplug {part}. Look for water, green pins and wires chafed on the frame.',
+    da: 'Træk stikket til {part}. Se efter vand, irrede ben og ledninger, der har gnavet mod rammen.',
+  },
+  cab: {
+    en: 'Check that the plug for {part} is latched and dry, and that no wire is pinched behind the trim.',
+    da: 'Kontrollér, at stikket til {part} er låst og tørt, og at ingen ledning er i klemme bag beklædningen.',
+  },
+};
+
+/** Returns `template` in `language` with its placeholders replaced for `component`. */
+export function renderAdvice(
+  template: AdviceTemplate,
+  component: Component,
+  language: Language,
+): FaultAdvice {
+  const renderSentence = (sentence: string): string => {
+    const text = sentence
+      .replace('{inspection}', INSPECTIONS[component.location][language])
+      .replace('{part}', component.part[language]);
+    return text.charAt(0).toUpperCase() + text.slice(1);
+  };
+  const [cause, ...checks] = template[language];
+  return { cause: renderSentence(cause), checkFirst: checks.map(renderSentence) };
+}

@@ -1,0 +1,105 @@
+import type { Localized } from '../common/language';
+import type { AdviceTemplate } from './types';
+
+export const SHARED_CAUSES = {
+  coolantLoss: {
+    en: [
+      'Coolant loss is making the engine overheat',
+      'Stop the engine and let it cool before opening the cap.',
+      'Top up and pressure-test. Look at hoses, radiator and water pump.',
+      'With no outside leak, look for coolant in the EGR cooler and the oil.',
+    ],
+    da: [
+      'Tab af kølervæske får motoren til at overophede',
+      'Stop motoren, og lad den køle af, før dækslet åbnes.',
+      'Fyld op, og trykprøv. Se på slanger, køler og vandpumpe.',
+      'Er der ingen ydre lækage, så se efter kølervæske i EGR-køleren og olien.',
+    ],
+  },
+  overheatedOil: {
+    en: [
+      'Overheated or diluted oil that can no longer hold pressure',
+      'Stop the engine. Check the oil level and smell the dipstick for diesel.',
+      'Once cool, check coolant level, radiator, fan and belt.',
+      'Measure oil pressure with a mechanical gauge before going back to work.',
+    ],
+    da: [
+      'Overophedet eller fortyndet olie, der ikke kan holde trykket',
+      'Stop motoren. Kontrollér oliestanden, og lugt efter diesel på pinden.',
+      'Kontrollér kølervæskestand, køler, ventilator og rem, når motoren er kold.',
+      'Mål olietrykket med manometer, før der køres videre.',
+    ],
+  },
+  lowSupplyVoltage: {
+    en: [
+      'Low supply voltage is setting the other codes',
+      'Clean and tighten battery terminals, main switch and ground straps.',
+      'Load-test each battery and measure charging voltage: about 14 V or 28 V.',
+      'Clear all codes, drive, and work only on those that return.',
+    ],
+    da: [
+      'Lav forsyningsspænding udløser de andre koder',
+      'Rens og spænd batteripoler, hovedafbryder og stelforbindelser.',
+      'Belastningstest hvert batteri, og mål ladespændingen: ca. 14 V eller 28 V.',
+      'Slet alle koder, kør en tur, og arbejd kun videre med dem, der kommer igen.',
+    ],
+  },
+  sensorSupply: {
+    en: [
+      'One sensor or wire is upsetting a shared 5 V supply',
+      'Measure the 5 V supply at one of the sensors that has a code.',
+      'Unplug the sensors on that supply one by one until 5 V returns.',
+      'If it does not return, look for a chafed supply wire.',
+    ],
+    da: [
+      'Én føler eller ledning forstyrrer en fælles 5 V-forsyning',
+      'Mål 5 V-forsyningen ved en af de følere, der har en kode.',
+      'Træk stikkene til følerne på den forsyning ét ad gangen, til de 5 V er tilbage.',
+      'Kommer de ikke tilbage, så led efter en gennemgnavet forsyningsledning.',
+    ],
+  },
+  aftertreatmentNetwork: {
+    en: [
+      'The aftertreatment sensors have lost their shared supply or CAN bus',
+      'Check the aftertreatment fuse and relay.',
+      'Open the main aftertreatment plug on the frame and look for water.',
+      'With power off, measure CAN-H to CAN-L there: about 60 Ω.',
+      'Unplug the sensors one by one: a shorted one silences the rest.',
+    ],
+    da: [
+      'Efterbehandlingens følere har mistet fælles forsyning eller CAN-bus',
+      'Kontrollér sikring og relæ til efterbehandlingen.',
+      'Åbn efterbehandlingens samlestik på rammen, og se efter vand.',
+      'Mål dér mellem CAN-H og CAN-L med strømmen afbrudt: ca. 60 Ω.',
+      'Træk følernes stik ét ad gangen: én kortsluttet føler kan lægge resten ned.',
+    ],
+  },
+  network: {
+    en: [
+      'One CAN bus fault is cutting off several signals',
+      'Scan all control units. Check fuse and ground of those that do not answer.',
+      'With power off, measure CAN-H to CAN-L: 60 Ω is right, 120 Ω is a break.',
+      'Disconnect retrofitted equipment, then one unit at a time, until the bus recovers.',
+    ],
+    da: [
+      'Én fejl på CAN-bussen afbryder flere signaler',
+      'Scan alle styreenheder. Kontrollér sikring og stel til dem, der ikke svarer.',
+      'Mål mellem CAN-H og CAN-L med strømmen afbrudt: 60 Ω er rigtigt, 120 Ω er et brud.',
+      'Frakobl eftermonteret udstyr og derefter én enhed ad gangen, til bussen virker.',
+    ],
+  },
+} satisfies Record<string, AdviceTemplate>;
+
+/** Extends the advice for the fault that triggered a derate. */
+export const DERATE_FOLLOW_UP: Localized<{ causeSuffix: string; check: string }> = {
+  en: {
+    causeSuffix: '; the derate follows from this',
+    check:
+      'After the repair, confirm that the derate lifts. It may need a drive or a reset with the diagnostic tool.',
+  },
+  da: {
+    causeSuffix: '; momentbegrænsningen er en følgefejl',
+    check:
+      'Kontrollér efter reparationen, at begrænsningen ophæves. Det kan kræve en køretur eller nulstilling med testeren.',
+  },
+};
