@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface CheckboxProps {
+  label: string;
+  description?: string;
+  checked: boolean;
+  onChange: (checked: boolean) => void;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+/** A box and its label as one touch target. */
+export function Checkbox({
+  label,
+  description,
+  checked,
+  onChange,
+  disabled,
+  style,
+  testID,
+}: CheckboxProps): ReactElement {
+  const styles = useStyles();
+  const { tones } = useTheme();
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      accessibilityHint={description}
+      disabled={disabled}
+      onPress={() => onChange(!checked)}
+      style={[styles.row, style]}
+      testID={testID}
+    >
+      <View style={[styles.box, checked && styles.checked]}>
+        {checked && <Icon name="checkmark" size={sizes.iconLarge} tintColor={tones.success.onSolid} />}
+      </View>
+      <View style={styles.text}>
+        <AppText>{label}</AppText>
+        {description ? (
+          <AppText variant="caption" color="textSecondary">
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.largeTouchTarget,
+    paddingVertical: spacing.sm,
+  },
+  box: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.checkbox,
+    height: sizes.checkbox,
+    borderRadius: radii.small + spacing.xxs,
+    borderWidth: sizes.borderThick,
+    borderColor: colors.borderStrong,
+  },
+  checked: { borderColor: tones.success.solid, backgroundColor: tones.success.solid },
+  text: { flex: 1 },
+}));

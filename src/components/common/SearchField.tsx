@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from './IconButton';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface SearchFieldProps extends Omit<TextFieldProps, 'label'> {
+  value: string;
+  onChangeText: (query: string) => void;
+  /** Also the accessibility label. */
+  placeholder: string;
+}
+
+export function SearchField(props: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { value, onChangeText, placeholder } = props;
+
+  return (
+    <TextField
+      isLabelHidden
+      label={placeholder}
+      role="searchbox"
+      icon="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      trailing={
+        value !== '' && (
+          <IconButton
+            icon="close-circle"
+            color="textSecondary"
+            accessibilityLabel={t('ui.clearSearch')}
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
+      {...props}
+    />
+  );
+}

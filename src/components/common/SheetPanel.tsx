@@ -1,0 +1,133 @@
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Easing, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, durations, radii, sizes, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface SheetPanelProps {
+  title: string;
+  subtitle?: string;
+  children?: ReactNode;
+  /** Stays visible below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** Called for the close button, the backdrop, Android Back and the VoiceOver escape gesture. */
+  onClose: () => void;
+  /** Called once the sheet has left the screen. iOS cannot present another modal or a picker before that. */
+  onDismissed?: () => void;
+  isMotionReduced: boolean;
+  testID?: string;
+}
+
+const ENTRY_OFFSET = 120;
+
+/** The content of a `Sheet`'s modal. */
+export function SheetPanel({
+  title,
+  subtitle,
+  children,
+  footer,
+  onClose,
+  onDismissed,
+  isMotionReduced,
+  testID,
+}: SheetPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET));
+  const onDismissedRef = useRef(onDismissed);
+
+  useEffect(() => {
+    onDismissedRef.current = onDismissed;
+  });
+
+  // `Modal.onDismiss` is not called on Android, but on every platform Modal unmounts its children on dismissal.
+  useEffect(() => () => onDismissedRef.current?.(), []);
+
+  useEffect(() => {
+    const animation = Animated.timing(translateY, {
+      toValue: 0,
+      duration: durations.transition,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [translateY]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.backdrop, { paddingTop: insets.top + spacing.xxl }]}
+    >
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onClose()}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg, transform: [{ translateY }] }]}
+        testID={testID}
+      >
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <AppText role="heading" variant="section">
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="secondary" color="textSecondary">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          <IconButton
+            icon="close"
+            color="textSecondary"
+            accessibilityLabel={t('ui.close')}
+            onPress={onClose}
+          />
+        </View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingTop: spacing.md,
+    paddingLeft: spacing.screen,
+    paddingRight: spacing.sm,
+  },
+  titles: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+}));

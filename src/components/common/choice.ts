@@ -1,0 +1,33 @@
+import type { IconName } from './Icon';
+
+export interface ChoiceOption<Value extends string> {
+  value: Value;
+  label: string;
+  /** Shown by `ChipGroup` and `SelectField`. */
+  icon?: IconName;
+  /** Shown and searched by `SelectField`. */
+  description?: string;
+}
+
+/** The props that all single-choice controls share. */
+export interface ChoiceProps<Value extends string> {
+  options: readonly ChoiceOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+}
+
+/** Returns the options whose label or description contains `query`, ignoring case, spaces and hyphens. */
+export function filterOptions<Value extends string>(
+  options: readonly ChoiceOption<Value>[],
+  query: string,
+): ChoiceOption<Value>[] {
+  const normalizedQuery = normalizeSearchText(query);
+  return options.filter(({ label, description = '' }) =>
+    normalizeSearchText(label + description).includes(normalizedQuery),
+  );
+}
+
+function normalizeSearchText(text: string): string {
+  return text.toLowerCase().replace(/[\s-]/g, '');
+}

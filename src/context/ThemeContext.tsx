@@ -1,0 +1,17 @@
+import { createContext, type PropsWithChildren, type ReactElement, useContext } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { darkTheme, lightTheme, type Theme } from '../theme/themes';
+
+const ThemeContext = createContext<Theme>(lightTheme);
+
+/** Provides the theme that matches the system's colour scheme. */
+export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}

@@ -1,0 +1,51 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Toast, type ToastContent } from '../components/common/Toast';
+import { durations } from '../theme';
+
+interface ToastContextValue {
+  /** Shows and announces `message`, replacing the current toast. `tone` defaults to `success`. */
+  showToast: (message: string, tone?: ToastContent['tone']) => void;
+}
+
+const ToastContext = createContext<ToastContextValue | null>(null);
+
+const READING_MILLISECONDS_PER_CHARACTER = 70;
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const [toast, setToast] = useState<ToastContent | null>(null);
+  const value = useMemo<ToastContextValue>(
+    () => ({ showToast: (message, tone = 'success') => setToast({ message, tone }) }),
+    [],
+  );
+
+  useEffect(() => {
+    if (toast === null) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const duration = Math.max(durations.toast, toast.message.length * READING_MILLISECONDS_PER_CHARACTER);
+    const timeoutId = setTimeout(() => setToast(null), duration);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <ToastContext value={value}>
+      {children}
+      {toast !== null && <Toast {...toast} />}
+    </ToastContext>
+  );
+}
+
+export function useToast(): ToastContextValue {
+  const value = useContext(ToastContext);
+  if (value === null) throw new Error('useToast must be called inside a ToastProvider');
+  return value;
+}
