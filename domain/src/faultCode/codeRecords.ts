@@ -12,7 +12,8 @@ export interface CodeRecord {
 /** Room for a component name between an SPN and its FMI, as diagnostic tools print it. */
 const MAX_LINKING_GAP_LENGTH = 120;
 /** A new sentence, or a number that is itself a code, ends a record. */
-const RECORD_BREAK_PATTERN = /[.!?]\s+\S+\s+\S|(?<![a-z\d]|(?:sa|oc|count|address|pid|sid)[\s:=]{0,3})\d{3}|\b(?:but|men)\b/i;
+const RECORD_BREAK_PATTERN =
+  /[.!?]\s+\S+\s+\S|(?<![a-z\d]|(?:sa|oc|count|address|pid|sid)[\s:=]{0,3})\d{3}|\b(?:but|men)\b/i;
 const ADJACENT_GAP_PATTERN = /^[^a-zà-ÿ\d]{0,12}(?:(?:with|and|or|on|for|med|og|eller|på)\s{1,3})?$/i;
 const ITEM_BREAK_PATTERN = /[,;.\n]|\b(?:and|og)\b/i;
 const SHARED_FMI_PATTERN = /\b(?:both|all|begge|alle)\b/i;
@@ -22,7 +23,10 @@ function getGap(text: string, first: TextSpan, second: TextSpan): string {
 }
 
 function areLinked(text: string, first: TextSpan, second: TextSpan): boolean {
-  return second.start - first.end <= MAX_LINKING_GAP_LENGTH && !RECORD_BREAK_PATTERN.test(getGap(text, first, second));
+  return (
+    second.start - first.end <= MAX_LINKING_GAP_LENGTH &&
+    !RECORD_BREAK_PATTERN.test(getGap(text, first, second))
+  );
 }
 
 /** Returns whether only punctuation or a conjunction stands between `first` and `second`. */
@@ -51,7 +55,8 @@ function findLeadingFmis(text: string, fields: LabelledField[]): Set<LabelledFie
   for (let index = fields.length - 2; index >= 0; index--) {
     const [fmi, identifier, nextField] = fields.slice(index, index + 3);
     if (fmi?.label !== 'fmi' || !identifier || identifier.label === 'fmi') continue;
-    const hasOwnFmi = nextField?.label === 'fmi' && !leadingFmis.has(nextField) && areLinked(text, identifier, nextField);
+    const hasOwnFmi =
+      nextField?.label === 'fmi' && !leadingFmis.has(nextField) && areLinked(text, identifier, nextField);
     if (!hasOwnFmi && areAdjacent(text, fmi, identifier)) leadingFmis.add(fmi);
   }
   return leadingFmis;
@@ -88,11 +93,17 @@ function groupFmis(text: string, fields: LabelledField[]): CodeRecord[] {
     const record = records[records.length - 1];
     const previous = fields[index - 1];
     const next = fields[index + 1];
-    if (record && record.identifier === previous && isAwaitingFmi(record) && areLinked(text, previous, field)) {
+    if (
+      record &&
+      record.identifier === previous &&
+      isAwaitingFmi(record) &&
+      areLinked(text, previous, field)
+    ) {
       addFirstFmi(text, records, field);
       return;
     }
-    const continuesList = previous && record?.fmis[record.fmis.length - 1] === previous && areAdjacent(text, previous, field);
+    const continuesList =
+      previous && record?.fmis[record.fmis.length - 1] === previous && areAdjacent(text, previous, field);
     const isItemEnd = next && ITEM_BREAK_PATTERN.test(getGap(text, field, next));
     if (leadingFmis.has(field) && !(continuesList && isItemEnd)) pendingFmis = [field];
     else if (continuesList) record.fmis.push(field);
@@ -115,8 +126,13 @@ function assignMids(text: string, records: CodeRecord[], fields: LabelledField[]
     if (record) record.mid ??= currentMid;
     if (field.label !== 'mid') return;
     const previousRecord = previous && areAdjacent(text, previous, field) && recordsByField.get(previous);
-    const endsItem = !next || !areAdjacent(text, field, next) || ITEM_BREAK_PATTERN.test(getGap(text, field, next));
-    const isTrailing = previousRecord && !previousRecord.mid && endsItem && !ITEM_BREAK_PATTERN.test(getGap(text, previous, field));
+    const endsItem =
+      !next || !areAdjacent(text, field, next) || ITEM_BREAK_PATTERN.test(getGap(text, field, next));
+    const isTrailing =
+      previousRecord &&
+      !previousRecord.mid &&
+      endsItem &&
+      !ITEM_BREAK_PATTERN.test(getGap(text, previous, field));
     if (isTrailing) previousRecord.mid = field;
     currentMid = isTrailing ? null : field;
   });
@@ -126,7 +142,10 @@ function assignMids(text: string, records: CodeRecord[], fields: LabelledField[]
 export function groupCodeRecords(text: string, labelledFields: LabelledField[]): CodeRecord[] {
   const fields = removeCrossReferences(text, labelledFields);
   const mids = fields.filter(({ label }) => label === 'mid');
-  const records = groupFmis(blankSpans(text, mids), fields.filter(({ label }) => label !== 'mid'));
+  const records = groupFmis(
+    blankSpans(text, mids),
+    fields.filter(({ label }) => label !== 'mid'),
+  );
   assignMids(text, records, fields);
   return records;
 }

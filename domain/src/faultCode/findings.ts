@@ -20,7 +20,11 @@ export function createJ1939Finding(spn: number, fmi: number | null, { start, end
 }
 
 /** Returns an `ambiguous` hint, or no finding if `spn` or `fmi` is out of range. */
-export function createAmbiguousHints(spn: number, fmi: number | null, { start, end }: TextSpan): FaultCodeHint[] {
+export function createAmbiguousHints(
+  spn: number,
+  fmi: number | null,
+  { start, end }: TextSpan,
+): FaultCodeHint[] {
   if (spn > MAX_SPN || (fmi ?? 0) > MAX_J1939_FMI) return [];
   return [{ kind: 'ambiguous', code: { kind: 'j1939', spn, fmi }, start, end }];
 }

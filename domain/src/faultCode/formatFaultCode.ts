@@ -14,9 +14,16 @@ function formatFields(fields: readonly (readonly [string, number | null])[]): st
 export function formatFaultCode(code: FaultCode): string {
   switch (code.kind) {
     case 'j1939':
-      return formatFields([['SPN', code.spn], ['FMI', code.fmi]]);
+      return formatFields([
+        ['SPN', code.spn],
+        ['FMI', code.fmi],
+      ]);
     case 'j1587':
-      return formatFields([['MID', code.mid], [code.identifierType.toUpperCase(), code.identifier], ['FMI', code.fmi]]);
+      return formatFields([
+        ['MID', code.mid],
+        [code.identifierType.toUpperCase(), code.identifier],
+        ['FMI', code.fmi],
+      ]);
     case 'manufacturer':
       return code.text;
   }

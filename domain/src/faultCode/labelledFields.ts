@@ -44,10 +44,22 @@ const FIELD_PATTERN = new RegExp(
  */
 const ITEM_END = String.raw`(?=[ \t]{0,3}(?:$|[\r\n)|?!&+(]|[,.;:/-](?!\d)|,\d{1,6}(?![\d.]|${UNIT}))| {1,3}(?:fmi|spn|(?:and|or|both|all|are|is|were|keeps?|came|comes?|on|at|with|when|after|since|from|but|again|too|together|now|today|active|inactive|stored|logged|showing|og|eller|begge|alle|er|var|kommer|kom|på|i|ved|med|når|efter|siden|fra|men|igen|samtidig|nu|aktive?|gemt|lagret)${WORD_END}))`;
 
-const PAIRED_FMI_PATTERN = new RegExp(String.raw`(?:[-/:._](\d{1,2})(?![a-z\d]|[-.:]\d|${UNIT})| [-/:] (\d{1,2})${ITEM_END})(?! {0,3}[,/]? {0,3}fmi)`, 'iy');
-const LOOSE_FMI_PATTERN = new RegExp(String.raw`(?:, ?| {1,3})(\d{1,2})${ITEM_END}(?! {0,3},? {0,3}fmi)`, 'iy');
-const NEXT_SPN_PATTERN = new RegExp(String.raw`(?:${LIST_SEPARATOR}| ?/ ?(?=\d{3}))(\d{2,6})(?:${ITEM_END}|(?=[-/:.]\d{1,2}(?![\d.:/-]|${UNIT})))`, 'iy');
-const NEXT_FMI_PATTERN = new RegExp(String.raw`(?:${LIST_SEPARATOR}|/)(\d{1,2})${ITEM_END}(?! {0,3}fmi)`, 'iy');
+const PAIRED_FMI_PATTERN = new RegExp(
+  String.raw`(?:[-/:._](\d{1,2})(?![a-z\d]|[-.:]\d|${UNIT})| [-/:] (\d{1,2})${ITEM_END})(?! {0,3}[,/]? {0,3}fmi)`,
+  'iy',
+);
+const LOOSE_FMI_PATTERN = new RegExp(
+  String.raw`(?:, ?| {1,3})(\d{1,2})${ITEM_END}(?! {0,3},? {0,3}fmi)`,
+  'iy',
+);
+const NEXT_SPN_PATTERN = new RegExp(
+  String.raw`(?:${LIST_SEPARATOR}| ?/ ?(?=\d{3}))(\d{2,6})(?:${ITEM_END}|(?=[-/:.]\d{1,2}(?![\d.:/-]|${UNIT})))`,
+  'iy',
+);
+const NEXT_FMI_PATTERN = new RegExp(
+  String.raw`(?:${LIST_SEPARATOR}|/)(\d{1,2})${ITEM_END}(?! {0,3}fmi)`,
+  'iy',
+);
 const DUAL_FMI_PATTERN = /(?: ?\/ ?)(\d{1,2})(?![\d/])/y;
 const FIRST_J1939_ONLY_FMI = 15;
 
@@ -91,7 +103,11 @@ function readField(text: string, label: FieldLabel, firstValue: FieldValue): Lab
   if (label === 'spn') lastValue = extendSpnValue(text, firstValue);
   if (label === 'fmi') lastValue = extendFmiValue(text, firstValue);
   const values: LabelledField['values'] = [lastValue];
-  for (let next = readNextValue(text, label, lastValue.end); next; next = readNextValue(text, label, next.end)) {
+  for (
+    let next = readNextValue(text, label, lastValue.end);
+    next;
+    next = readNextValue(text, label, next.end)
+  ) {
     values.push(next);
     lastValue = next;
   }
@@ -122,7 +138,8 @@ export function findLabelledFields(text: string): LabelledField[] {
       start,
       end: start + match[0].length,
     };
-    const isCombinedLabel = label === 'fmi' && COMBINED_LABEL_PATTERN.test(text.slice(Math.max(0, start - 10), start));
+    const isCombinedLabel =
+      label === 'fmi' && COMBINED_LABEL_PATTERN.test(text.slice(Math.max(0, start - 10), start));
     if (!isCombinedLabel && !isQuantity(text, value)) fields.push(readField(text, label, value));
   }
   return fields;

@@ -24,7 +24,9 @@ const FULL_WIDTH_OFFSET = 0xfee0;
 /** Returns `text` with typographic variants replaced by ASCII. Every index is preserved. */
 export function foldTypography(text: string): string {
   return text
-    .replace(/[\uff01-\uff5e]/g, (character) => String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET))
+    .replace(/[\uff01-\uff5e]/g, (character) =>
+      String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
+    )
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[\u00a0\u2000-\u200b\u202f\u3000]/g, ' ');
 }

@@ -1,5 +1,11 @@
 import { areAdjacent, groupCodeRecords, type CodeRecord } from './codeRecords';
-import { createAmbiguousHints, createJ1587Match, createJ1939Finding, createManufacturerMatch, mergeSpans } from './findings';
+import {
+  createAmbiguousHints,
+  createJ1587Match,
+  createJ1939Finding,
+  createManufacturerMatch,
+  mergeSpans,
+} from './findings';
 import { findLabelledFields, type FieldValue } from './labelledFields';
 import type { Finding, TextSpan } from './matchTypes';
 
@@ -12,7 +18,10 @@ interface CodeValues {
 /** Returns `span` extended over each of `neighbours` that is adjacent to it, directly or in a chain. */
 function extendSpan(text: string, span: TextSpan, neighbours: TextSpan[]): TextSpan {
   const extend = (current: TextSpan, neighbour: TextSpan): TextSpan => {
-    const isAdjacent = neighbour.start >= current.end ? areAdjacent(text, current, neighbour) : neighbour.end <= current.start && areAdjacent(text, neighbour, current);
+    const isAdjacent =
+      neighbour.start >= current.end
+        ? areAdjacent(text, current, neighbour)
+        : neighbour.end <= current.start && areAdjacent(text, neighbour, current);
     return isAdjacent ? mergeSpans([current, neighbour]) : current;
   };
   return neighbours.reduce(extend, neighbours.reduce(extend, span));
@@ -26,7 +35,11 @@ function listCodeValues(text: string, record: CodeRecord): CodeValues[] {
   if (otherIdentifiers.length > 0) {
     // Several identifiers with several FMIs do not say which belongs to which.
     const fmi = otherFmis.length === 0 ? firstFmi : null;
-    return record.identifier.values.map((value) => ({ identifier: value, fmi, span: fmi ? extendSpan(text, value, [fmi]) : value }));
+    return record.identifier.values.map((value) => ({
+      identifier: value,
+      fmi,
+      span: fmi ? extendSpan(text, value, [fmi]) : value,
+    }));
   }
   const mid = record.identifier.label === 'spn' ? null : record.mid;
   const neighbours = [firstFmi, mid].filter((neighbour) => neighbour !== null);
@@ -38,7 +51,8 @@ function listCodeValues(text: string, record: CodeRecord): CodeValues[] {
 
 function createSpnFindings({ identifier, fmi, span }: CodeValues): Finding[] {
   const fmiValue = identifier.pairedFmi ?? fmi?.value ?? null;
-  if (!identifier.isAmbiguous && !fmi?.isAmbiguous) return [createJ1939Finding(identifier.value, fmiValue, span)];
+  if (!identifier.isAmbiguous && !fmi?.isAmbiguous)
+    return [createJ1939Finding(identifier.value, fmiValue, span)];
   return createAmbiguousHints(identifier.value, fmiValue, span);
 }
 
@@ -53,7 +67,11 @@ function createFindings(text: string, record: CodeRecord): Finding[] {
   // A SID has no meaning on its own, and "sid" is a word in Danish and Swedish.
   if (label === 'sid' && mid === null && record.fmis.length === 0) return [];
   return codeValues.map(({ identifier, fmi, span }) =>
-    createJ1587Match(text, { kind: 'j1587', mid, identifierType: label, identifier: identifier.value, fmi: fmi?.value ?? null }, span),
+    createJ1587Match(
+      text,
+      { kind: 'j1587', mid, identifierType: label, identifier: identifier.value, fmi: fmi?.value ?? null },
+      span,
+    ),
   );
 }
 

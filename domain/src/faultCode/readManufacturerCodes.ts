@@ -18,7 +18,10 @@ const PREFIXED_CODE_SOURCES = [
   String.raw`ca\d{3,4}`,
 ];
 
-const PREFIXED_CODE_PATTERN = new RegExp(`${WORD_START}(?:${PREFIXED_CODE_SOURCES.join('|')})${NUMBER_END}(?!${UNIT})`, 'gi');
+const PREFIXED_CODE_PATTERN = new RegExp(
+  `${WORD_START}(?:${PREFIXED_CODE_SOURCES.join('|')})${NUMBER_END}(?!${UNIT})`,
+  'gi',
+);
 
 /** Any other number after a word such as "code": "error 14900", "blink code 2-2-5". */
 const ANNOUNCED_CODE_PATTERN = new RegExp(
@@ -28,7 +31,9 @@ const ANNOUNCED_CODE_PATTERN = new RegExp(
 
 /** Reads codes that their prefix identifies as a manufacturer's own. */
 export function readPrefixedCodes(text: string): FaultCodeMatch[] {
-  return Array.from(text.matchAll(PREFIXED_CODE_PATTERN), (match) => createManufacturerMatch(text, getMatchSpan(match)));
+  return Array.from(text.matchAll(PREFIXED_CODE_PATTERN), (match) =>
+    createManufacturerMatch(text, getMatchSpan(match)),
+  );
 }
 
 /** Reads numbers that a word such as "code" announces, without saying whose numbering they use. */

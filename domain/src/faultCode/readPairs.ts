@@ -1,5 +1,11 @@
 import { findMakes, namesMachine } from '../make';
-import { createAmbiguousHints, createJ1939Finding, createManufacturerMatch, getMatchSpan, MAX_J1939_FMI } from './findings';
+import {
+  createAmbiguousHints,
+  createJ1939Finding,
+  createManufacturerMatch,
+  getMatchSpan,
+  MAX_J1939_FMI,
+} from './findings';
 import type { Finding, TextSpan } from './matchTypes';
 import { CODE_WORD, CODE_WORD_GAP, LIST_SEPARATOR, NUMBER_END, UNIT, WORD_END, WORD_START } from './patterns';
 
@@ -22,8 +28,20 @@ const PAIR_PATTERN = new RegExp(
 );
 
 const CONTEXT_PATTERNS: readonly (readonly [PairContext, RegExp])[] = [
-  ['standard', new RegExp(String.raw`${WORD_START}(?:spn[\s/:.&,+-]{0,3}(?:and |og )?fmi\)?|j1939|dm[12])(?: ${CODE_WORD})?${CODE_WORD_GAP}$`, 'i')],
-  ['controller', new RegExp(String.raw`${WORD_START}(?:ecu|tcu|ccu|hcu|scu|bcu|acu|icc|icu|pti|ptp|ptq|epc|sfa|ssu|tec|rpt|uic|vlc|bif|vcu)[ :]{0,3}$`, 'i')],
+  [
+    'standard',
+    new RegExp(
+      String.raw`${WORD_START}(?:spn[\s/:.&,+-]{0,3}(?:and |og )?fmi\)?|j1939|dm[12])(?: ${CODE_WORD})?${CODE_WORD_GAP}$`,
+      'i',
+    ),
+  ],
+  [
+    'controller',
+    new RegExp(
+      String.raw`${WORD_START}(?:ecu|tcu|ccu|hcu|scu|bcu|acu|icc|icu|pti|ptp|ptq|epc|sfa|ssu|tec|rpt|uic|vlc|bif|vcu)[ :]{0,3}$`,
+      'i',
+    ),
+  ],
   ['codeWord', new RegExp(`${WORD_START}(?<!(?:blink|flash) )${CODE_WORD}${CODE_WORD_GAP}$`, 'i')],
 ];
 const LIST_GAP_PATTERN = new RegExp(String.raw`^(?:${LIST_SEPARATOR}|[\s,/*•-]{1,6})$`, 'i');
@@ -63,14 +81,23 @@ function isCertain(pair: Pair, context: PairContext): boolean {
   if (context === 'standard') return true;
   if (hasDeereFormat(pair) && /^0\d{5}$/.test(pair.spnDigits)) return true;
   if (context === 'controller') return hasDeereFormat(pair);
-  return context === 'codeWord' && /[-/:._]/.test(pair.separator) && !/fmi/i.test(pair.separator) && !hasOwnNumberingFormat(pair) && !isYear(pair);
+  return (
+    context === 'codeWord' &&
+    /[-/:._]/.test(pair.separator) &&
+    !/fmi/i.test(pair.separator) &&
+    !hasOwnNumberingFormat(pair) &&
+    !isYear(pair)
+  );
 }
 
 /** Returns whether a pair that nothing announces is likely enough to be offered as a code. */
 function isLikelyCode(text: string, pair: Pair): boolean {
   if (/fmi/i.test(pair.separator) || text.trim().length === pair.end - pair.start) return true;
   const textBefore = getTextBefore(text, pair);
-  const isModelNumber = pair.spnDigits.length <= 3 && pair.separator === '-' && namesMachine(textBefore.trimEnd().split(' ').pop() ?? '');
+  const isModelNumber =
+    pair.spnDigits.length <= 3 &&
+    pair.separator === '-' &&
+    namesMachine(textBefore.trimEnd().split(' ').pop() ?? '');
   return (
     (/[-/:]/.test(pair.separator) || hasDeereFormat(pair)) &&
     !isYear(pair) &&
@@ -79,27 +106,38 @@ function isLikelyCode(text: string, pair: Pair): boolean {
   );
 }
 
-function createFindings(text: string, pair: Pair, context: PairContext, hasOwnNumbering: () => boolean): Finding[] {
+function createFindings(
+  text: string,
+  pair: Pair,
+  context: PairContext,
+  hasOwnNumbering: () => boolean,
+): Finding[] {
   const spn = Number(pair.spnDigits);
   const fmi = Number(pair.fmiDigits);
   if (context !== 'standard' && !hasPlausibleSpn(pair)) return [];
   if (context === 'none' && !isCertain(pair, context) && !isLikelyCode(text, pair)) return [];
   if (context !== 'standard' && hasOwnNumbering()) return [createManufacturerMatch(text, pair)];
-  return isCertain(pair, context) ? [createJ1939Finding(spn, fmi, pair)] : createAmbiguousHints(spn, fmi, pair);
+  return isCertain(pair, context)
+    ? [createJ1939Finding(spn, fmi, pair)]
+    : createAmbiguousHints(spn, fmi, pair);
 }
 
 /** Reads two numbers without their own labels: "code 3226-2", "ECU 003226.02" or a bare "3226-2". */
 export function readPairs(text: string): Finding[] {
   let makes: string[] | undefined;
-  const hasOwnNumbering = (): boolean => (makes ??= findMakes(text)).some((make) => OWN_NUMBERING_MAKES.includes(make));
+  const hasOwnNumbering = (): boolean =>
+    (makes ??= findMakes(text)).some((make) => OWN_NUMBERING_MAKES.includes(make));
 
   const findings: Finding[] = [];
   let previous: { pair: Pair; context: PairContext } | undefined;
   for (const match of text.matchAll(PAIR_PATTERN)) {
     const [, spnDigits = '', separator = '', fmiDigits = ''] = match;
     const pair = { spnDigits, separator, fmiDigits, ...getMatchSpan(match) };
-    const continuesList = previous?.pair.separator === separator && LIST_GAP_PATTERN.test(text.slice(previous.pair.end, pair.start));
-    const context: PairContext = previous && continuesList && previous.context !== 'none' ? previous.context : findContext(text, pair);
+    const continuesList =
+      previous?.pair.separator === separator &&
+      LIST_GAP_PATTERN.test(text.slice(previous.pair.end, pair.start));
+    const context: PairContext =
+      previous && continuesList && previous.context !== 'none' ? previous.context : findContext(text, pair);
     findings.push(...createFindings(text, pair, context, hasOwnNumbering));
     previous = { pair, context };
   }

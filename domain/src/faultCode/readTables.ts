@@ -19,11 +19,16 @@ const MAX_HEADER_LENGTH = 200;
 /** Descriptions wrap, so a table continues past this many lines that are not rows. */
 const MAX_SKIPPED_LINE_COUNT = 3;
 /** Columns whose cells are one word, so that counting words finds the columns beyond them. */
-const ONE_WORD_COLUMN_PATTERN = /^(?:spn|fmi|spn\/fmi|[mps]id|pid\/sid|sa|src|source|address|oc|count|antal|code|kode|fejlkode|dtc|fc|no|nr|#|status|state|active|aktiv|ec[um]|lamp|date|dato|time|tid)$/;
+const ONE_WORD_COLUMN_PATTERN =
+  /^(?:spn|fmi|spn\/fmi|[mps]id|pid\/sid|sa|src|source|address|oc|count|antal|code|kode|fejlkode|dtc|fc|no|nr|#|status|state|active|aktiv|ec[um]|lamp|date|dato|time|tid)$/;
 
 function splitCells(line: Cell, delimiter: string | null): Cell[] {
   if (delimiter === null) {
-    return Array.from(line.text.matchAll(/\S+/g), ({ 0: text, index }) => ({ text, start: line.start + index, end: line.start + index + text.length }));
+    return Array.from(line.text.matchAll(/\S+/g), ({ 0: text, index }) => ({
+      text,
+      start: line.start + index,
+      end: line.start + index + text.length,
+    }));
   }
   let cellStart = line.start;
   return line.text.split(delimiter).map((rawText) => {
@@ -43,7 +48,9 @@ function parseHeader(line: string): TableHeader | null {
     .replace(/\b(?:fault|error|flash|blink|source|occurrence) (code|address|count)\b/g, '$1');
   if (/\d|\?/.test(text)) return null;
   const delimiter = DELIMITERS.find((candidate) => text.includes(candidate)) ?? null;
-  const columns = splitCells({ text, start: 0, end: text.length }, delimiter).map((cell) => cell.text.replace(/[.:]$/, ''));
+  const columns = splitCells({ text, start: 0, end: text.length }, delimiter).map((cell) =>
+    cell.text.replace(/[.:]$/, ''),
+  );
   if (columns.includes(PAIR_COLUMN)) return { delimiter, columns, identifierType: 'spn' };
   const identifierType = IDENTIFIER_TYPES.find((type) => columns.includes(type));
   return identifierType && columns.includes('fmi') ? { delimiter, columns, identifierType } : null;

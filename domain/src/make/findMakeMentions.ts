@@ -73,7 +73,12 @@ function getInflectedPhrases(word: string): Phrase[] | undefined {
 }
 
 /** Returns whether the ambiguous name at `words[index]` refers to a machine. */
-function isMachineContext(text: string, words: Word[], index: number, { confirmingPattern }: MakeDefinition): boolean {
+function isMachineContext(
+  text: string,
+  words: Word[],
+  index: number,
+  { confirmingPattern }: MakeDefinition,
+): boolean {
   const word = words[index];
   const previousWord = words[index - 1];
   const nextText = words[index + 1]?.lowerCaseText ?? '';
