@@ -1,0 +1,9 @@
+import path from 'node:path';
+import { bundleFunctions } from './bundleFunctions';
+
+bundleFunctions(path.resolve(__dirname, '../src/index.ts'), path.resolve(__dirname, '../dist')).catch(
+  (error: unknown) => {
+    console.error(error);
+    process.exitCode = 1;
+  },
+);
