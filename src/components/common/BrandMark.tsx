@@ -4,7 +4,7 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { sizes, useTheme } from '../../theme';
 
-/** The app's mark, an engine with a tick, on a white tile. The same drawing is in `assets/mark.svg`. */
+/** The app's mark, an engine with a tick, on a white tile. The same drawing is in `assets/icon.svg`. */
 export function BrandMark({ size = sizes.brandMark }: { size?: number }): ReactElement {
   const { colors } = useTheme();
 
