@@ -1,1 +1,5 @@
-export type ChatParamList = Record<never, never>;
+export type ChatParamList = {
+  Chats: undefined;
+  /** Without `chatId`, a new chat: linked to `vehicleId`, with `draftText` in the composer. */
+  Chat: { chatId?: string; vehicleId?: string; draftText?: string } | undefined;
+};

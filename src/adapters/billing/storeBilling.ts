@@ -1,0 +1,3 @@
+import { type Billing } from './Billing';
+
+export const storeBilling: Billing = { getState: async () => ({ status: 'unavailable' }) };

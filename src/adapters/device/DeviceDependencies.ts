@@ -1,0 +1,2 @@
+/** The adapters for files, pickers and viewers. */
+export interface DeviceDependencies {}

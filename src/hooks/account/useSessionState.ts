@@ -1,0 +1,57 @@
+import { getPlanState, type AppError } from '@rigwright/domain';
+import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAuth } from '../../context/AuthContext';
+import { useDependencies } from '../../context/DependenciesContext';
+import { type Session } from '../../context/SessionContext';
+import { createCompanyQuery, createMemberQuery } from '../../services/account/sessionQueries';
+import { useHasPassed } from '../common/useHasPassed';
+import { useLiveQuery } from '../common/useLiveQuery';
+
+export type SessionState =
+  | { status: 'loading'; error: AppError | null; retry: () => void }
+  | { status: 'signedOut' | 'withoutCompany' }
+  | { status: 'active'; session: Session };
+
+/** Follows the user's member and company, and signs out when an active membership ends. */
+export function useSessionState(): SessionState {
+  const { firebase, deviceLocale, crashReporter } = useDependencies();
+  const { user, signOut } = useAuth();
+  const { i18n } = useTranslation();
+
+  const uid = user?.uid;
+  const memberResult = useLiveQuery(
+    useMemo(() => (uid ? createMemberQuery(firebase, uid) : null), [firebase, uid]),
+  );
+  const member = memberResult.data;
+  const companyId = member?.status === 'active' ? member.companyId : null;
+  const scope = useMemo(() => (companyId ? { firebase, companyId } : null), [companyId, firebase]);
+  const companyResult = useLiveQuery(useMemo(() => scope && createCompanyQuery(scope), [scope]));
+  const company = companyResult.data;
+
+  const language = member?.language ?? deviceLocale.language;
+  useEffect(() => void i18n.changeLanguage(language), [i18n, language]);
+
+  const wasActiveRef = useRef(false);
+  useEffect(() => {
+    const isActive = member?.status === 'active';
+    if (wasActiveRef.current && !isActive) {
+      signOut(member ? 'removed' : 'company-deleted').catch(crashReporter.reportError);
+    }
+    wasActiveRef.current = isActive;
+  }, [crashReporter, member, signOut]);
+
+  const hasPlanExpired = useHasPassed(company?.planExpiresAt ?? null);
+  const session = useMemo<Session | null>(() => {
+    if (!member || !company || !scope) return null;
+    const planState = getPlanState(company, hasPlanExpired ? Infinity : 0);
+    return { member, company, scope, planState, isOwner: member.role === 'owner' };
+  }, [company, hasPlanExpired, member, scope]);
+
+  if (user === null) return { status: 'signedOut' };
+  if (session !== null) return { status: 'active', session };
+  if (member !== undefined && scope === null) return { status: 'withoutCompany' };
+  const { error, retry } = member === undefined ? memberResult : companyResult;
+  return { status: 'loading', error, retry };
+}
