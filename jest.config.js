@@ -4,6 +4,7 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 const IGNORED_PATHS = [
   '<rootDir>/.tmp/',
   '<rootDir>/dist/',
+  '<rootDir>/dev/dist/',
   '<rootDir>/functions/dist/',
   '<rootDir>/functions/dist-dev/',
 ];

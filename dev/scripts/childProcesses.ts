@@ -31,13 +31,21 @@ async function stopProcess(child: ChildProcess): Promise<void> {
   clearTimeout(killTimer);
 }
 
-/** Runs `command` from the repository root on this terminal, and returns its exit code. */
+/**
+ * Runs `command` from the repository root on this terminal, and returns its exit code. With `isQuiet`, only
+ * its error output is shown.
+ */
 export async function runCommand(
   command: string,
   args: string[],
   environment: NodeJS.ProcessEnv,
+  { isQuiet = false } = {},
 ): Promise<number> {
-  const child = spawn(command, args, { cwd: ROOT_DIRECTORY, env: environment, stdio: 'inherit' });
+  const child = spawn(command, args, {
+    cwd: ROOT_DIRECTORY,
+    env: environment,
+    stdio: ['inherit', isQuiet ? 'ignore' : 'inherit', 'inherit'],
+  });
   registerCleanup(() => stopProcess(child));
   await once(child, 'exit');
   return child.exitCode ?? 1;
