@@ -13,9 +13,10 @@ const ACTION_TIMEOUT_MS = 30_000;
 export type StorageState = BrowserContextOptions['storageState'];
 
 function findChromium(): string {
+  const searchPath: string = process.env.PATH ?? '';
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
+    searchPath
       .split(path.delimiter)
       .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
       .find((candidate) => existsSync(candidate));

@@ -9,6 +9,12 @@ const START_TIMEOUT_MS = 240_000;
 const STOP_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 100;
 
+interface CommandOptions {
+  workingDirectory?: string;
+  /** Shows only the command's error output. */
+  isQuiet?: boolean;
+}
+
 interface ServiceOptions {
   command: string;
   args: string[];
@@ -31,18 +37,15 @@ async function stopProcess(child: ChildProcess): Promise<void> {
   clearTimeout(killTimer);
 }
 
-/**
- * Runs `command` from the repository root on this terminal, and returns its exit code. With `isQuiet`, only
- * its error output is shown.
- */
+/** Runs `command` on this terminal and returns its exit code. */
 export async function runCommand(
   command: string,
   args: string[],
   environment: NodeJS.ProcessEnv,
-  { isQuiet = false } = {},
+  { workingDirectory = ROOT_DIRECTORY, isQuiet = false }: CommandOptions = {},
 ): Promise<number> {
   const child = spawn(command, args, {
-    cwd: ROOT_DIRECTORY,
+    cwd: workingDirectory,
     env: environment,
     stdio: ['inherit', isQuiet ? 'ignore' : 'inherit', 'inherit'],
   });
