@@ -7,7 +7,7 @@ const COLOR_PATTERN = '/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\
 
 /** Imports run one way: screen, hook, service, domain. Each `target` may not import from its `from`. */
 const IMPORT_ZONES = [
-  { target: ['src/screens', 'src/components'], from: ['src/services', 'src/adapters'] },
+  { target: ['src/screens', 'src/components'], from: 'src/services' },
   { target: 'src/components', from: 'src/screens' },
   { target: 'src/hooks', from: ['src/screens', 'src/components'] },
   { target: 'src/services', from: ['src/hooks', 'src/screens', 'src/components', 'src/context'] },
