@@ -57,6 +57,7 @@ export function Button({
       aria-busy={isLoading}
       aria-selected={isSelected}
       disabled={disabled || isLoading}
+      isDimmed={disabled && !isLoading}
       onPress={() => onPress()}
       style={[styles.button, isCompact && styles.compact, { backgroundColor: background }, style]}
       testID={testID}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
+import { createThemedStyles, opacities, radii, sizes, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -36,11 +36,12 @@ export function Checkbox({
       aria-checked={checked}
       accessibilityHint={description}
       disabled={disabled}
+      isDimmed={false}
       onPress={() => onChange(!checked)}
       style={[styles.row, style]}
       testID={testID}
     >
-      <View style={[styles.box, checked && styles.checked]}>
+      <View style={[styles.box, checked && styles.checked, disabled && styles.dimmed]}>
         {checked && <Icon name="checkmark" size={sizes.iconLarge} tintColor={tones.success.onSolid} />}
       </View>
       <View style={styles.text}>
@@ -73,5 +74,6 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderColor: colors.borderStrong,
   },
   checked: { borderColor: tones.success.solid, backgroundColor: tones.success.solid },
+  dimmed: { opacity: opacities.disabled },
   text: { flex: 1 },
 }));

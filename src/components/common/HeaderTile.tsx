@@ -26,7 +26,7 @@ export function HeaderTile({
   const textLines = isFigure ? [content.label, content.value] : [content.title, content.caption];
   const tileProps = {
     'aria-label': accessibilityLabel ?? textLines.filter(Boolean).join(', '),
-    style: [styles.tile, !isFigure && { flexBasis: MIN_LINK_TILE_WIDTH * fontScale }],
+    style: [styles.tile, isFigure ? styles.figure : { flexBasis: MIN_LINK_TILE_WIDTH * fontScale }],
     testID,
   };
 
@@ -71,12 +71,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.xxs,
     maxWidth: '100%',
     paddingVertical: spacing.md,
-    paddingLeft: spacing.md,
+    paddingLeft: spacing.sm + spacing.xxs,
     paddingRight: spacing.xs,
     borderRadius: radii.card,
     borderWidth: sizes.border,
     borderColor: colors.gradientHighlight,
     backgroundColor: colors.gradientTile,
   },
+  figure: { paddingRight: spacing.sm },
   title: { marginTop: spacing.xs, fontWeight: '700' },
 }));

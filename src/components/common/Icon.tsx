@@ -27,13 +27,13 @@ export function Icon({ name, size = sizes.icon, color = 'text', tintColor }: Ico
   const fill = tintColor ?? getContentColor(theme, color);
 
   return (
-    <View aria-hidden style={{ minWidth: size, minHeight: size }}>
+    <View aria-hidden style={{ width: size, height: size }}>
       {isVehicleIconName(name) ? (
         <Svg width={size} height={size} viewBox="0 0 24 24">
           <Path d={VEHICLE_ICON_PATHS[name]} fill={fill} />
         </Svg>
       ) : (
-        <Ionicons name={name} size={size} color={fill} />
+        <Ionicons name={name} size={size} color={fill} style={{ lineHeight: size }} />
       )}
     </View>
   );

@@ -42,6 +42,7 @@ export function IconButton({
       aria-busy={isLoading}
       aria-selected={isSelected}
       disabled={disabled || isLoading}
+      isDimmed={disabled && !isLoading}
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: background }, style]}
       testID={testID}

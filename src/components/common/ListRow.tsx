@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ContentColor, sizes, spacing } from '../../theme';
+import { type ContentColor, opacities, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -44,9 +44,13 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const content = (
     <>
-      {leading}
+      {leading ? <View style={disabled && styles.dimmed}>{leading}</View> : null}
       <View style={styles.text}>
-        <AppText variant="cardTitle" color={titleColor} numberOfLines={titleLineCount}>
+        <AppText
+          variant="cardTitle"
+          color={disabled ? 'textSecondary' : titleColor}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </AppText>
         {subtitle ? (
@@ -69,6 +73,7 @@ export function ListRow({
           aria-checked={isSelected}
           aria-label={accessibilityLabel}
           disabled={disabled}
+          isDimmed={false}
           onPress={() => onPress()}
           style={styles.content}
         >
@@ -94,6 +99,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.largeTouchTarget,
     paddingVertical: spacing.md,
   },
+  dimmed: { opacity: opacities.disabled },
   text: { flex: 1 },
   trailing: { maxWidth: '45%' },
   action: { maxWidth: '50%', marginLeft: spacing.xs, marginRight: -spacing.sm },

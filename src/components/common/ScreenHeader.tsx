@@ -43,7 +43,7 @@ export function ScreenHeader({
         <AppText
           variant={isLarge ? 'body' : 'caption'}
           color="textSecondary"
-          numberOfLines={isLarge ? undefined : 1}
+          numberOfLines={isLarge ? undefined : 2}
         >
           {subtitle}
         </AppText>

@@ -36,6 +36,7 @@ export function SelectButton({
         aria-label={fieldProps.label}
         aria-valuetext={valueText}
         disabled={disabled}
+        isDimmed={false}
         onPress={() => onPress()}
         style={frameStyle}
       >

@@ -1,11 +1,13 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 import { Modal } from 'react-native';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { useReducedMotion } from './useReducedMotion';
 
-export interface SheetProps extends Omit<SheetPanelProps, 'isMotionReduced'> {
+export interface SheetProps extends Omit<SheetPanelProps, 'isMotionReduced' | 'onUnmount'> {
   visible: boolean;
+  /** Called once the sheet has left the screen. iOS cannot present another modal or a picker before that. */
+  onDismissed?: () => void;
 }
 
 /** Skips updates while `visible` is false, so that a closing sheet keeps its content until it has faded out. */
@@ -15,8 +17,16 @@ const RetainedSheetPanel = memo<SheetProps & SheetPanelProps>(
 );
 
 /** A modal bottom sheet. Keep it mounted and toggle `visible`; its children mount each time that it opens. */
-export function Sheet(props: SheetProps): ReactElement {
+export function Sheet({ onDismissed, ...props }: SheetProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const onDismissedRef = useRef(onDismissed);
+
+  useLayoutEffect(() => {
+    onDismissedRef.current = onDismissed;
+  });
+
+  // `Modal.onDismiss` is not called on Android, but on every platform Modal unmounts its children on dismissal.
+  const reportDismissal = useCallback(() => onDismissedRef.current?.(), []);
 
   return (
     <Modal
@@ -28,7 +38,7 @@ export function Sheet(props: SheetProps): ReactElement {
       visible={props.visible}
       onRequestClose={() => props.onClose()}
     >
-      <RetainedSheetPanel {...props} isMotionReduced={isMotionReduced} />
+      <RetainedSheetPanel {...props} isMotionReduced={isMotionReduced} onUnmount={reportDismissal} />
     </Modal>
   );
 }

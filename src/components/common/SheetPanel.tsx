@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, durations, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 export interface SheetPanelProps {
   title: string;
@@ -16,8 +17,8 @@ export interface SheetPanelProps {
   footer?: ReactNode;
   /** Called for the close button, the backdrop, Android Back and the VoiceOver escape gesture. */
   onClose: () => void;
-  /** Called once the sheet has left the screen. iOS cannot present another modal or a picker before that. */
-  onDismissed?: () => void;
+  /** Must keep its identity between renders. */
+  onUnmount: () => void;
   isMotionReduced: boolean;
   testID?: string;
 }
@@ -31,7 +32,7 @@ export function SheetPanel({
   children,
   footer,
   onClose,
-  onDismissed,
+  onUnmount,
   isMotionReduced,
   testID,
 }: SheetPanelProps): ReactElement {
@@ -39,14 +40,9 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET));
-  const onDismissedRef = useRef(onDismissed);
+  const { scrollViewRef, contentRef, onLayout } = useScrollToFocusedInput();
 
-  useEffect(() => {
-    onDismissedRef.current = onDismissed;
-  });
-
-  // `Modal.onDismiss` is not called on Android, but on every platform Modal unmounts its children on dismissal.
-  useEffect(() => () => onDismissedRef.current?.(), []);
+  useEffect(() => onUnmount, [onUnmount]);
 
   useEffect(() => {
     const animation = Animated.timing(translateY, {
@@ -70,7 +66,7 @@ export function SheetPanel({
         accessible={false}
         tabIndex={-1}
         onPress={() => onClose()}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, styles.closeArea]}
       />
       <Animated.View
         onAccessibilityEscape={onClose}
@@ -99,9 +95,12 @@ export function SheetPanel({
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           style={styles.scrollView}
-          contentContainerStyle={styles.content}
+          ref={scrollViewRef}
+          onLayout={onLayout}
         >
-          {children}
+          <View ref={contentRef} collapsable={false} style={styles.content}>
+            {children}
+          </View>
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
@@ -111,6 +110,7 @@ export function SheetPanel({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  closeArea: { outlineStyle: 'solid', outlineWidth: 0 },
   panel: {
     flexShrink: 1,
     width: '100%',

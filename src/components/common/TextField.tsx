@@ -50,12 +50,19 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const frameStyle = useInputFrameStyle({ isFocused, isInvalid, disabled: inputProps.editable === false });
 
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={error}
+      style={[variant === 'measurement' && { width: MEASUREMENT_WIDTH * fontScale, maxWidth: '100%' }, style]}
+    >
       <View style={frameStyle}>
         {icon && (
           <View style={styles.icon}>

@@ -50,5 +50,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 }));
