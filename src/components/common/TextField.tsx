@@ -6,6 +6,7 @@ import {
   TextInput,
   type TextInputProps,
   type TextStyle,
+  useWindowDimensions,
   View,
 } from 'react-native';
 
@@ -17,7 +18,7 @@ import { IconButton } from './IconButton';
 import { useInputFrameStyle } from './useInputFrameStyle';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
-  /** `measurement` is a bold, right-aligned number in a row; `large` is the main number of a form. */
+  /** `measurement` is a bold, right-aligned number of fixed width; `large` is the main number of a form. */
   variant?: 'default' | 'measurement' | 'large';
   /** An icon before the text. */
   icon?: IconName;
@@ -112,6 +113,7 @@ export function TextField({
   );
 }
 
+const MEASUREMENT_WIDTH = 132;
 const MULTILINE_MIN_HEIGHT = 96;
 const MULTILINE_MAX_HEIGHT = 200;
 

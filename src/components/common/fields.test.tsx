@@ -27,7 +27,7 @@ it('clears a search query', () => {
 });
 
 it('shows a validation message only once the field is touched', async () => {
-  const errors = { make: { key: 'required' } };
+  const errors = { make: { key: 'validation.required' } };
   render(
     <Formik initialValues={{ make: '' }} initialErrors={errors} validate={() => errors} onSubmit={jest.fn()}>
       <FormTextField name="make" label="Make" />
