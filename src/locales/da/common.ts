@@ -5,6 +5,16 @@ export const common: typeof english.common = {
   offline: 'Ingen forbindelse. Du kan læse det, der er gemt på telefonen.',
   restart: 'Start forfra',
   signOut: 'Log ud',
+  notCached: {
+    title: 'Ikke gemt på telefonen endnu',
+    message: 'Det hentes af sig selv, når du er online igen.',
+  },
+  discard: {
+    title: 'Kassér ændringerne?',
+    message: 'Det, du har indtastet her, er ikke gemt.',
+    confirm: 'Kassér',
+    cancel: 'Fortsæt redigering',
+  },
 };
 
 export const validation: typeof english.validation = {

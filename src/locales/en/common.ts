@@ -7,6 +7,16 @@ export const common = {
   offline: 'No connection. You can read what is saved on this phone.',
   restart: 'Start again',
   signOut: 'Sign out',
+  notCached: {
+    title: 'Not saved on this phone yet',
+    message: 'It loads by itself when you are back online.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
 };
 
 export const validation = {
