@@ -1,4 +1,5 @@
-import { BUS_DEVICE } from '../componentTypes/electronics';
+import { BUS_DEVICE, DERATE, MONITOR } from '../componentTypes/electronics';
+import { TEMPERATURE_SENSOR } from '../componentTypes/sensors';
 import { ABOVE_NORMAL, BELOW_NORMAL } from '../failureModes';
 import type { Component } from '../types';
 
@@ -100,6 +101,449 @@ export const SCR: readonly Component[] = [
           'En utæthed eller ælde får NOx-føleren efter katalysatoren til at vise for lavt',
           'Kontrollér, at føleren sidder fast i røret, og at der ikke trækkes falsk luft i nærheden.',
           'Sammenlign NOx før og efter katalysatoren med varm motor og uden dosering: de skal ligge tæt.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [3216, 'Inlet NOx sensor', 'NOx-føler før katalysator'],
+      [3217, 'Inlet NOx sensor, oxygen signal', 'NOx-føler før katalysator, iltsignal'],
+      [3255, 'Inlet NOx sensor, bank 2', 'NOx-føler før katalysator, side 2'],
+    ],
+    part: { en: 'the inlet NOx sensor', da: 'NOx-føleren før katalysatoren' },
+    type: BUS_DEVICE,
+    location: 'exhaust',
+    severity: 'medium',
+    faults: [
+      {
+        fmis: [2, 10, 21, ...BELOW_NORMAL],
+        en: [
+          'Soot or an exhaust leak makes the inlet NOx reading slow or wrong',
+          'Look for soot marks at the joints between turbo and sensor.',
+          'Remove the sensor and look for soot or oil on the tip.',
+          'Run a regeneration and the NOx sensor test. Replace it if it fails again.',
+        ],
+        da: [
+          'Sod eller en utæthed gør NOx-målingen før katalysatoren træg eller forkert',
+          'Se efter sodspor ved samlingerne mellem turbo og føler.',
+          'Afmontér føleren, og se efter sod eller olie på spidsen.',
+          'Kør en regenerering og NOx-følertesten. Skift føleren, hvis den fejler igen.',
+        ],
+      },
+      {
+        fmis: [4],
+        en: [
+          'Heat has caused an internal short in the inlet NOx sensor',
+          'Check the probe’s cable and the heat shield near the turbo.',
+          'Measure supply and ground at the plug under load.',
+          'If both are sound and the code returns with a hot exhaust, replace the sensor.',
+        ],
+        da: [
+          'Varme har givet en intern kortslutning i NOx-føleren før katalysatoren',
+          'Kontrollér sondens kabel og varmeskjoldet ved turboen.',
+          'Mål forsyning og stel i stikket under belastning.',
+          'Er begge i orden, og kommer koden igen med varm udstødning, så skift føleren.',
+        ],
+      },
+      {
+        fmis: [9],
+        en: [
+          'The inlet NOx sensor has lost power or CAN',
+          'Check the fuse. If the outlet sensor is silent too, look at their shared supply.',
+          'Look for melted wires between turbo and sensor module.',
+          'Measure supply, ground and about 60 Ω across CAN with power off.',
+        ],
+        da: [
+          'NOx-føleren før katalysatoren har mistet strøm eller CAN',
+          'Kontrollér sikringen. Er den bageste føler også tavs, så se på den fælles forsyning.',
+          'Se efter smeltede ledninger mellem turbo og følermodul.',
+          'Mål forsyning, stel og ca. 60 Ω over CAN med strømmen afbrudt.',
+        ],
+      },
+      {
+        fmis: [20, ...ABOVE_NORMAL],
+        en: [
+          'The inlet NOx sensor has drifted high, or too little EGR is flowing',
+          'Repair EGR and boost codes first.',
+          'Read NOx during engine braking with a hot exhaust: it should fall close to zero.',
+          'If it does, test the EGR valve and flow. If not, replace the sensor.',
+        ],
+        da: [
+          'NOx-føleren før katalysatoren viser for højt, eller der er for lidt EGR',
+          'Udbedr først koder for EGR og ladetryk.',
+          'Aflæs NOx under motorbremsning med varm udstødning: værdien skal falde til nær nul.',
+          'Gør den det, så test EGR-ventil og -flow. Ellers skal føleren skiftes.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [5024, 'Inlet NOx sensor heater', 'Varme i NOx-føler før katalysator'],
+      [3222, 'Inlet NOx sensor heater', 'Varme i NOx-føler før katalysator'],
+      [5031, 'Outlet NOx sensor heater', 'Varme i NOx-føler efter katalysator'],
+      [5853, 'Ammonia sensor heater', 'Varme i ammoniakføler'],
+      [4382, 'Outlet ammonia sensor heater', 'Varme i ammoniakføler efter katalysator'],
+    ],
+    part: { en: 'the exhaust gas sensor', da: 'udstødningsgasføleren' },
+    type: BUS_DEVICE,
+    location: 'exhaust',
+    severity: 'medium',
+    faults: [
+      {
+        fmis: [10],
+        en: [
+          'The sensor’s built-in heater warms up too slowly',
+          'Measure the sensor’s supply while it heats: it should stay near battery voltage.',
+          'Look for water in the pipe and a damaged probe cable.',
+          'If the supply holds, replace the sensor: its heater is not a separate part.',
+        ],
+        da: [
+          'Følerens indbyggede varmelegeme bliver for langsomt varmt',
+          'Mål følerens forsyning under opvarmning: den skal ligge tæt på batterispændingen.',
+          'Se efter vand i røret og skader på sondens kabel.',
+          'Holder forsyningen, så skift føleren: varmelegemet fås ikke særskilt.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [3218, 'Inlet NOx sensor supply', 'Forsyning til NOx-føler før katalysator'],
+      [3228, 'Outlet NOx sensor supply', 'Forsyning til NOx-føler efter katalysator'],
+      [5851, 'Ammonia sensor supply', 'Forsyning til ammoniakføler'],
+      [4380, 'Outlet ammonia sensor supply', 'Forsyning til ammoniakføler efter katalysator'],
+    ],
+    part: { en: 'the exhaust gas sensor', da: 'udstødningsgasføleren' },
+    type: BUS_DEVICE,
+    location: 'exhaust',
+    severity: 'medium',
+    faults: [
+      {
+        fmis: [2],
+        en: [
+          'The sensor’s supply voltage dips or drops out',
+          'Check batteries and charging voltage.',
+          'Look for corrosion in the aftertreatment fuse holder and relay.',
+          'Load supply and ground at the sensor’s plug with a bulb while moving the harness.',
+        ],
+        da: [
+          'Følerens forsyningsspænding dykker eller falder ud',
+          'Kontrollér batterier og ladespænding.',
+          'Se efter ir i efterbehandlingens sikringsholder og relæ.',
+          'Belast forsyning og stel i følerens stik med en pære, mens ledningsnettet bevæges.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[5848, 'SCR ammonia sensor', 'Ammoniakføler i SCR']],
+    part: { en: 'the ammonia sensor', da: 'ammoniakføleren' },
+    type: BUS_DEVICE,
+    location: 'exhaust',
+    severity: 'medium',
+    faults: [
+      {
+        en: [
+          'DEF deposits or ageing distort the ammonia reading',
+          'Check DEF concentration and look for a dripping doser.',
+          'Run a regeneration, then inspect the sensor’s tip.',
+        ],
+        da: [
+          'AdBlue-aflejringer eller ælde forvrænger ammoniakmålingen',
+          'Kontrollér AdBlue-koncentrationen, og se efter en dryppende dyse.',
+          'Kør en regenerering, og efterse derefter følerens spids.',
+        ],
+      },
+      {
+        fmis: [4, 9],
+        en: [
+          'Water in the ammonia sensor’s module or plug on the SCR housing',
+          'Check the aftertreatment fuse and whether the NOx sensors answer.',
+          'Open the module’s plug and look for green pins.',
+          'Measure supply, ground and CAN. If all are sound, replace the sensor.',
+        ],
+        da: [
+          'Vand i ammoniakfølerens modul eller stik på SCR-huset',
+          'Kontrollér efterbehandlingens sikring, og om NOx-følerne svarer.',
+          'Åbn modulets stik, og se efter irrede ben.',
+          'Mål forsyning, stel og CAN. Er alt i orden, så skift føleren.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [4364, 'SCR conversion efficiency', 'SCR-virkningsgrad'],
+      [4792, 'SCR system', 'SCR-anlæg'],
+      [4090, 'NOx limit exceeded', 'NOx-grænse overskredet'],
+      [5302, 'Ammonia slip catalyst efficiency', 'Virkningsgrad for ammoniakkatalysator'],
+    ],
+    part: { en: 'the SCR system', da: 'SCR-anlægget' },
+    type: MONITOR,
+    location: 'exhaust',
+    severity: 'medium',
+    fmisBySeverity: { high: [1] },
+    faults: [
+      {
+        fmis: BELOW_NORMAL,
+        en: [
+          'Too little or too weak DEF is reaching the catalyst',
+          'Test the DEF with a refractometer: 32.5 % urea.',
+          'Look for exhaust leaks, and for crystals on the doser and in the mixer.',
+          'Run the dosing quantity test.',
+          'Compare both NOx sensors with dosing off before suspecting the catalyst.',
+        ],
+        da: [
+          'Der når for lidt eller for tynd AdBlue frem til katalysatoren',
+          'Mål AdBlue med refraktometer: 32,5 % urea.',
+          'Se efter utætheder i udstødningen og krystaller på dysen og i blanderøret.',
+          'Kør doseringsmængdetesten.',
+          'Sammenlign begge NOx-følere uden dosering, før katalysatoren mistænkes.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [4339, 'SCR dosing control', 'Regulering af SCR-dosering'],
+      [4331, 'DEF dosing quantity', 'Doseret AdBlue-mængde'],
+      [3826, 'DEF consumption', 'AdBlue-forbrug'],
+      [5839, 'DEF consumption fault', 'Fejl i AdBlue-forbrug'],
+      [4349, 'SCR requested state', 'Ønsket SCR-tilstand'],
+    ],
+    part: { en: 'the DEF dosing', da: 'AdBlue-doseringen' },
+    type: MONITOR,
+    location: 'exhaust',
+    severity: 'medium',
+    faults: [
+      {
+        fmis: [7],
+        en: [
+          'Dosing cannot be corrected enough to meet the NOx target',
+          'Repair NOx sensor and DEF pressure codes first.',
+          'Test the DEF with a refractometer: 32.5 % urea.',
+          'Check the doser for crystals and the lines for leaks, then run the dosing quantity test.',
+        ],
+        da: [
+          'Doseringen kan ikke korrigeres nok til at nå NOx-målet',
+          'Udbedr først koder for NOx-følere og AdBlue-tryk.',
+          'Mål AdBlue med refraktometer: 32,5 % urea.',
+          'Kontrollér dysen for krystaller og slangerne for lækage, og kør doseringsmængdetesten.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[4794, 'SCR catalyst not detected', 'SCR-katalysator ikke registreret']],
+    part: { en: 'the SCR catalyst', da: 'SCR-katalysatoren' },
+    type: MONITOR,
+    location: 'exhaust',
+    severity: 'medium',
+    faults: [
+      {
+        fmis: [31],
+        en: [
+          'The SCR catalyst shows no effect, or its sensors are swapped',
+          'After exhaust work, check that temperature and NOx sensors sit in the right ports.',
+          'Check DEF concentration and dosing.',
+          'Inspect the catalyst for a cracked or missing core.',
+        ],
+        da: [
+          'SCR-katalysatoren har ingen virkning, eller følerne er byttet om',
+          'Kontrollér efter arbejde på udstødningen, at temperatur- og NOx-følere sidder de rigtige steder.',
+          'Kontrollér AdBlue-koncentration og dosering.',
+          'Efterse katalysatoren for revnet eller manglende indsats.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [4360, 'SCR inlet temperature', 'Temperatur før SCR'],
+      [4363, 'SCR outlet temperature', 'Temperatur efter SCR'],
+      [5862, 'SCR middle temperature', 'Temperatur midt i SCR'],
+    ],
+    part: { en: 'the SCR temperature sensor', da: 'SCR-temperaturføleren' },
+    type: TEMPERATURE_SENSOR,
+    location: 'exhaust',
+    severity: 'medium',
+    fmisBySeverity: { high: [0, 16] },
+    faults: [
+      {
+        fmis: ABOVE_NORMAL,
+        en: [
+          'Unburnt fuel or oil is burning in the SCR catalyst',
+          'Stop regeneration and park clear of anything flammable.',
+          'Compare all exhaust temperatures: a lone high value points to the sensor.',
+          'Check for a leaking fuel doser or injector, and for oil from the turbo.',
+        ],
+        da: [
+          'Uforbrændt diesel eller olie brænder i SCR-katalysatoren',
+          'Stop regenereringen, og parkér væk fra alt brændbart.',
+          'Sammenlign alle udstødningstemperaturer: én enkelt høj værdi peger på føleren.',
+          'Kontrollér for utæt dieseldoseringsdyse eller injektor og for olie fra turboen.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [5743, 'SCR temperature sensor module', 'Temperaturmodul til SCR'],
+      [5742, 'DPF temperature sensor module', 'Temperaturmodul til partikelfilter'],
+      [5797, 'Pre-catalyst temperature sensor module', 'Temperaturmodul til forkatalysator'],
+    ],
+    part: { en: 'the exhaust temperature module', da: 'udstødningens temperaturmodul' },
+    type: BUS_DEVICE,
+    location: 'exhaust',
+    severity: 'medium',
+    faults: [
+      {
+        en: [
+          'Heat or water has damaged the exhaust temperature module',
+          'Look for an exhaust leak blowing on the module, and for missing heat shields.',
+          'With the engine cold, check that all its probes read alike.',
+        ],
+        da: [
+          'Varme eller vand har skadet udstødningens temperaturmodul',
+          'Se efter en utæthed, der blæser på modulet, og efter manglende varmeskjolde.',
+          'Kontrollér med kold motor, at alle modulets følere viser det samme.',
+        ],
+      },
+      {
+        fmis: [9],
+        en: [
+          'The temperature module on the silencer has lost power or CAN',
+          'Check the aftertreatment fuse and whether the NOx sensors answer.',
+          'Open the module’s plug and the main plug on the frame. Look for water.',
+          'Measure supply, ground and about 60 Ω across CAN with power off.',
+        ],
+        da: [
+          'Temperaturmodulet på lydpotten har mistet strøm eller CAN',
+          'Kontrollér efterbehandlingens sikring, og om NOx-følerne svarer.',
+          'Åbn modulets stik og samlestikket på rammen. Se efter vand.',
+          'Mål forsyning, stel og ca. 60 Ω over CAN med strømmen afbrudt.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[5246, 'SCR inducement derate', 'Momentbegrænsning ved SCR-fejl']],
+    part: { en: 'the emission derate', da: 'emissionsbegrænsningen' },
+    type: DERATE,
+    location: 'exhaust',
+    severity: 'high',
+    fmisBySeverity: { critical: [0], medium: [15] },
+    faults: [
+      {
+        en: [
+          'An unrepaired SCR or DEF fault is counting down to a derate',
+          'Check DEF level and quality.',
+          'Read all codes and repair the oldest SCR or DEF fault first.',
+          'Run the SCR test so that the control unit sees the repair.',
+        ],
+        da: [
+          'En SCR- eller AdBlue-fejl tæller ned til momentbegrænsning',
+          'Kontrollér AdBlue-stand og -kvalitet.',
+          'Udlæs alle koder, og udbedr den ældste SCR- eller AdBlue-fejl først.',
+          'Kør SCR-testen, så styreenheden registrerer reparationen.',
+        ],
+      },
+      {
+        fmis: [0],
+        en: [
+          'An unrepaired SCR or DEF fault has triggered the final derate',
+          'Get to a safe place before stopping: a restart may leave only creep speed.',
+          'Check DEF level and quality.',
+          'Read all codes and repair the SCR or DEF fault. Clearing codes does not lift the derate.',
+          'Run the maker’s SCR test or reset.',
+        ],
+        da: [
+          'En SCR- eller AdBlue-fejl har udløst sidste trin af begrænsningen',
+          'Kør til et sikkert sted, før motoren standses: efter genstart er der måske kun krybefart.',
+          'Kontrollér AdBlue-stand og -kvalitet.',
+          'Udlæs alle koder, og udbedr SCR- eller AdBlue-fejlen. Sletning ophæver ikke begrænsningen.',
+          'Kør producentens SCR-test eller nulstilling.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [4094, 'NOx limit exceeded, poor DEF quality', 'NOx-grænse overskredet, dårlig AdBlue'],
+      [5841, 'DEF quality fault', 'Fejl i AdBlue-kvalitet'],
+    ],
+    part: { en: 'the emission derate', da: 'emissionsbegrænsningen' },
+    type: DERATE,
+    location: 'def',
+    severity: 'high',
+    faults: [
+      {
+        fmis: [31],
+        en: [
+          'Diluted or contaminated DEF has started a derate',
+          'Test the DEF with a refractometer, 32.5 % urea, and smell it for diesel.',
+          'If it is off, drain and rinse the tank and change the filter.',
+          'If it is right, check the doser for crystals and run the SCR test.',
+        ],
+        da: [
+          'Fortyndet eller forurenet AdBlue har udløst momentbegrænsning',
+          'Mål AdBlue med refraktometer, 32,5 % urea, og lugt efter diesel.',
+          'Er den forkert, så tøm og skyl tanken, og skift filteret.',
+          'Er den rigtig, så kontrollér dysen for krystaller, og kør SCR-testen.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[4096, 'NOx limit exceeded, DEF tank empty', 'NOx-grænse overskredet, tom AdBlue-tank']],
+    part: { en: 'the emission derate', da: 'emissionsbegrænsningen' },
+    type: DERATE,
+    location: 'def',
+    severity: 'high',
+    faults: [
+      {
+        fmis: [0, 31],
+        en: [
+          'The DEF tank has run empty',
+          'Fill the tank and leave the ignition on for a minute.',
+          'If the gauge stays at empty, check for ice and a stuck float.',
+          'Confirm that the pump builds pressure again.',
+        ],
+        da: [
+          'AdBlue-tanken er kørt tom',
+          'Fyld tanken, og lad tændingen stå på i et minut.',
+          'Viser måleren stadig tom, så se efter is og en svømmer, der hænger.',
+          'Bekræft, at pumpen bygger tryk op igen.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [4095, 'NOx limit exceeded, dosing interrupted', 'NOx-grænse overskredet, dosering afbrudt'],
+      [5840, 'DEF dosing fault', 'Fejl i AdBlue-dosering'],
+      [4225, 'NOx control system fault', 'Fejl i NOx-reguleringen'],
+      [5842, 'SCR monitoring fault', 'Fejl i SCR-overvågning'],
+    ],
+    part: { en: 'the emission derate', da: 'emissionsbegrænsningen' },
+    type: DERATE,
+    location: 'def',
+    severity: 'high',
+    faults: [
+      {
+        en: [
+          'A failed or unplugged SCR part has stopped dosing or its monitoring',
+          'Read all codes: the one for the pump, doser or a sensor is the real fault.',
+          'Check aftertreatment fuses and that every plug is connected.',
+          'Run the DEF pressure and dosing tests after the repair.',
+        ],
+        da: [
+          'En defekt eller frakoblet SCR-del har stoppet dosering eller overvågning',
+          'Udlæs alle koder: koden for pumpe, dyse eller føler er den egentlige fejl.',
+          'Kontrollér efterbehandlingens sikringer, og at alle stik er sat i.',
+          'Kør AdBlue-tryktest og doseringstest efter reparationen.',
         ],
       },
     ],

@@ -1,0 +1,741 @@
+import { MONITOR } from '../componentTypes/electronics';
+import { ACTUATOR, INJECTOR } from '../componentTypes/outputs';
+import {
+  ANALOG_SENSOR,
+  LEVEL_SENSOR,
+  POSITION_SENSOR,
+  PRESSURE_SENSOR,
+  TEMPERATURE_SENSOR,
+} from '../componentTypes/sensors';
+import { ABOVE_NORMAL, BELOW_NORMAL, CIRCUIT, DRIFTED, ERRATIC, OUT_OF_RANGE } from '../failureModes';
+import type { Component } from '../types';
+
+export const FUEL: readonly Component[] = [
+  {
+    names: [
+      [94, 'Fuel supply pressure', 'Brændstoffødetryk'],
+      [5579, 'Fuel pressure after filter', 'Brændstoftryk efter filter'],
+    ],
+    part: { en: 'the fuel supply pressure sensor', da: 'fødetrykføleren' },
+    type: PRESSURE_SENSOR,
+    location: 'engine',
+    severity: 'medium',
+    fmisBySeverity: { high: [...OUT_OF_RANGE, 13] },
+    faults: [
+      {
+        fmis: BELOW_NORMAL,
+        en: [
+          'A blocked fuel filter or air in the supply',
+          'Check fuel level, drain the water separator and look for wax in frost.',
+          'Change the filters and bleed the system.',
+          'Check the suction side for air with a clear hose, then measure the supply pump’s pressure.',
+        ],
+        da: [
+          'Stoppet brændstoffilter eller luft i tilførslen',
+          'Kontrollér brændstofstanden, dræn vandudskilleren, og se efter paraffin i frostvejr.',
+          'Skift filtrene, og udluft anlægget.',
+          'Kontrollér sugesiden for luft med en klar slange, og mål fødepumpens tryk.',
+        ],
+      },
+      {
+        fmis: ABOVE_NORMAL,
+        en: [
+          'A blocked return line or a stuck fuel pressure regulator',
+          'Stop the engine and look for leaks at the filter housing.',
+          'Check the return line for kinks, and the filter after the sensor for blockage.',
+          'Confirm with a gauge, then inspect the overflow valve.',
+        ],
+        da: [
+          'Stoppet returledning eller hængende brændstoftrykregulator',
+          'Stop motoren, og se efter lækager ved filterhuset.',
+          'Kontrollér returledningen for knæk og filteret efter føleren for tilstopning.',
+          'Bekræft med manometer, og efterse derefter overstrømsventilen.',
+        ],
+      },
+      {
+        fmis: [13],
+        en: [
+          'The fuel pressure is outside the range that the control unit expects',
+          'Change the fuel filters if due, and bleed the system.',
+          'Compare the live value with a gauge at idle and under load.',
+          'If they differ, check the sensor’s part number and 5 V supply.',
+        ],
+        da: [
+          'Brændstoftrykket ligger uden for det, styreenheden forventer',
+          'Skift brændstoffiltrene, hvis det er tid, og udluft anlægget.',
+          'Sammenlign livedata med et manometer i tomgang og under belastning.',
+          'Er de uenige, så kontrollér følerens varenummer og 5 V-forsyning.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [95, 'Fuel filter restriction', 'Trykfald over brændstoffilter'],
+      [16, 'Fuel pre-filter restriction', 'Trykfald over brændstofforfilter'],
+    ],
+    part: { en: 'the fuel filter pressure sensor', da: 'brændstoffilterets trykføler' },
+    type: PRESSURE_SENSOR,
+    location: 'engine',
+    severity: 'low',
+    fmisBySeverity: { high: [0], medium: [15, 16] },
+    faults: [
+      {
+        fmis: ABOVE_NORMAL,
+        en: [
+          'A blocked fuel filter',
+          'Drain the water separator and change the filters.',
+          'Cut the old one open: black slime means diesel bug, wax means summer fuel.',
+        ],
+        da: [
+          'Tilstoppet brændstoffilter',
+          'Dræn vandudskilleren, og skift filtrene.',
+          'Skær det gamle op: sort slim betyder dieselpest, paraffin betyder sommerdiesel.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [157, 'Fuel rail pressure', 'Railtryk'],
+      [1349, 'Fuel rail 2 pressure', 'Railtryk 2'],
+      [156, 'Timing rail pressure', 'Tryk i timing-rail'],
+    ],
+    part: { en: 'the rail pressure sensor', da: 'railtrykføleren' },
+    type: ANALOG_SENSOR,
+    location: 'engine',
+    severity: 'medium',
+    fmisBySeverity: { critical: [0], high: [1, 15, 16, 17, 18] },
+    faults: [
+      {
+        fmis: BELOW_NORMAL,
+        en: [
+          'The high-pressure pump is starved, or fuel is leaking back',
+          'Look for leaks. Never feel for them or loosen a pipe under pressure.',
+          'Change the fuel filters, and check supply pressure and air in the fuel.',
+          'Measure the return flow from the relief valve and each injector.',
+          'Test the metering valve before suspecting the pump.',
+        ],
+        da: [
+          'Højtrykspumpen mangler brændstof, eller der løber for meget retur',
+          'Se efter lækager. Mærk aldrig efter dem, og løsn aldrig et rør under tryk.',
+          'Skift brændstoffiltrene, og kontrollér fødetryk og luft i brændstoffet.',
+          'Mål returmængden fra overtryksventilen og hver injektor.',
+          'Test mængdeventilen, før pumpen mistænkes.',
+        ],
+      },
+      {
+        fmis: ABOVE_NORMAL,
+        en: [
+          'The pump’s metering valve is sticking open',
+          'Stop the engine. Never loosen a pipe under pressure.',
+          'Check the metering valve’s plug: most pumps deliver fully without current.',
+          'Check the return line for kinks and the supply for air.',
+          'Compare requested and actual pressure, then replace the valve if it overshoots.',
+        ],
+        da: [
+          'Pumpens mængdeventil hænger åben',
+          'Stop motoren. Løsn aldrig et rør under tryk.',
+          'Kontrollér mængdeventilens stik: de fleste pumper giver fuld mængde uden strøm.',
+          'Kontrollér returledningen for knæk og tilførslen for luft.',
+          'Sammenlign ønsket og faktisk tryk, og skift ventilen, hvis trykket skyder over.',
+        ],
+      },
+      {
+        fmis: [...ERRATIC, ...DRIFTED],
+        en: [
+          'Air in the fuel or a drifting rail pressure sensor',
+          'Some minutes after shutdown, the reading should be near zero.',
+          '{inspection}',
+          'Check the supply for air with a clear hose. Never loosen a pipe under pressure.',
+        ],
+        da: [
+          'Luft i brændstoffet eller en railtrykføler, der måler skævt',
+          'Nogle minutter efter motorstop skal værdien være tæt på nul.',
+          '{inspection}',
+          'Kontrollér tilførslen for luft med en klar slange. Løsn aldrig et rør under tryk.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [5585, 'Rail pressure while cranking', 'Railtryk under start'],
+      [6653, 'Rail pressure at cold start', 'Railtryk ved koldstart'],
+    ],
+    part: { en: 'the rail pressure', da: 'railtrykket' },
+    type: MONITOR,
+    location: 'engine',
+    severity: 'high',
+    faults: [
+      {
+        fmis: BELOW_NORMAL,
+        en: [
+          'Air in the fuel or return leakage keeps the rail pressure too low to start',
+          'Check fuel level, batteries and cranking speed.',
+          'Prime with the hand pump: if it then starts, look for an air leak on the suction side.',
+          'Measure return flow from injectors and relief valve. Never loosen a pipe under pressure.',
+        ],
+        da: [
+          'Luft i brændstoffet eller returlækage giver for lavt railtryk til start',
+          'Kontrollér brændstofstand, batterier og startomdrejninger.',
+          'Pump op med håndpumpen: starter den så, skal du lede efter falsk luft på sugesiden.',
+          'Mål returmængden fra injektorer og overtryksventil. Løsn aldrig et rør under tryk.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [5571, 'Rail pressure relief valve', 'Overtryksventil på rail'],
+      [5442, 'Injection pressure, several cylinders', 'Indsprøjtningstryk, flere cylindre'],
+    ],
+    part: { en: 'the rail pressure', da: 'railtrykket' },
+    type: MONITOR,
+    location: 'engine',
+    severity: 'high',
+    faults: [
+      {
+        en: [
+          'Unstable rail pressure, often with the relief valve opening',
+          'Check fuel filters and air in the supply. Never loosen a pipe under pressure.',
+          'Compare requested and actual rail pressure, and check the metering valve’s plug.',
+          'Check for return flow from the relief valve: at idle there should be next to none.',
+        ],
+        da: [
+          'Ustabilt railtryk, ofte så overtryksventilen åbner',
+          'Kontrollér brændstoffiltre og luft i tilførslen. Løsn aldrig et rør under tryk.',
+          'Sammenlign ønsket og faktisk railtryk, og kontrollér mængdeventilens stik.',
+          'Kontrollér returen fra overtryksventilen: i tomgang skal der stort set intet komme.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[1239, 'Fuel leak', 'Brændstoflækage']],
+    part: { en: 'the fuel system', da: 'brændstofanlægget' },
+    type: MONITOR,
+    location: 'engine',
+    severity: 'high',
+    faults: [
+      {
+        en: [
+          'Fuel is leaking from the high-pressure system',
+          'Stop the engine and look for wet pipes and unions. Never feel for a leak by hand.',
+          'Check the engine oil for diesel.',
+          'With nothing visible, measure return flow from injectors and relief valve.',
+        ],
+        da: [
+          'Der lækker brændstof fra højtrykssystemet',
+          'Stop motoren, og se efter våde rør og forskruninger. Mærk aldrig efter med hånden.',
+          'Kontrollér motorolien for diesel.',
+          'Er der intet at se, så mål returmængden fra injektorer og overtryksventil.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [97, 'Water in fuel', 'Vand i brændstof'],
+      [6301, 'Water in fuel, sensor 2', 'Vand i brændstof, føler 2'],
+    ],
+    part: { en: 'the water-in-fuel sensor', da: 'vandføleren i brændstoffilteret' },
+    type: LEVEL_SENSOR,
+    location: 'chassis',
+    severity: 'low',
+    fmisBySeverity: { high: [...ABOVE_NORMAL, 31] },
+    faults: [
+      {
+        fmis: [...ABOVE_NORMAL, 31],
+        en: [
+          'Water has collected in the fuel filter',
+          'Stop and drain the water separator into a glass until clean diesel runs.',
+          'If water returns, drain the tank’s bottom and check filler cap and storage tank.',
+          'If there was no water, clean the sensor’s pins and plug.',
+        ],
+        da: [
+          'Der har samlet sig vand i brændstoffilteret',
+          'Stands, og dræn vandudskilleren i et glas, til der kommer ren diesel.',
+          'Kommer der vand igen, så dræn tankens bund, og kontrollér tankdæksel og lagertank.',
+          'Var der intet vand, så rens følerens ben og stik.',
+        ],
+      },
+      {
+        fmis: [3],
+        en: [
+          'The plug under the water separator is off or corroded',
+          'Drain the separator, since the warning is out of action.',
+          'Check that the plug was refitted after the last filter change.',
+          'Look for a wire broken at the plug, then try another sensor.',
+        ],
+        da: [
+          'Stikket under vandudskilleren er faldet af eller irret',
+          'Dræn vandudskilleren, da advarslen ikke virker.',
+          'Kontrollér, at stikket blev sat på efter sidste filterskift.',
+          'Se efter en knækket ledning ved stikket, og prøv derefter en anden føler.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [96, 'Fuel level', 'Brændstofstand'],
+      [38, 'Fuel level, tank 2', 'Brændstofstand, tank 2'],
+      [829, 'Fuel level sensor, left', 'Tankmåler, venstre'],
+      [830, 'Fuel level sensor, right', 'Tankmåler, højre'],
+    ],
+    part: { en: 'the fuel tank sender', da: 'tankmåleren' },
+    type: LEVEL_SENSOR,
+    location: 'chassis',
+    severity: 'low',
+    faults: [
+      {
+        fmis: [3],
+        en: [
+          'A broken wire or worn track at the fuel tank sender',
+          'Dip the tank, since the gauge cannot be trusted.',
+          'Check the plug and ground wire on top of the tank.',
+          'Measure the sender’s resistance through the float’s travel: it must have no gaps.',
+        ],
+        da: [
+          'Knækket ledning eller slidt modstandsbane ved tankmåleren',
+          'Pejl tanken, da måleren ikke er til at stole på.',
+          'Kontrollér stik og stelledning oven på tanken.',
+          'Mål tankmålerens modstand gennem hele svømmerens vandring: der må ikke være udfald.',
+        ],
+      },
+      {
+        fmis: BELOW_NORMAL,
+        en: [
+          'The fuel tank is nearly empty',
+          'Dip the tank and refuel before the system draws air.',
+          'With twin tanks, check that the balance line and vents are open.',
+        ],
+        da: [
+          'Brændstoftanken er næsten tom',
+          'Pejl tanken, og tank op, før anlægget suger luft.',
+          'Kontrollér ved to tanke, at forbindelsesrør og udluftninger er åbne.',
+        ],
+      },
+      {
+        fmis: [9],
+        en: [
+          'The unit that reads the fuel sender is not sending the level',
+          'See whether the gauge and other instruments work.',
+          'Read the codes of the instrument cluster or body controller, and check its fuse.',
+        ],
+        da: [
+          'Den enhed, der aflæser tankmåleren, sender ikke brændstofstanden',
+          'Se, om brændstofmåleren og de andre instrumenter virker.',
+          'Udlæs koder i kombiinstrument eller chassismodul, og kontrollér sikringen.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[174, 'Fuel temperature', 'Brændstoftemperatur']],
+    part: { en: 'the fuel temperature sensor', da: 'brændstoftemperaturføleren' },
+    type: TEMPERATURE_SENSOR,
+    location: 'engine',
+    severity: 'low',
+    fmisBySeverity: { high: [0], medium: [15, 16] },
+    faults: [
+      {
+        fmis: ABOVE_NORMAL,
+        en: [
+          'Hot return fuel is heating a low tank',
+          'Fill the tank and clean the fuel cooler.',
+          'Check that the fuel heater switches off, then measure injector return flow.',
+        ],
+        da: [
+          'Varmt returbrændstof opvarmer en næsten tom tank',
+          'Fyld tanken, og rens brændstofkøleren.',
+          'Kontrollér, at brændstofvarmeren slår fra, og mål injektorernes returmængde.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [651, 'Injector, cylinder 1', 'Injektor, cylinder 1'],
+      [652, 'Injector, cylinder 2', 'Injektor, cylinder 2'],
+      [653, 'Injector, cylinder 3', 'Injektor, cylinder 3'],
+      [654, 'Injector, cylinder 4', 'Injektor, cylinder 4'],
+      [655, 'Injector, cylinder 5', 'Injektor, cylinder 5'],
+      [656, 'Injector, cylinder 6', 'Injektor, cylinder 6'],
+      [657, 'Injector, cylinder 7', 'Injektor, cylinder 7'],
+      [658, 'Injector, cylinder 8', 'Injektor, cylinder 8'],
+      [659, 'Injector, cylinder 9', 'Injektor, cylinder 9'],
+      [660, 'Injector, cylinder 10', 'Injektor, cylinder 10'],
+      [661, 'Injector, cylinder 11', 'Injektor, cylinder 11'],
+      [662, 'Injector, cylinder 12', 'Injektor, cylinder 12'],
+      [663, 'Injector, cylinder 13', 'Injektor, cylinder 13'],
+      [664, 'Injector, cylinder 14', 'Injektor, cylinder 14'],
+      [665, 'Injector, cylinder 15', 'Injektor, cylinder 15'],
+      [666, 'Injector, cylinder 16', 'Injektor, cylinder 16'],
+      [3663, 'Injector, cylinder 5, second actuator', 'Injektor, cylinder 5, anden aktuator'],
+    ],
+    part: { en: 'the injector', da: 'injektoren' },
+    type: INJECTOR,
+    location: 'engine',
+    severity: 'medium',
+    faults: [
+      {
+        fmis: [7],
+        en: [
+          'The injector is sticking or delivering the wrong amount',
+          'Run a cylinder cut-out test and read the correction values.',
+          'Measure its return flow against the others. Never loosen a pipe under pressure.',
+          'Check valve clearance and compression before replacing it, and enter the new trim code.',
+        ],
+        da: [
+          'Injektoren hænger eller leverer forkert mængde',
+          'Kør en cylinderfrakoblingstest, og aflæs korrektionsværdierne.',
+          'Mål returmængden mod de andres. Løsn aldrig et rør under tryk.',
+          'Kontrollér ventilspillerum og kompression før udskiftning, og indtast den nye kalibreringskode.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [2797, 'Injector group 1', 'Injektorgruppe 1'],
+      [2798, 'Injector group 2', 'Injektorgruppe 2'],
+    ],
+    part: { en: 'the injector group', da: 'injektorgruppen' },
+    type: INJECTOR,
+    location: 'engine',
+    severity: 'high',
+    faults: [
+      {
+        fmis: CIRCUIT,
+        en: [
+          'One shorted injector or wire is shutting down its whole group',
+          'Switch off the ignition first: injectors run on dangerous voltage.',
+          'Look for chafed wires under the valve cover.',
+          'Measure each injector in the group to ground and compare their resistances.',
+        ],
+        da: [
+          'Én kortsluttet injektor eller ledning lukker hele gruppen ned',
+          'Slå først tændingen fra: injektorer arbejder med farlig spænding.',
+          'Se efter gnavede ledninger under ventildækslet.',
+          'Mål hver injektor i gruppen til stel, og sammenlign modstandene.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [1323, 'Misfire, cylinder 1', 'Udsætter, cylinder 1'],
+      [1324, 'Misfire, cylinder 2', 'Udsætter, cylinder 2'],
+      [1325, 'Misfire, cylinder 3', 'Udsætter, cylinder 3'],
+      [1326, 'Misfire, cylinder 4', 'Udsætter, cylinder 4'],
+      [1327, 'Misfire, cylinder 5', 'Udsætter, cylinder 5'],
+      [1328, 'Misfire, cylinder 6', 'Udsætter, cylinder 6'],
+    ],
+    part: { en: 'the combustion', da: 'forbrændingen' },
+    type: MONITOR,
+    location: 'engine',
+    severity: 'medium',
+    faults: [
+      {
+        en: [
+          'A weak injector or low compression on this cylinder',
+          'Confirm with a cylinder cut-out test.',
+          'Run a relative compression test and check valve clearance.',
+          'Swap the injector, or coil and plug on a gas engine, and see whether the misfire follows.',
+        ],
+        da: [
+          'Svag injektor eller lav kompression på denne cylinder',
+          'Bekræft med en cylinderfrakoblingstest.',
+          'Kør en relativ kompressionstest, og kontrollér ventilspillerum.',
+          'Flyt injektoren, eller spole og tændrør på en gasmotor, og se, om udsætteren følger med.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [1322, 'Misfire, several cylinders', 'Udsætter på flere cylindre'],
+      [5357, 'Injection quantity, several cylinders', 'Indsprøjtningsmængde, flere cylindre'],
+      [5395, 'Idle fuel quantity', 'Brændstofmængde i tomgang'],
+    ],
+    part: { en: 'the combustion', da: 'forbrændingen' },
+    type: MONITOR,
+    location: 'engine',
+    severity: 'medium',
+    faults: [
+      {
+        en: [
+          'Air, poor fuel or worn injectors upset the fuelling',
+          'Take a fuel sample and check the filters and for air in the supply.',
+          'Check the injectors’ trim codes and correction values with the engine warm and unloaded.',
+          'Run the cut-out and return flow tests.',
+        ],
+        da: [
+          'Luft, dårligt brændstof eller slidte injektorer forstyrrer indsprøjtningen',
+          'Tag en brændstofprøve, og kontrollér filtre og luft i tilførslen.',
+          'Kontrollér injektorernes kalibreringskoder og korrektionsværdier med varm, ubelastet motor.',
+          'Kør frakoblingstest og returmængdetest.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [1347, 'High-pressure pump valve 1', 'Ventil 1 på højtrykspumpe'],
+      [1348, 'High-pressure pump valve 2', 'Ventil 2 på højtrykspumpe'],
+      [633, 'Fuel metering actuator', 'Mængdeventil til brændstof'],
+    ],
+    part: { en: 'the fuel metering valve', da: 'mængdeventilen' },
+    type: ACTUATOR,
+    location: 'engine',
+    severity: 'high',
+    faults: [
+      {
+        fmis: [7],
+        en: [
+          'Dirt or wear is making the fuel metering valve stick',
+          'Check the fuel filters and supply pressure.',
+          'Compare requested and actual rail pressure at idle: it should not hunt.',
+          'With the pressure released, remove the valve. Metal particles mean that the pump is failing.',
+        ],
+        da: [
+          'Snavs eller slid får mængdeventilen til at hænge',
+          'Kontrollér brændstoffiltre og fødetryk.',
+          'Sammenlign ønsket og faktisk railtryk i tomgang: det må ikke pendle.',
+          'Afmontér ventilen med trykket taget af. Metalspåner betyder, at pumpen er ved at svigte.',
+        ],
+      },
+      {
+        fmis: [3],
+        en: [
+          'The circuit to the valve on the high-pressure pump is open',
+          'Avoid running the engine: the pump may go to full pressure.',
+          'Check the plug on the pump for loose pins and wires broken by vibration.',
+          'Measure the coil and both wires to the control unit.',
+        ],
+        da: [
+          'Kredsløbet til ventilen på højtrykspumpen er afbrudt',
+          'Undgå at lade motoren gå: pumpen kan gå på fuldt tryk.',
+          'Kontrollér stikket på pumpen for løse ben og ledninger, der er rystet over.',
+          'Mål spolen og begge ledninger til styreenheden.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[632, 'Fuel shutoff valve', 'Brændstofstopventil']],
+    part: { en: 'the fuel shutoff valve', da: 'brændstofstopventilen' },
+    type: ACTUATOR,
+    location: 'engine',
+    severity: 'high',
+    faults: [
+      {
+        en: [
+          'The fuel shutoff valve is stuck',
+          'Make sure that the engine can be stopped another way before starting it.',
+          'Listen for a click at ignition on and off, and measure its voltage while cranking.',
+          'Inspect plunger and seat for dirt.',
+        ],
+        da: [
+          'Brændstofstopventilen hænger',
+          'Sørg for, at motoren kan stoppes på anden måde, før den startes.',
+          'Lyt efter et klik ved tænding til og fra, og mål spændingen under start.',
+          'Efterse stempel og sæde for snavs.',
+        ],
+      },
+      {
+        fmis: [4],
+        en: [
+          'The shutoff valve’s feed is shorted, so the engine may stall or not start',
+          'Check that the terminal on the valve is tight and clear of metal.',
+          'Remove any extra equipment wired to that terminal.',
+          'Measure the coil, and the feed wire to ground.',
+        ],
+        da: [
+          'Stopventilens forsyning er kortsluttet, så motoren kan gå i stå eller ikke starte',
+          'Kontrollér, at klemmen på ventilen er fast og fri af metal.',
+          'Fjern ekstraudstyr, der er koblet på den klemme.',
+          'Mål spolen, og mål forsyningsledningen til stel.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[638, 'Fuel rack actuator', 'Aktuator til reguleringsstang']],
+    part: { en: 'the fuel rack actuator', da: 'reguleringsstangens aktuator' },
+    type: ACTUATOR,
+    location: 'engine',
+    severity: 'critical',
+    faults: [
+      {
+        fmis: [7],
+        en: [
+          'The injection pump’s rack is sticking, so the engine can run away',
+          'Do not start without a way to shut off air or fuel.',
+          'Compare requested and actual rack position with the engine stopped.',
+          'Check that the rack slides freely. If not, send the pump to a diesel shop.',
+        ],
+        da: [
+          'Indsprøjtningspumpens reguleringsstang hænger, så motoren kan løbe løbsk',
+          'Start ikke uden mulighed for at lukke for luft eller brændstof.',
+          'Sammenlign ønsket og faktisk stangposition med standset motor.',
+          'Kontrollér, at stangen glider frit. Ellers skal pumpen på dieselværksted.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [733, 'Fuel rack position sensor', 'Positionsføler på reguleringsstang'],
+      [1210, 'Fuel rack position', 'Reguleringsstangens position'],
+    ],
+    part: { en: 'the rack position sensor', da: 'reguleringsstangens positionsføler' },
+    type: POSITION_SENSOR,
+    location: 'engine',
+    severity: 'high',
+    faults: [
+      {
+        fmis: [7],
+        en: [
+          'The fuel rack does not reach its commanded position',
+          'Do not start without a way to shut off air or fuel.',
+          'Check the pump’s plug, and that the rack slides freely from stop to full.',
+        ],
+        da: [
+          'Reguleringsstangen når ikke den ønskede position',
+          'Start ikke uden mulighed for at lukke for luft eller brændstof.',
+          'Kontrollér pumpens stik, og at stangen glider frit fra stop til fuld.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[635, 'Injection timing actuator', 'Sprøjteforstiller']],
+    part: { en: 'the injection timing actuator', da: 'sprøjteforstilleren' },
+    type: ACTUATOR,
+    location: 'engine',
+    severity: 'medium',
+    faults: [
+      {
+        en: [
+          'Low pump pressure or a sticking piston keeps the timing off target',
+          'Check the fuel filter and supply pressure.',
+          'Compare requested and actual timing, then check the pump’s static timing.',
+        ],
+        da: [
+          'Lavt pumpetryk eller et hængende stempel giver forkert indsprøjtningstidspunkt',
+          'Kontrollér brændstoffilter og fødetryk.',
+          'Sammenlign ønsket og faktisk tidspunkt, og kontrollér pumpens grundindstilling.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[1075, 'Electric lift pump', 'Elektrisk fødepumpe']],
+    part: { en: 'the electric lift pump', da: 'den elektriske fødepumpe' },
+    type: ACTUATOR,
+    location: 'chassis',
+    severity: 'medium',
+    faults: [
+      {
+        en: [
+          'The lift pump is worn or its inlet is blocked',
+          'Listen for the pump at ignition on.',
+          'Check the pre-filter, then measure the pump’s pressure and voltage under load.',
+        ],
+        da: [
+          'Fødepumpen er slidt, eller indløbet er stoppet',
+          'Lyt efter pumpen, når tændingen slås til.',
+          'Kontrollér forfilteret, og mål pumpens tryk og spænding under belastning.',
+        ],
+      },
+      {
+        fmis: [3],
+        en: [
+          'The lift pump’s circuit is open, so the engine primes slowly',
+          'Listen for the pump at ignition on, and check its fuse and plug.',
+          'Measure voltage at the pump while it is commanded on.',
+          'With voltage and ground present but no sound, replace the pump.',
+        ],
+        da: [
+          'Fødepumpens kredsløb er afbrudt, så motoren er længe om at få brændstof',
+          'Lyt efter pumpen ved tænding, og kontrollér sikring og stik.',
+          'Mål spændingen ved pumpen, mens den er aktiveret.',
+          'Er der spænding og stel, men ingen lyd, så skift pumpen.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[1657, 'Injector needle lift sensor', 'Nåleløftføler']],
+    part: { en: 'the needle lift sensor', da: 'nåleløftføleren' },
+    type: ANALOG_SENSOR,
+    location: 'engine',
+    severity: 'medium',
+    faults: [
+      {
+        en: [
+          'The sensing injector gives no clean start-of-injection signal',
+          'Check the fuel filter and bleed the system.',
+          'Measure the sensor’s coil, then have the injector’s opening pressure tested.',
+        ],
+        da: [
+          'Følerdysen giver ikke et rent signal for indsprøjtningsstart',
+          'Kontrollér brændstoffilteret, og udluft anlægget.',
+          'Mål følerens spole, og få dysens åbningstryk testet.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[679, 'Injection control pressure regulator', 'Regulator for styreolietryk']],
+    part: { en: 'the injection pressure regulator', da: 'indsprøjtningstrykregulatoren' },
+    type: ACTUATOR,
+    location: 'engine',
+    severity: 'medium',
+    faults: [
+      {
+        en: [
+          'Low or foaming engine oil, or a sticking pressure regulator',
+          'Check the engine oil’s level and age.',
+          'Compare requested and actual control pressure, then inspect the regulator’s screen and O-rings.',
+        ],
+        da: [
+          'For lidt eller skummende motorolie eller en hængende trykregulator',
+          'Kontrollér motoroliens stand og alder.',
+          'Sammenlign ønsket og faktisk styretryk, og efterse regulatorens si og O-ringe.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [1442, 'Fuel valve 1 position', 'Position for brændstofventil 1'],
+      [1443, 'Fuel valve 2 position', 'Position for brændstofventil 2'],
+      [5380, 'Fuel valve 1', 'Brændstofventil 1'],
+    ],
+    part: { en: 'the gas control valve', da: 'gasreguleringsventilen' },
+    type: ACTUATOR,
+    location: 'engine',
+    severity: 'medium',
+    fmisBySeverity: { high: [7] },
+    faults: [
+      {
+        en: [
+          'The gas control valve is sticking or has the wrong supply pressure',
+          'Ventilate and check for gas leaks before other work.',
+          'Check the gas filter and regulator pressure.',
+          'Compare the valve’s requested and actual position.',
+        ],
+        da: [
+          'Gasreguleringsventilen hænger eller får forkert forsyningstryk',
+          'Luft ud, og kontrollér for gaslækager før andet arbejde.',
+          'Kontrollér gasfilter og regulatortryk.',
+          'Sammenlign ventilens ønskede og faktiske position.',
+        ],
+      },
+    ],
+  },
+];
