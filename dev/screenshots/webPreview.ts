@@ -12,9 +12,9 @@ export async function startWebPreview(portOffset: number): Promise<string> {
   const outputDirectory = resolveFromRoot(`dev/dist/${portOffset}`);
   const exitCode = await runCommand(
     'expo',
-    ['export', 'dev', '--platform=web', '--no-minify', '--max-workers=2', `--output-dir=${outputDirectory}`],
+    ['export', '--platform=web', '--no-minify', '--max-workers=2', `--output-dir=${outputDirectory}`],
     { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_PORT_OFFSET: String(portOffset) },
-    { isQuiet: true },
+    { workingDirectory: resolveFromRoot('dev'), isQuiet: true },
   );
   if (exitCode !== 0) throw new Error(`expo export failed with exit code ${exitCode}.`);
 
