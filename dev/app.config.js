@@ -1,7 +1,6 @@
-const path = require('node:path');
 const { expo: releaseConfig } = require('../app.json');
 
-// Config plugins are left out: they shape the native build, which is made from the repository root.
+// Icons and config plugins are left out: they shape the native build, which is made from the repository root.
 module.exports = {
   name: releaseConfig.name,
   slug: releaseConfig.slug,
@@ -9,7 +8,6 @@ module.exports = {
   scheme: releaseConfig.scheme,
   orientation: releaseConfig.orientation,
   userInterfaceStyle: releaseConfig.userInterfaceStyle,
-  icon: path.posix.join('..', releaseConfig.icon),
   platforms: [...releaseConfig.platforms, 'web'],
   ios: releaseConfig.ios,
   android: { package: releaseConfig.android.package },

@@ -57,6 +57,8 @@ runScript(async () => {
     {
       ...backend.environment,
       REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress ?? LOOPBACK_HOST,
+      // Metro cannot serve a lazy bundle for a module outside dev/, its server root.
+      EXPO_NO_METRO_LAZY: '1',
     },
   );
 });
