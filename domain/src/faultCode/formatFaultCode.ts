@@ -35,6 +35,7 @@ export function formatFaultCode(code: FaultCode): string {
  */
 export function getFaultCodeKey(code: FaultCode): string {
   const text = formatFaultCode(code).toLowerCase();
+  if (code.kind !== 'manufacturer') return text.replace(/ /g, '');
   if (OBD_CODE_PATTERN.test(text)) return text.replace(/[-:]/, '');
   return text
     .replace(/\d+/g, (digits) => digits.replace(/^0+(?=\d)/, ''))

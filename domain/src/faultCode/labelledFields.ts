@@ -27,7 +27,7 @@ const LABEL_SOURCES: readonly (readonly [FieldLabel, string])[] = [
   ['proprietary', 'ppid|psid|cid'],
 ];
 
-const LABEL_GAP = String.raw`(?: ?\((?:spn|fmi)\))?(?:[ -]?(?:codes?|koder?|number|nummer|no|nr|is|was|er|var|of|på)){0,2}[\s:=#."'*_|(\[-]{0,12}`;
+const LABEL_GAP = String.raw`(?:[ -]?(?:codes?|koder?|number|nummer|no|nr|is|was|er|var|of|på)){0,2}(?: ?\((?:spn|fmi))?\)?[\s:=#."'*_|(\[-]{0,12}`;
 /** Thousands separators are read only where the digits cannot be two SPNs. */
 const VALUE = String.raw`0x[0-9a-f]{1,6}|(?:[1-9][., ]|5[12]\d[., ])\d{3}(?= {1,3}fmi)|[1-9]\.\d{3}|\d{1,12}`;
 const NEXT_LABEL = '(?:spn|fmi|mid|pid|sid|ppid|psid|cid|oc)';
@@ -114,6 +114,8 @@ function readField(text: string, label: FieldLabel, firstValue: FieldValue): Lab
   return { label, values, start: firstValue.start, end: lastValue.end };
 }
 
+/** In "3226 SPN 2 FMI" each label follows its number. */
+const TRAILING_LABELS_PATTERN = /\d{2} ?spn \d{1,2} ?fmi(?![\s:=#.-]*\d)/i;
 /** In "SPN/FMI 651/5" the number belongs to both labels, which the pair reader handles. */
 const COMBINED_LABEL_PATTERN = /spn[\s/:.&,+-]{0,3}(?:and |og )?$/i;
 const UNIT_PATTERN = new RegExp(UNIT, 'iy');
@@ -140,7 +142,9 @@ export function findLabelledFields(text: string): LabelledField[] {
     };
     const isCombinedLabel =
       label === 'fmi' && COMBINED_LABEL_PATTERN.test(text.slice(Math.max(0, start - 10), start));
-    if (!isCombinedLabel && !isQuantity(text, value)) fields.push(readField(text, label, value));
+    const isTrailingLabel = TRAILING_LABELS_PATTERN.test(text.slice(Math.max(0, start - 3), value.end + 10));
+    if (!isCombinedLabel && !isTrailingLabel && !isQuantity(text, value))
+      fields.push(readField(text, label, value));
   }
   return fields;
 }

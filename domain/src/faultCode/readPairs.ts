@@ -38,7 +38,7 @@ const CONTEXT_PATTERNS: readonly (readonly [PairContext, RegExp])[] = [
   [
     'controller',
     new RegExp(
-      String.raw`${WORD_START}(?:ecu|tcu|ccu|hcu|scu|bcu|acu|icc|icu|pti|ptp|ptq|epc|sfa|ssu|tec|rpt|uic|vlc|bif|vcu)[ :]{0,3}$`,
+      String.raw`${WORD_START}(?<!(?:new|used|ny|brugt) )(?:ecu|tcu|ccu|hcu|scu|bcu|acu|icc|icu|pti|ptp|ptq|epc|sfa|ssu|tec|rpt|uic|vlc|bif|vcu)[ :]{0,3}$`,
       'i',
     ),
   ],
@@ -46,7 +46,7 @@ const CONTEXT_PATTERNS: readonly (readonly [PairContext, RegExp])[] = [
 ];
 const LIST_GAP_PATTERN = new RegExp(String.raw`^(?:${LIST_SEPARATOR}|[\s,/*•-]{1,6})$`, 'i');
 const OTHER_NUMBER_CONTEXT_PATTERN = new RegExp(
-  String.raw`(?:\d |(?:part|p/n|nr|no|number|nummer|varenr|order|ordre|invoice|faktura|filter|version|software|firmware|model|type|size|tyres?|tires?|dæk|page|side|section|afsnit|fig|figure|price|pris|costs?|koster|kr|dkk|eur|usd|ratio|blink code|flash code|blinkkode|between|mellem)${WORD_END}[\s.:#]{0,3}(?:(?:is|are|was|er|var) )?)$`,
+  String.raw`(?:\d |(?:part|p/n|nr|no|number|nummer|varenr|order|ordre|invoice|faktura|filter|version|software|firmware|model|type|size|tyres?|tires?|dæk|page|side|section|afsnit|fig|figure|price|pris|costs?|koster|kr|dkk|eur|usd|ratio|blink code|flash code|blinkkode|between|mellem|meter|odometer|hours|timer|timetæller|tæller|reading|km)${WORD_END}[\s.:#]{0,3}(?:(?:is|are|was|er|var) )?)$`,
   'i',
 );
 
@@ -57,6 +57,16 @@ function getTextBefore(text: string, { start }: TextSpan): string {
 function findContext(text: string, pair: Pair): PairContext {
   const textBefore = getTextBefore(text, pair);
   return CONTEXT_PATTERNS.find(([, pattern]) => pattern.test(textBefore))?.[0] ?? 'none';
+}
+
+/** Returns whether `pair` follows `previous` in one line, or both begin consecutive lines. */
+function isNextListItem(text: string, previous: Pair, pair: Pair): boolean {
+  if (previous.separator !== pair.separator) return false;
+  const gap = text.slice(previous.end, pair.start);
+  return (
+    LIST_GAP_PATTERN.test(gap) ||
+    (/\n[ *•-]*$/.test(getTextBefore(text, previous)) && /^[^\n]*\n[ *•-]*$/.test(gap))
+  );
 }
 
 /** An unpadded first number up to 31 is far more often a date, a time or a voltage. */
@@ -79,10 +89,9 @@ function isYear({ spnDigits }: Pair): boolean {
 
 function isCertain(pair: Pair, context: PairContext): boolean {
   if (context === 'standard') return true;
-  if (hasDeereFormat(pair) && /^0\d{5}$/.test(pair.spnDigits)) return true;
   if (context === 'controller') return hasDeereFormat(pair);
+  if (context === 'none') return hasDeereFormat(pair) && /^0\d{5}$/.test(pair.spnDigits);
   return (
-    context === 'codeWord' &&
     /[-/:._]/.test(pair.separator) &&
     !/fmi/i.test(pair.separator) &&
     !hasOwnNumberingFormat(pair) &&
@@ -115,7 +124,7 @@ function createFindings(
   const spn = Number(pair.spnDigits);
   const fmi = Number(pair.fmiDigits);
   if (context !== 'standard' && !hasPlausibleSpn(pair)) return [];
-  if (context === 'none' && !isCertain(pair, context) && !isLikelyCode(text, pair)) return [];
+  if (context === 'none' && !isLikelyCode(text, pair)) return [];
   if (context !== 'standard' && hasOwnNumbering()) return [createManufacturerMatch(text, pair)];
   return isCertain(pair, context)
     ? [createJ1939Finding(spn, fmi, pair)]
@@ -133,9 +142,7 @@ export function readPairs(text: string): Finding[] {
   for (const match of text.matchAll(PAIR_PATTERN)) {
     const [, spnDigits = '', separator = '', fmiDigits = ''] = match;
     const pair = { spnDigits, separator, fmiDigits, ...getMatchSpan(match) };
-    const continuesList =
-      previous?.pair.separator === separator &&
-      LIST_GAP_PATTERN.test(text.slice(previous.pair.end, pair.start));
+    const continuesList = previous && isNextListItem(text, previous.pair, pair);
     const context: PairContext =
       previous && continuesList && previous.context !== 'none' ? previous.context : findContext(text, pair);
     findings.push(...createFindings(text, pair, context, hasOwnNumbering));

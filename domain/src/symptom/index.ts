@@ -1,0 +1,2 @@
+export { findSymptomGuides } from './findSymptomGuides';
+export type { SymptomCause, SymptomGuide } from './types';

@@ -1,0 +1,196 @@
+import type { Localized } from '../../common/language';
+
+export const CONDITION_TERMS: Record<string, Localized<string>> = {
+  not: {
+    en: 'not, no, wont, cant, cannot, doesnt, dont, isnt, arent, didnt, wouldnt, never, nothing, refuses, unable, fails, failed, without, stopped',
+    da: 'ikke, ik, ikk, ingen, intet, ingenting, aldrig, nægter, uden, umulig, umuligt',
+  },
+  fault: {
+    en: 'fault, faulty, error, problem, issue, trouble, broken, fail, failure, malfunction, playing up, acting up, knackered, inop, inoperative, gone, packed up',
+    da: 'fejl, problem, defekt, i stykker, svigt, drille, bøvl, strejke, kaput, ude af drift, stået af, gået',
+  },
+  warning: {
+    en: 'warning, light, lamp, alarm, buzzer, beep, message, symbol, flash',
+    da: 'advarsel, lampe, lyser, alarm, summer, bipper, melding, blinker',
+  },
+  low: {
+    en: 'low, weak, poor, bad, lose, lost, loss, lack, drop, down on, reduced, little, barely, hardly, insufficient, zero',
+    da: 'lav, svag, dårlig, ringe, tabe, tab, miste, mangle, falde, nedsat, slap, sløj, næsten ikke',
+  },
+  high: {
+    en: 'high, rise, rose, climb, too much, excessive, increase, overfull, red, full',
+    da: 'høj, stige, steget, for meget, stor, rød, fuld, vokse',
+  },
+  pressure: { en: 'pressure, psi, bar', da: 'tryk' },
+  level: { en: 'level', da: 'niveau, stand, oliestand' },
+  temperature: { en: 'temperature, temp', da: 'temperatur, temp, grader' },
+  start: { en: 'start, fire up, fires up, restart', da: 'start, gå i gang, komme i gang, springe i gang' },
+  noStart: { en: 'nonstarter, non starter', da: 'startproblem, startvanskelighed' },
+  crank: {
+    en: 'crank, turn over, starter motor, spin over',
+    da: 'tørne, dreje rundt, køre rundt, startmotor, selvstarter, starteren',
+  },
+  click: { en: 'click', da: 'klik' },
+  dead: { en: 'dead, flat, blank, dark, drain, discharge', da: 'død, flad, afladet, aflade, dræne, mørk' },
+  hard: {
+    en: 'hard, difficult, heavy, stiff, struggle, reluctant, ages, tight',
+    da: 'svær, tung, stram, hård, træg, besvær, længe',
+  },
+  slow: {
+    en: 'slow, sluggish, lazy, takes long, forever, delay',
+    da: 'langsom, sløv, lang tid, forsinket, doven',
+  },
+  stall: {
+    en: 'stall, die, dies, dying, cut out, cut off, shut down, shut off, conk',
+    da: 'gå ud, gik ud, gå i stå, gik i stå, gået i stå, gået ud, motorstop, sætte ud, stopper pludselig, dør ud, motoren dør, den dør',
+  },
+  power: {
+    en: 'power, torque, performance, grunt, acceleration',
+    da: 'kraft, kræfter, trækkraft, effekt, ydelse, power',
+  },
+  limp: {
+    en: 'limp, derate, gutless, underpowered, no guts',
+    da: 'nødprogram, nødkørsel, nøddrift, kraftløs, momentbegrænsning',
+  },
+  hill: { en: 'hill, uphill, load, incline, slope, grade', da: 'bakke, læs, belastning, stigning' },
+  rough: {
+    en: 'rough, uneven, unevenly, lumpy, hunt, surge, erratic, unstable, irregular',
+    da: 'ujævn, urolig, ustabil, uregelmæssig, uren, skævt slidt',
+  },
+  misfire: {
+    en: 'misfire, missing on, splutter, sputter, cough',
+    da: 'fejltænding, udsætter, hoste, sætter ud på',
+  },
+  idle: { en: 'idle, tickover, tick over, rpm, rev, run', da: 'tomgang, omdrejning, gang' },
+  jerk: {
+    en: 'jerk, judder, snatch, grab, stutter, jolt, chatter, kangaroo',
+    da: 'ryk, hak, hug, nap, hoppe',
+  },
+  runaway: {
+    en: 'runaway, run away, revs by itself, revving on its own, overspeed',
+    da: 'løbsk, løbe løbsk',
+  },
+  noise: { en: 'noise, noisy, sound, loud, racket', da: 'støj, lyd, mislyd, larm' },
+  knock: {
+    en: 'knock, clunk, bang, rattle, tap, clatter, thump, tick, clonk',
+    da: 'banke, bankelyd, dunke, klonk, klapre, rasle, slå, tikke, skramle, smæld',
+  },
+  squeal: { en: 'squeal, squeak, screech, chirp', da: 'hvine, pibe, skrige, hyle, pive, knirke' },
+  whine: {
+    en: 'whine, whistle, howl, hum, drone, growl, rumble, siren, scream, groan',
+    da: 'hyle, fløjte, hvine, brumme, synge, rumle, knurre',
+  },
+  grind: {
+    en: 'grind, crunch, scrape, metal on metal, grate',
+    da: 'skrabe, knase, skratte, skurre, kradse, jern mod jern',
+  },
+  hiss: { en: 'hiss, blow', da: 'hvæse, suse, puste, fise, blæse ud' },
+  vibration: {
+    en: 'vibrate, vibration, shake, shudder, wobble, shimmy, pulsate, pulse',
+    da: 'vibrere, vibration, ryste, rystelse, sitre, slingre, kast, pulsere, dirre',
+  },
+  smoke: { en: 'smoke, smoky', da: 'røg, ryge, ose, os fra' },
+  steam: { en: 'steam', da: 'damp' },
+  black: { en: 'black, sooty', da: 'sort' },
+  white: { en: 'white, grey, gray', da: 'hvid, grå' },
+  blue: { en: 'blue, bluish', da: 'blå, blålig' },
+  smell: { en: 'smell, smelt, stink, odour, odor, fumes, reek', da: 'lugt, stinke, stank' },
+  burnt: {
+    en: 'burning, burnt, burned, melt, scorch, spark',
+    da: 'brændt, sveden, svedet, smelte, branket, gnist',
+  },
+  fire: { en: 'fire, flame, ablaze, on fire', da: 'brand, ild, flamme, brænder, ildløs' },
+  leak: {
+    en: 'leak, leakage, leaky, drip, weep, seep, puddle, pour, piss, squirt, spraying, burst, wet, escape',
+    da: 'læk, lækage, utæt, utæthed, dryp, sive, svede, pisse, sprøjter, løbe ud, fosse, sprunget, våd, pyt, spild',
+  },
+  consume: {
+    en: 'consume, consumption, use, drink, thirsty, economy, mpg, burns, eat, top up, topping up, disappear',
+    da: 'forbrug, bruge, drikke, sluge, æde, tørstig, efterfylde, forsvinde, økonomi',
+  },
+  hot: { en: 'hot, warm, heat, glow', da: 'varm, varme, glohed, brandvarm, gloende, hed' },
+  overheat: {
+    en: 'overheat, over heat, boil, run hot',
+    da: 'overophede, overophedning, koge, løbe varm, for varm',
+  },
+  cold: { en: 'cold, cool, winter, morning, lukewarm', da: 'kold, kulde, køle, vinter, morgen, lunken' },
+  frost: {
+    en: 'frost, freeze, frozen, froze, wax, gel, gelled, ice, minus',
+    da: 'frost, fryse, frosset, frossen, paraffin, frostvejr, minusgrader',
+  },
+  water: { en: 'water, moisture, condensation', da: 'vand, fugt, kondens' },
+  milky: {
+    en: 'milky, mayo, mayonnaise, emulsion, creamy, sludge',
+    da: 'mælket, mælkehvid, mayonnaise, emulsion',
+  },
+  bubble: {
+    en: 'bubble, foam, froth, pressurise, pressurize, overflow, cavitate, cavitation',
+    da: 'boble, skum, overtryk, kavitation',
+  },
+  crystal: {
+    en: 'crystal, crystallised, crystallized, crust, deposit',
+    da: 'krystal, krystallisering, aflejring',
+  },
+  blocked: { en: 'blocked, clog, plugged, choked', da: 'stoppet, tilstoppet, blokeret, stoppe til' },
+  empty: {
+    en: 'ran out, run out, ran dry, run dry, empty, bleed, prime, airlock',
+    da: 'løbet tør, kørt tør, løb tør, tom, udlufte',
+  },
+  frequent: {
+    en: 'often, frequent, constant, always, all the time, keep, continuous, every',
+    da: 'ofte, tit, hyppig, konstant, altid, hele tiden, blive ved, hver',
+  },
+  stuck: {
+    en: 'stuck, stick on, sticking, sticks, seize, jam, bind, drag, lock, locked on',
+    da: 'fast, sidde fast, hænge, slæbe, låst, blokere, binde',
+  },
+  release: { en: 'release, come off, disengage, free', da: 'slippe, løsne, frigøre, udløse, slå fra' },
+  engage: {
+    en: 'engage, kick in, select, activate, latch, couple',
+    da: 'indkoble, koble ind, koble til, slå til, aktivere, gå i indgreb, låse',
+  },
+  hold: { en: 'hold', da: 'holde' },
+  roll: { en: 'roll', da: 'trille, rulle' },
+  pull: { en: 'pull, veer', da: 'trække' },
+  side: {
+    en: 'side, left, right, sideways, crooked, lean, lopsided, off line, circles',
+    da: 'side, venstre, højre, skæv, hælde',
+  },
+  soft: { en: 'soft, spongy, floor', da: 'blød, svampet, i bund' },
+  play: { en: 'play, loose, slack, slop, sloppy, wander, vague', da: 'slør, løs, vandre, slap, ratslør' },
+  wear: { en: 'wear, worn, bald, scrub, feather, cupping', da: 'slid, slidt, slide, savtak' },
+  damage: {
+    en: 'crack, snap, shear, bulge, cut, damage, split, missing, broke',
+    da: 'revne, knække, bule, flænge, skade',
+  },
+  puncture: {
+    en: 'puncture, blowout, blow out, flat tyre, flat tire',
+    da: 'punktere, punktering, fladt dæk',
+  },
+  slip: { en: 'slip', da: 'glide, fedte, slure, smutte, skride' },
+  jumpOut: {
+    en: 'jump out, pop out, fall out, jump off, come off, came off, throw, thrown, derail',
+    da: 'springe ud, hoppe ud, hoppe af, ryge ud, ryge af, falde af, kørt af, afspore',
+  },
+  move: {
+    en: 'move, drive, travel, forward, reverse, go',
+    da: 'køre, flytte, bevæge, frem, bakke op, rykke sig',
+  },
+  lift: { en: 'lift, raise, go up, come up', da: 'løfte, hæve, lift, gå op, køre op, komme op' },
+  sink: {
+    en: 'sink, sank, creep, drift, sag, settle, drop, droop, bleed down, leak down, go down, lower',
+    da: 'synke, sank, sunket, sænke, sive ned, falde ned, sakke, krybe, gå ned',
+  },
+  build: { en: 'build, fill, pump up', da: 'opbygge, bygge op, pumpe op, fylde, opbygning' },
+  open: { en: 'open, close, shut, reopen', da: 'åbne, lukke' },
+  flicker: { en: 'flicker, dim, intermittent, flickering', da: 'flimre, blafre, periodisk' },
+  blown: { en: 'blow, blown, blew, pop, trip', da: 'springe, sprang, sprunget, ryge, brænde over' },
+  overnight: {
+    en: 'overnight, night, weekend, standing, parked',
+    da: 'nat, natten over, weekend, stilstand, parkeret',
+  },
+  speed: { en: 'speed, motorway, highway, mph, kph', da: 'fart, hastighed, motorvej' },
+  bump: { en: 'bump, pothole', da: 'bump, ujævnhed, hul' },
+  sway: { en: 'sway, snake, fishtail, crab, dog track', da: 'slingre, svaje, sejle' },
+  countdown: { en: 'countdown, inducement, quality', da: 'nedtælling, kvalitet' },
+};
