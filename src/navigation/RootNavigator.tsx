@@ -24,8 +24,6 @@ export function RootNavigator(): ReactElement {
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [colors, isDark]);
 
-  if (state.status === 'loading') return <StartupScreen error={state.error} onRetry={state.retry} />;
-
   return (
     <NavigationContainer key={state.status} theme={navigationTheme}>
       {state.status === 'active' ? (
@@ -42,7 +40,13 @@ export function RootNavigator(): ReactElement {
         </SessionContext>
       ) : (
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-          {state.status === 'signedOut' ? signedOutScreens : withoutCompanyScreens}
+          {state.status === 'loading' && (
+            <Stack.Screen name="Startup">
+              {() => <StartupScreen error={state.error} onRetry={state.retry} />}
+            </Stack.Screen>
+          )}
+          {state.status === 'signedOut' && signedOutScreens}
+          {state.status === 'withoutCompany' && withoutCompanyScreens}
         </Stack.Navigator>
       )}
     </NavigationContainer>

@@ -1,6 +1,7 @@
+import { SignInScreen } from '../../screens/account/SignInScreen';
 import { Stack } from '../Stack';
 
-export const signedOutScreens = <Stack.Group>{null}</Stack.Group>;
+export const signedOutScreens = <Stack.Screen name="SignIn" component={SignInScreen} />;
 
 export const withoutCompanyScreens = <Stack.Group>{null}</Stack.Group>;
 

@@ -1,1 +1,1 @@
-export type BillingParamList = Record<never, never>;
+export type BillingParamList = { Plan: undefined };

@@ -1,1 +1,5 @@
-export type TeamParamList = Record<never, never>;
+export type TeamParamList = {
+  Team: undefined;
+  InviteCode: undefined;
+  Join: { token: string };
+};
