@@ -163,7 +163,9 @@ const SPNS_BY_TRANSMISSION_SID: SpnTable = {
 };
 
 const SPNS_BY_BRAKE_SID: SpnTable = {
-  ...mapRange(1, 23, 789),
+  ...mapRange(1, 19, 789),
+  22: 810,
+  23: 811,
   ...mapRange(31, 34, 819),
   ...mapRange(42, 53, 932),
   ...mapRange(54, 78, 1044),

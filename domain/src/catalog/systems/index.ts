@@ -1,14 +1,27 @@
 import type { Component } from '../types';
 import { AIR_INTAKE } from './airIntake';
+import { BRAKES } from './brakes';
+import { CAB } from './cab';
+import { CHASSIS } from './chassis';
 import { COOLING } from './cooling';
 import { DEF_SUPPLY } from './defSupply';
 import { EGR } from './egr';
+import { ELECTRICAL } from './electrical';
+import { ENGINE_CONTROL } from './engineControl';
 import { FUEL } from './fuel';
+import { HYDRAULICS } from './hydraulics';
 import { LUBRICATION } from './lubrication';
 import { PARTICULATE_FILTER } from './particulateFilter';
 import { SCR } from './scr';
+import { TRANSMISSION } from './transmission';
 
-export const ENGINE_COMPONENTS: readonly Component[] = [...AIR_INTAKE, ...COOLING, ...FUEL, ...LUBRICATION];
+export const ENGINE_COMPONENTS: readonly Component[] = [
+  ...AIR_INTAKE,
+  ...COOLING,
+  ...ENGINE_CONTROL,
+  ...FUEL,
+  ...LUBRICATION,
+];
 
 export const EMISSION_COMPONENTS: readonly Component[] = [
   ...DEF_SUPPLY,
@@ -17,4 +30,13 @@ export const EMISSION_COMPONENTS: readonly Component[] = [
   ...SCR,
 ];
 
-export const COMPONENTS: readonly Component[] = [...ENGINE_COMPONENTS, ...EMISSION_COMPONENTS];
+export const COMPONENTS: readonly Component[] = [
+  ...ENGINE_COMPONENTS,
+  ...EMISSION_COMPONENTS,
+  ...BRAKES,
+  ...CAB,
+  ...CHASSIS,
+  ...ELECTRICAL,
+  ...HYDRAULICS,
+  ...TRANSMISSION,
+];

@@ -10,6 +10,7 @@ export const PARTICULATE_FILTER: readonly Component[] = [
       [3251, 'DPF differential pressure', 'Differenstryk over partikelfilter'],
       [3253, 'DPF differential pressure sensor', 'Differenstrykføler på partikelfilter'],
       [81, 'DPF inlet pressure', 'Tryk før partikelfilter'],
+      [3609, 'DPF inlet pressure', 'Tryk før partikelfilter'],
     ],
     part: { en: 'the DPF pressure sensor', da: 'partikelfilterets trykføler' },
     type: PRESSURE_SENSOR,
@@ -190,6 +191,7 @@ export const PARTICULATE_FILTER: readonly Component[] = [
       [3936, 'DPF system', 'Partikelfilteranlæg'],
       [3064, 'DPF monitor', 'Overvågning af partikelfilter'],
       [3701, 'DPF soot status', 'Sodstatus for partikelfilter'],
+      [3719, 'DPF soot load', 'Sodbelastning i partikelfilter'],
       [4782, 'DPF soot density', 'Sodmængde i partikelfilter'],
     ],
     part: { en: 'the particulate filter', da: 'partikelfilteret' },
@@ -282,6 +284,7 @@ export const PARTICULATE_FILTER: readonly Component[] = [
     names: [
       [5319, 'DPF regeneration incomplete', 'Regenerering ikke gennemført'],
       [3713, 'DPF regeneration timed out', 'Regenerering afbrudt ved tidsgrænse'],
+      [3711, 'Exhaust too cold to regenerate', 'Udstødning for kold til regenerering'],
       [3750, 'DPF regeneration conditions not met', 'Betingelser for regenerering ikke opfyldt'],
     ],
     part: { en: 'the regeneration', da: 'regenereringen' },
