@@ -3,6 +3,7 @@ import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { catalogModel } from '../../functions/src/adapters/catalogModel/catalogModel';
 import { createSmtpMailer } from '../../functions/src/adapters/smtpMailer';
 import { type FunctionDependencies } from '../../functions/src/dependencies';
 import { fakePurchaseVerifier } from '../billing/fakePurchaseVerifier';
@@ -25,6 +26,7 @@ export function createDevFunctionDependencies(): FunctionDependencies {
       from: 'Rigwright <no-reply@rigwright.example>',
     })),
     purchaseVerifier: fakePurchaseVerifier,
+    getModel: () => catalogModel,
     getTime: Date.now,
     getFunctionsUrl: () => `http://${publicHost}:${ports.functions}/${DEMO_PROJECT_ID}/${FUNCTIONS_REGION}`,
     secrets: { model: [], mailer: [] },

@@ -2,6 +2,7 @@ import { type Auth } from 'firebase-admin/auth';
 import { type Firestore } from 'firebase-admin/firestore';
 import { type GlobalOptions } from 'firebase-functions/options';
 
+import { type DiagnosticModel } from './adapters/DiagnosticModel';
 import { type Mailer } from './adapters/Mailer';
 import { type PurchaseVerifier } from './adapters/PurchaseVerifier';
 
@@ -13,6 +14,7 @@ export interface FunctionDependencies {
   auth: Auth;
   mailer: Mailer;
   purchaseVerifier: PurchaseVerifier;
+  getModel: () => DiagnosticModel;
   /** Returns the server time in epoch milliseconds. */
   getTime: () => number;
   /** Returns the public base URL of the HTTP functions, without a trailing slash. */

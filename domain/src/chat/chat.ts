@@ -12,6 +12,10 @@ export interface Chat extends CompanyDocument {
   severity: Severity | null;
   /** The first distinct codes of the chat. */
   faultCodes: FaultCode[];
+  /** `getFaultCodeKey` of the chat's codes, by which a recurrence is found. */
+  faultCodeKeys: string[];
+  /** The tokens of `title`. */
+  searchTokens: string[];
   /** Whether any answer has a confirmed fix. */
   isFixed: boolean;
   /** The language of the last answer. */

@@ -3,3 +3,6 @@ export * from './contracts';
 export * from './errorCodes';
 export * from './message';
 export * from './outcome';
+export { createSearchTokens, parseSearchTerms } from './searchTokens';
+export * from './textMatcher';
+export * from './truncateText';

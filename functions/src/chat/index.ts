@@ -1,1 +1,17 @@
-export const chatFunctions = {};
+import { deleteChat } from './deleteChat';
+import { renameChat } from './renameChat';
+import { retryAnswer } from './retryAnswer';
+import { saveOutcome } from './saveOutcome';
+import { searchChats } from './searchChats';
+import { sendMessage } from './sendMessage';
+import { withdrawOutcome } from './withdrawOutcome';
+
+export const chatFunctions = {
+  deleteChat,
+  renameChat,
+  retryAnswer,
+  saveOutcome,
+  searchChats,
+  sendMessage,
+  withdrawOutcome,
+};

@@ -1,0 +1,27 @@
+import {
+  diagnoseFaultCodes,
+  getFaultCodeKey,
+  parseFaultCodes,
+  type FaultCode,
+  type Message,
+  type Question,
+} from '@rigwright/domain';
+
+import { getInheritedFaultCodes } from '../followUp';
+
+/** Firestore's limit for the values of `array-contains-any`. */
+const MAX_FAULT_CODE_COUNT = 30;
+
+/** Returns the distinct codes that the answer to `question` is about, most severe first. */
+export function selectFaultCodes(
+  { text, language }: Question,
+  earlierMessages: readonly Message[],
+  reportCodes: readonly FaultCode[] = [],
+): FaultCode[] {
+  const codesByKey = new Map(
+    [...reportCodes, ...parseFaultCodes(text)].map((code) => [getFaultCodeKey(code), code]),
+  );
+  if (codesByKey.size === 0) return getInheritedFaultCodes(text, language, earlierMessages);
+  const { describedCodes, unknownCodes } = diagnoseFaultCodes([...codesByKey.values()], language);
+  return [...describedCodes.map(({ code }) => code), ...unknownCodes].slice(0, MAX_FAULT_CODE_COUNT);
+}
