@@ -41,9 +41,9 @@ export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetPro
     <Sheet {...sheetProps} onDismissed={runSelectedAction}>
       {children}
       <View>
-        {actions.map((action) => (
+        {actions.map((action, index) => (
           <ListRow
-            key={action.label}
+            key={index}
             title={action.label}
             subtitle={action.description}
             titleColor={action.isDestructive ? 'danger' : 'text'}

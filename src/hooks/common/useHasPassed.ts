@@ -1,17 +1,32 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useEffect, useReducer, useSyncExternalStore } from 'react';
 
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
+/** Covers a timer that fires a few milliseconds early. */
+const TIMER_MARGIN_MS = 10;
+
+const subscribeToNothing = (): (() => void) => () => undefined;
+
+/** Returns the latest of `timestamps` that has passed, or `null`, and renders again when the next one does. */
+export function useLastPassed(timestamps: number[]): number | null {
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const lastPassed = useSyncExternalStore(subscribeToNothing, () =>
+    Math.max(...timestamps.filter((timestamp) => timestamp <= Date.now())),
+  );
+  const nextTimestamp = Math.min(...timestamps.filter((timestamp) => timestamp > lastPassed));
+
+  useEffect(() => {
+    if (nextTimestamp === Infinity) return undefined;
+    const timer = setTimeout(
+      forceRender,
+      Math.min(nextTimestamp - Date.now() + TIMER_MARGIN_MS, MAX_TIMER_DELAY_MS),
+    );
+    return () => clearTimeout(timer);
+  }, [nextTimestamp]);
+
+  return lastPassed === -Infinity ? null : lastPassed;
+}
 
 /** Returns whether `timestamp` has passed, and renders again when it does. `null` never passes. */
 export function useHasPassed(timestamp: number | null): boolean {
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      if (timestamp === null) return () => undefined;
-      // The margin covers a timer that fires a millisecond early.
-      const timer = setTimeout(onChange, Math.min(timestamp - Date.now() + 10, MAX_TIMER_DELAY_MS));
-      return () => clearTimeout(timer);
-    },
-    [timestamp],
-  );
-  return useSyncExternalStore(subscribe, () => timestamp !== null && timestamp <= Date.now());
+  return useLastPassed(timestamp === null ? [] : [timestamp]) !== null;
 }

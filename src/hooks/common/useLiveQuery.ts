@@ -8,6 +8,8 @@ import { type LiveQuery } from '../../services/common/liveQuery';
 export interface LiveQueryResult<Data> {
   /** `undefined` until the device cache or the server has answered. */
   data: Data | undefined;
+  /** Whether the server has answered since the first render; until then `data` can be outdated. */
+  isConfirmed: boolean;
   error: AppError | null;
   retry: () => void;
 }
@@ -20,6 +22,7 @@ export function useLiveQuery<Data>(liveQuery: LiveQuery<Data> | null): LiveQuery
   const queryClient = useQueryClient();
   const { deviceCache } = useAuth();
   const [failure, setFailure] = useState<{ liveQuery: LiveQuery<Data>; error: AppError } | null>(null);
+  const [confirmedKey, setConfirmedKey] = useState<string | null>(null);
   const error = failure?.liveQuery === liveQuery ? failure.error : null;
   const { data } = useQuery<Data>({ queryKey: ['live', liveQuery?.key], queryFn: skipToken });
 
@@ -36,6 +39,7 @@ export function useLiveQuery<Data>(liveQuery: LiveQuery<Data> | null): LiveQuery
     return liveQuery.subscribe(
       (serverData) => {
         queryClient.setQueryData(queryKey, serverData);
+        setConfirmedKey(liveQuery.key);
         void deviceCache?.write(liveQuery.key, serverData, liveQuery.isPinned);
       },
       (listenerError) => setFailure({ liveQuery, error: listenerError }),
@@ -43,5 +47,5 @@ export function useLiveQuery<Data>(liveQuery: LiveQuery<Data> | null): LiveQuery
   }, [deviceCache, error, liveQuery, queryClient]);
 
   const retry = useCallback(() => setFailure(null), []);
-  return { data, error, retry };
+  return { data, isConfirmed: confirmedKey === liveQuery?.key, error, retry };
 }

@@ -1,5 +1,156 @@
 import type * as english from '../en/chat';
 
-export const chat: typeof english.chat = {};
+export const chat: typeof english.chat = {
+  list: {
+    title: 'Chats',
+    openSettings: 'Indstillinger',
+    search: 'Søg på tekst eller fejlkode',
+    searching: 'Søger i ældre chats…',
+    searchTruncated: 'Viser de nyeste resultater. Tilføj et ord for at finde ældre.',
+    searchOffline: 'Ingen forbindelse. Der søges kun i chats, som er gemt på telefonen.',
+    offline: 'Ingen forbindelse. Du kan læse gemte chats og slå koder op.',
+    emptyTitle: 'Start din første diagnose',
+    emptyMessage: 'Skriv en fejlkode fra testeren, beskriv symptomet, eller tag et billede af displayet.',
+    fixed: 'Løst',
+  },
+  age: { now: 'Nu', minutes: '{{count}} min.', hours: '{{count}} t.', dayFormat: 'D. MMM' },
+  newDiagnosis: 'Ny diagnose',
+  intro: {
+    title: 'Hvad er fejlen?',
+    code: { title: 'En kode fra testeren', example: 'SPN 3226 FMI 2, eller indsæt hele listen' },
+    symptom: { title: 'Et symptom med dine egne ord', example: 'Mangler kræfter op ad bakke' },
+    attachment: { title: 'Et billede eller en PDF', example: 'Displayet, delen eller en testrapport' },
+  },
+  thread: {
+    showEarlier: 'Vis tidligere beskeder',
+    jumpToLatest: 'Gå til nyeste',
+    sending: 'Sender…',
+    deletedTitle: 'Chatten er slettet',
+    deletedMessage: 'En bekræftet løsning fra den hjælper stadig i senere svar.',
+  },
+  composer: {
+    placeholder: 'Kode eller symptom',
+    send: 'Send',
+    stop: 'Stop',
+    takePhoto: 'Tag et billede',
+    attach: 'Vedhæft billede eller PDF',
+    offline: 'Ingen forbindelse. Din besked er gemt; send den, når du er online.',
+    kept: 'Din besked er gemt.',
+    tooLong_one: 'Beskeden er {{count}} tegn for lang. Forkort den, eller vedhæft den som PDF.',
+    tooLong_other: 'Beskeden er {{count}} tegn for lang. Forkort den, eller vedhæft den som PDF.',
+    confirmCode: '{{code}}?',
+    spnOutOfRange: 'SPN {{value}} er uden for området. Tjek tallet på testeren.',
+    fmiOutOfRange: 'FMI {{value}} findes ikke. En FMI er fra 0 til 31.',
+    moreCodes_one: '{{count}} kode mere',
+    moreCodes_other: '{{count}} koder mere',
+    guide: 'Indbygget vejledning',
+  },
+  answer: {
+    cause: 'Sandsynlig årsag',
+    checkFirst: 'Tjek først',
+    writing: 'Arbejder på det…',
+    canLeave: 'Du kan godt gå videre. Svaret gemmes, når det er færdigt.',
+    stopped: 'Stoppet',
+    retry: 'Prøv igen',
+    copy: 'Kopiér',
+    copied: 'Svaret er kopieret',
+    catalogSource: 'Indbygget katalog',
+    modelSource: 'AI-svar. Kontrollér det på maskinen.',
+    announcement: 'Svaret er klar. {{severity}}. {{summary}}',
+    fixedBefore_one: 'Løst her før',
+    fixedBefore_other: 'Løst her {{count}} gange før',
+    earlierFixes: 'Løst her før',
+    manualPage: 'Manual, s. {{pageNumber}}',
+    pdfPage: 'PDF, s. {{pageNumber}}',
+    openPage: 'Åbn {{name}} på side {{pageNumber}}',
+    recurrence_one: '{{code}} har været på køretøjet én gang før',
+    recurrence_other: '{{code}} har været på køretøjet {{count}} gange før',
+    lastFix: 'Sidst set {{date}}. Udført dengang: {{summary}}',
+    noLastFix: 'Sidst set {{date}}. Ingen løsning blev bekræftet.',
+  },
+  outcome: {
+    worked: 'Det virkede',
+    failed: 'Virkede ikke',
+    title: 'Hvordan gik det?',
+    workedNote: 'Hvad blev repareret? (valgfrit)',
+    failedNote: 'Hvad prøvede du? (valgfrit)',
+    noteHint: 'Dine kolleger kan se det, og senere svar bruger det.',
+    withdraw: 'Træk tilbage',
+    saved: 'Gemt til hele holdet',
+    askNext: 'Spørg om næste mulige årsag',
+    nextCauseQuestion: 'Det løste det ikke. Hvad er den næstmest sandsynlige årsag?',
+  },
+  menu: {
+    open: 'Valg for chatten',
+    rename: 'Omdøb',
+    renameTitle: 'Omdøb chat',
+    titleLabel: 'Titel',
+    delete: 'Slet chat',
+    deleteTitle: 'Slet chatten?',
+    deleteMessage:
+      '“{{title}}” slettes for alle med beskeder, billeder og PDF-filer. Bekræftede løsninger bevares.',
+    deleted: 'Chatten er slettet',
+    authorOnly: 'Det kan kun forfatteren eller ejeren.',
+    needsConnection: 'Kræver forbindelse.',
+  },
+  vehicle: {
+    link: 'Tilknyt et køretøj',
+    change: 'Skift køretøj',
+    open: 'Åbn {{name}}',
+    linkHint: 'Så bruger svaret dets historik og manualer',
+    deleted: 'Slettet køretøj',
+  },
+  guide: {
+    open: 'Forklar {{code}}',
+    alternatives: 'Hvis det ikke er det',
+    disclaimer: 'Generel vejledning fra det indbyggede katalog. Fabrikantens anvisninger går forud.',
+    unknownTitle: 'Ikke i det indbyggede katalog',
+    unknownMessage: 'Send koden i en chat sammen med mærket, testerens tekst og symptomet.',
+    manufacturerMessage:
+      'Det er fabrikantens egen kode. Send den i en chat sammen med mærket, testerens tekst og symptomet.',
+    manufacturerCode: 'Fabrikantens egen kode',
+    failureMode: 'Det betyder FMI',
+  },
+};
 
-export const chatErrors: typeof english.chatErrors = {};
+export const chatErrors: typeof english.chatErrors = {
+  'model-unavailable': {
+    title: 'Assistenten blev ikke færdig.',
+    nextStep: 'Tryk på Prøv igen. Dit spørgsmål er gemt.',
+  },
+  'model-busy': { title: 'Assistenten har travlt.', nextStep: 'Vent et minut, og tryk på Prøv igen.' },
+  'model-misconfigured': {
+    title: 'Assistenten er ikke sat rigtigt op.',
+    nextStep:
+      'Sig det til den, der driver Rigwright for jer. Tryk på en kode for at læse den indbyggede forklaring.',
+  },
+  'answer-interrupted': {
+    title: 'Svaret blev afbrudt.',
+    nextStep: 'Tryk på Prøv igen. Dit spørgsmål er gemt.',
+  },
+  'message-empty': {
+    title: 'Beskeden er tom.',
+    nextStep: 'Skriv en kode eller et symptom, eller vedhæft en fil.',
+  },
+  'message-too-long': {
+    title: 'En besked kan højst have 8.000 tegn.',
+    nextStep: 'Forkort den, eller vedhæft den som PDF.',
+  },
+  'too-many-attachments': {
+    title: 'En besked kan højst have 5 filer.',
+    nextStep: 'Send resten i næste besked.',
+  },
+  'message-rate-exceeded': {
+    title: 'Du kan sende {{limit}} beskeder i minuttet.',
+    nextStep: 'Vent lidt, og send igen.',
+  },
+  'daily-message-limit': {
+    title: 'Virksomheden har brugt dagens {{limit}} beskeder.',
+    nextStep: 'Prøv igen i morgen. Indtastede koder bliver stadig forklaret.',
+  },
+  'author-required': {
+    title: 'Kun forfatteren eller ejeren kan ændre chatten.',
+    nextStep: 'Spørg en af dem.',
+  },
+  'chat-deleted': { title: 'Chatten er slettet.', nextStep: 'Kopiér din tekst ind i en ny diagnose.' },
+};

@@ -2,6 +2,156 @@ import { type ChatErrorCode } from '@rigwright/domain';
 
 import { type ErrorTable } from '../errorTable';
 
-export const chat = {};
+export const chat = {
+  list: {
+    title: 'Chats',
+    openSettings: 'Settings',
+    search: 'Search text or fault code',
+    searching: 'Searching older chats…',
+    searchTruncated: 'Showing the newest matches. Add a word to find older ones.',
+    searchOffline: 'No connection. Only chats saved on this phone are searched.',
+    offline: 'No connection. You can read saved chats and look up codes.',
+    emptyTitle: 'Start your first diagnosis',
+    emptyMessage: 'Type a fault code from any tool, describe the symptom, or take a photo of the display.',
+    fixed: 'Fixed',
+  },
+  age: { now: 'Now', minutes: '{{count}} min', hours: '{{count}} h', dayFormat: 'D MMM' },
+  newDiagnosis: 'New diagnosis',
+  intro: {
+    title: 'What is the fault?',
+    code: { title: 'A code from any tool', example: 'SPN 3226 FMI 2, or paste the whole list' },
+    symptom: { title: 'A symptom in your own words', example: 'Loses power on hills' },
+    attachment: { title: 'A photo or a PDF', example: 'The display, the part or a scan report' },
+  },
+  thread: {
+    showEarlier: 'Show earlier messages',
+    jumpToLatest: 'Jump to latest',
+    sending: 'Sending…',
+    deletedTitle: 'This chat was deleted',
+    deletedMessage: 'A confirmed fix from it still helps later answers.',
+  },
+  composer: {
+    placeholder: 'Code or symptom',
+    send: 'Send',
+    stop: 'Stop',
+    takePhoto: 'Take a photo',
+    attach: 'Attach a photo or PDF',
+    offline: 'No connection. Your message is kept; send it when you are online.',
+    kept: 'Your message is kept.',
+    tooLong_one: 'The message is {{count}} character too long. Shorten it, or attach it as a PDF.',
+    tooLong_other: 'The message is {{count}} characters too long. Shorten it, or attach it as a PDF.',
+    confirmCode: '{{code}}?',
+    spnOutOfRange: 'SPN {{value}} is out of range. Check the number on the tool.',
+    fmiOutOfRange: 'FMI {{value}} does not exist. An FMI is 0 to 31.',
+    moreCodes_one: '{{count}} more code',
+    moreCodes_other: '{{count}} more codes',
+    guide: 'Built-in guide',
+  },
+  answer: {
+    cause: 'Likely cause',
+    checkFirst: 'Check first',
+    writing: 'Working on it…',
+    canLeave: 'You can leave. The answer is saved when it is done.',
+    stopped: 'Stopped',
+    retry: 'Retry',
+    copy: 'Copy',
+    copied: 'Answer copied',
+    catalogSource: 'Built-in catalog',
+    modelSource: 'AI answer. Check it on the machine.',
+    announcement: 'Answer ready. {{severity}}. {{summary}}',
+    fixedBefore_one: 'Fixed here before',
+    fixedBefore_other: 'Fixed here {{count}} times before',
+    earlierFixes: 'Fixed here before',
+    manualPage: 'Manual, p. {{pageNumber}}',
+    pdfPage: 'PDF, p. {{pageNumber}}',
+    openPage: 'Open {{name}} at page {{pageNumber}}',
+    recurrence_one: '{{code}} has been on this vehicle once before',
+    recurrence_other: '{{code}} has been on this vehicle {{count}} times before',
+    lastFix: 'Last seen {{date}}. Done then: {{summary}}',
+    noLastFix: 'Last seen {{date}}. No fix was confirmed.',
+  },
+  outcome: {
+    worked: 'Fix worked',
+    failed: 'Did not work',
+    title: 'How did it go?',
+    workedNote: 'What was repaired? (optional)',
+    failedNote: 'What did you try? (optional)',
+    noteHint: 'Your team sees this, and later answers use it.',
+    withdraw: 'Withdraw',
+    saved: 'Saved for the team',
+    askNext: 'Ask for the next likely cause',
+    nextCauseQuestion: 'That did not fix it. What is the next most likely cause?',
+  },
+  menu: {
+    open: 'Chat options',
+    rename: 'Rename',
+    renameTitle: 'Rename chat',
+    titleLabel: 'Title',
+    delete: 'Delete chat',
+    deleteTitle: 'Delete this chat?',
+    deleteMessage:
+      '“{{title}}” is deleted for the whole team, with its messages, photos and PDFs. Confirmed fixes are kept.',
+    deleted: 'Chat deleted',
+    authorOnly: 'Only its author or the owner can do this.',
+    needsConnection: 'Needs a connection.',
+  },
+  vehicle: {
+    link: 'Link a vehicle',
+    change: 'Change vehicle',
+    open: 'Open {{name}}',
+    linkHint: 'The answer then uses its history and manuals',
+    deleted: 'Deleted vehicle',
+  },
+  guide: {
+    open: 'Explain {{code}}',
+    alternatives: 'If that is not it',
+    disclaimer: "General guidance from the built-in catalog. The maker's procedure comes first.",
+    unknownTitle: 'Not in the built-in catalog',
+    unknownMessage: 'Send it in a chat with the make, the text that the tool shows and the symptom.',
+    manufacturerMessage:
+      "This is a maker's own code. Send it in a chat with the make, the text that the tool shows and the symptom.",
+    manufacturerCode: "Maker's own code",
+    failureMode: 'What the FMI means',
+  },
+};
 
-export const chatErrors: ErrorTable<ChatErrorCode> = {};
+export const chatErrors: ErrorTable<ChatErrorCode> = {
+  'model-unavailable': {
+    title: 'The assistant could not finish.',
+    nextStep: 'Tap Retry. Your question is kept.',
+  },
+  'model-busy': { title: 'The assistant is busy.', nextStep: 'Wait a minute, then tap Retry.' },
+  'model-misconfigured': {
+    title: 'The assistant is not set up correctly.',
+    nextStep: 'Tell whoever runs Rigwright for you. Tap a code to read its built-in explanation.',
+  },
+  'answer-interrupted': {
+    title: 'The answer was interrupted.',
+    nextStep: 'Tap Retry. Your question is kept.',
+  },
+  'message-empty': {
+    title: 'The message is empty.',
+    nextStep: 'Type a code or a symptom, or attach a file.',
+  },
+  'message-too-long': {
+    title: 'A message holds up to 8,000 characters.',
+    nextStep: 'Shorten it, or attach it as a PDF.',
+  },
+  'too-many-attachments': {
+    title: 'A message holds up to 5 files.',
+    nextStep: 'Send the rest in the next message.',
+  },
+  'message-rate-exceeded': {
+    title: 'You can send {{limit}} messages a minute.',
+    nextStep: 'Wait a moment and send again.',
+  },
+  'daily-message-limit': {
+    title: "Your company has used today's {{limit}} messages.",
+    nextStep: 'Try again tomorrow. Typed codes are still explained.',
+  },
+  'author-required': {
+    title: 'Only its author or the owner can change this chat.',
+    nextStep: 'Ask one of them.',
+  },
+  'chat-deleted': { title: 'This chat was deleted.', nextStep: 'Copy your text into a new diagnosis.' },
+};

@@ -1,5 +1,9 @@
+import { type FaultCode, type SymptomGuide } from '@rigwright/domain';
+
 export type ChatParamList = {
   Chats: undefined;
   /** Without `chatId`, a new chat: linked to `vehicleId`, with `draftText` in the composer. */
   Chat: { chatId?: string; vehicleId?: string; draftText?: string } | undefined;
+  FaultCode: { code: FaultCode };
+  SymptomGuide: { guide: SymptomGuide };
 };

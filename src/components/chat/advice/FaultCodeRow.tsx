@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatFaultCode, type FaultCode } from '@rigwright/domain';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '../../../hooks/common/useLanguage';
+import { CatalogRow } from './CatalogRow';
+import { summarizeFaultCode } from './summarizeFaultCode';
+
+/** A decoded code with its own severity. It opens the code's explanation. */
+export function FaultCodeRow({ code }: { code: FaultCode }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { text, severity } = summarizeFaultCode(code, useLanguage(), t);
+  return (
+    <CatalogRow
+      label={formatFaultCode(code)}
+      text={text}
+      severity={severity}
+      onPress={() => navigation.navigate('FaultCode', { code })}
+    />
+  );
+}

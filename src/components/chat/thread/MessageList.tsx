@@ -1,0 +1,123 @@
+import { isFinalState, type Message, type Outcome } from '@rigwright/domain';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useSession } from '../../../context/SessionContext';
+import { useMemberName } from '../../../hooks/account/useMembers';
+import { type PendingQuestion } from '../../../hooks/chat/useMessageSender';
+import { spacing } from '../../../theme';
+import { AppText, Button, ListSeparator, useContentPadding } from '../../common';
+import { type AnswerActions } from './answerActions';
+import { AnswerCard } from './AnswerCard';
+import { PendingTurn } from './PendingTurn';
+import { QuestionBubble } from './QuestionBubble';
+import { useAnswerAnnouncement } from './useAnswerAnnouncement';
+import { useThreadScroll } from './useThreadScroll';
+
+interface MessageListProps {
+  messages: Message[];
+  outcomesByAnswerId: Map<string, Outcome[]>;
+  pendingQuestion: PendingQuestion | null;
+  actions: AnswerActions;
+  /** `null` when the first message of the chat is loaded. */
+  onLoadEarlier: (() => void) | null;
+  /** Follows the last message. */
+  children?: ReactNode;
+}
+
+export function MessageList({
+  messages,
+  outcomesByAnswerId,
+  pendingQuestion,
+  actions,
+  onLoadEarlier,
+  children,
+}: MessageListProps): ReactElement {
+  const { t } = useTranslation();
+  const memberId = useSession().member.id;
+  const getMemberName = useMemberName();
+  const paddingHorizontal = useContentPadding();
+
+  const lastMessage = messages.at(-1);
+  const isStreaming = lastMessage !== undefined && !isFinalState(lastMessage.state);
+  useAnswerAnnouncement(lastMessage);
+
+  // A finished thread opens at its last question, where the severity and the cause are in view.
+  const [initialScrollIndex] = useState(messages.length > 2 ? messages.length - 2 : undefined);
+  const { listRef, isFarFromEnd, jumpToEnd, onScroll, followEnd } = useThreadScroll(
+    isStreaming || pendingQuestion !== null,
+  );
+  const showPendingQuestion = useEffectEvent(jumpToEnd);
+  const pendingId = pendingQuestion?.id;
+  useEffect(() => {
+    if (pendingId !== undefined) showPendingQuestion();
+  }, [pendingId]);
+
+  const renderMessage = useCallback(
+    ({ item }: ListRenderItemInfo<Message>) =>
+      item.role === 'user' ? (
+        <QuestionBubble
+          text={item.text}
+          attachments={item.attachments}
+          caption={item.createdBy === memberId ? undefined : getMemberName(item.createdBy)}
+        />
+      ) : (
+        <AnswerCard answer={item} outcomes={outcomesByAnswerId.get(item.id)} actions={actions} />
+      ),
+    [actions, getMemberName, memberId, outcomesByAnswerId],
+  );
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={messages}
+        keyExtractor={({ id }) => id}
+        getItemType={({ role }) => role}
+        renderItem={renderMessage}
+        initialScrollIndex={initialScrollIndex}
+        ItemSeparatorComponent={ListSeparator}
+        ListHeaderComponent={
+          onLoadEarlier && (
+            <Button variant="text" label={t('chat.thread.showEarlier')} onPress={onLoadEarlier} />
+          )
+        }
+        ListFooterComponent={
+          <View style={[styles.footer, messages.length > 0 && styles.footerBelowMessages]}>
+            {pendingQuestion && <PendingTurn text={pendingQuestion.text} />}
+            {isStreaming && (
+              <AppText variant="caption" color="textSecondary" align="center">
+                {t('chat.answer.canLeave')}
+              </AppText>
+            )}
+            {children}
+          </View>
+        }
+        onScroll={onScroll}
+        onContentSizeChange={followEnd}
+        onLayout={followEnd}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal, paddingTop: spacing.xs }}
+      />
+      {isFarFromEnd && (
+        <Button
+          compact
+          icon="arrow-down"
+          label={t('chat.thread.jumpToLatest')}
+          onPress={jumpToEnd}
+          style={styles.jumpButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  footer: { gap: spacing.cardGap, paddingBottom: spacing.lg },
+  footerBelowMessages: { paddingTop: spacing.cardGap },
+  jumpButton: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
+});

@@ -1,0 +1,58 @@
+import { type AttachmentSummary } from '@rigwright/domain';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles, radii, spacing } from '../../../theme';
+import { AppText, SelectableText } from '../../common';
+
+interface QuestionBubbleProps {
+  text: string;
+  attachments?: AttachmentSummary[];
+  /** A line below the bubble, such as the author's name. */
+  caption?: string;
+}
+
+export const QuestionBubble = memo(function QuestionBubble({
+  text,
+  attachments = [],
+  caption,
+}: QuestionBubbleProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      {(text !== '' || attachments.length > 0) && (
+        <View style={[styles.bubble, attachments.length > 0 && styles.bubbleWithAttachments]}>
+          {attachments.map((attachment) => (
+            <AppText key={attachment.id} color="onPrimary">
+              {attachment.name}
+            </AppText>
+          ))}
+          {text !== '' && (
+            <SelectableText color="onPrimary" style={styles.text}>
+              {text}
+            </SelectableText>
+          )}
+        </View>
+      )}
+      {caption ? (
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+      ) : null}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { alignItems: 'flex-end', gap: spacing.xs },
+  bubble: {
+    gap: spacing.xs,
+    maxWidth: '85%',
+    padding: spacing.xs,
+    borderRadius: radii.card,
+    borderBottomRightRadius: radii.small,
+    backgroundColor: colors.primary,
+  },
+  bubbleWithAttachments: { width: 300 },
+  text: { marginHorizontal: spacing.md, marginVertical: spacing.sm },
+}));

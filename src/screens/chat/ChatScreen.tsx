@@ -1,0 +1,76 @@
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChatHeader } from '../../components/chat/ChatHeader';
+import { ChatIntro } from '../../components/chat/ChatIntro';
+import { Composer } from '../../components/chat/composer/Composer';
+import { ThreadView } from '../../components/chat/thread/ThreadView';
+import { EmptyState, Screen, ScreenContent } from '../../components/common';
+import { QueryFallback } from '../../components/shell/QueryFallback';
+import { useChat } from '../../hooks/chat/useChat';
+import { useMessageSender } from '../../hooks/chat/useMessageSender';
+import { useThread } from '../../hooks/chat/useThread';
+import { type ScreenProps } from '../../navigation/types';
+
+export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactElement {
+  const { t } = useTranslation();
+  const { chatId: openedChatId, vehicleId: initialVehicleId = null, draftText = '' } = route.params ?? {};
+  const [chatId] = useState(() => openedChatId ?? randomUUID());
+  const { chat, status } = useChat(chatId, openedChatId === undefined);
+  const isNewChat = status === 'new';
+
+  const thread = useThread(chatId);
+  const sender = useMessageSender({ chatId, isNewChat, vehicleId: initialVehicleId, messages: thread.data });
+  const draftKey = isNewChat ? `new/${initialVehicleId}/${draftText.slice(0, 80)}` : chatId;
+
+  function renderContent(): ReactElement {
+    if (status === 'deleted') {
+      return (
+        <EmptyState
+          icon="trash-outline"
+          tone="neutral"
+          title={t('chat.thread.deletedTitle')}
+          message={t('chat.thread.deletedMessage')}
+          action={{ label: t('ui.back'), onPress: navigation.goBack }}
+        />
+      );
+    }
+    if (thread.data?.length || sender.pendingQuestion) {
+      return <ThreadView thread={thread} messages={thread.data ?? []} sender={sender} />;
+    }
+    if (isNewChat) return <ChatIntro>{null}</ChatIntro>;
+    return (
+      <ScreenContent>
+        <QueryFallback result={thread} />
+      </ScreenContent>
+    );
+  }
+
+  return (
+    <Screen
+      scrollable={false}
+      header={
+        <ChatHeader
+          title={chat?.title ?? (isNewChat ? t('chat.newDiagnosis') : '')}
+          chat={chat}
+          vehicle={null}
+          onPickVehicle={null}
+        />
+      }
+      footer={
+        status !== 'deleted' && (
+          <Composer
+            key={draftKey}
+            draftKey={draftKey}
+            initialText={isNewChat ? draftText : ''}
+            sender={sender}
+            onStop={thread.stopAnswer}
+          />
+        )
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
+}
