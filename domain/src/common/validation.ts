@@ -1,10 +1,10 @@
 import { setLocale, string, type StringSchema } from 'yup';
 
 /** A Yup error message. `key` is a locale key and `values` are its interpolation values. */
-export interface ValidationMessage {
+export type ValidationMessage = {
   key: string;
   values?: Record<string, string | number>;
-}
+};
 
 export function isValidationMessage(value: unknown): value is ValidationMessage {
   return typeof value === 'object' && value !== null && 'key' in value;
@@ -61,5 +61,6 @@ export function createOptionalTextSchema(maxLength: number): StringSchema<string
     .max(maxLength)
     .transform((text: string | null) => (text === '' ? null : text))
     .nullable()
+    .defined()
     .default(null);
 }

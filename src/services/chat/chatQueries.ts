@@ -1,5 +1,6 @@
 import {
   chatCollection,
+  getSearchableTexts,
   messageCollection,
   outcomeCollection,
   type Chat,
@@ -53,10 +54,5 @@ export async function readCachedChatTexts(deviceCache: DeviceCache, chatId: stri
     deviceCache.read<Message[]>(getMessagesKey(chatId)),
     deviceCache.read<Outcome[]>(getOutcomesKey(chatId)),
   ]);
-  const messageTexts = messages.flatMap((message) =>
-    message.role === 'user' ? [message.text] : [message.cause, ...message.checkFirst, message.text],
-  );
-  return [...outcomes.map(({ note }) => note), ...messageTexts].filter((text): text is string =>
-    Boolean(text),
-  );
+  return [...outcomes.flatMap(({ note }) => note ?? []), ...messages.flatMap(getSearchableTexts)];
 }

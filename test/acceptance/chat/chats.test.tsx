@@ -1,0 +1,155 @@
+import {
+  deleteChatContract,
+  describeFaultCode,
+  renameChatContract,
+  saveOutcomeContract,
+} from '@rigwright/domain';
+import { screen } from '@testing-library/react-native';
+
+import { backend, createTestCompany, createTestMember } from '../../support/backend';
+import { createDevice } from '../../support/device';
+import { pressButton, typeText, waitForTextToDisappear } from '../../support/screenActions';
+import { createAnsweredChat } from './chatActions';
+
+const SEARCH_LABEL = 'Search text or fault code';
+
+async function launchWithChat() {
+  const { company, owner } = await createTestCompany();
+  const chat = await createAnsweredChat(owner, 'SPN 3226 FMI 2 after the ferry crossing');
+  await backend.call(owner, renameChatContract, { chatId: chat.chatId, title: 'Blue tipper' });
+  const device = await createDevice();
+  await device.launchAs(owner);
+  await screen.findByText('Blue tipper');
+  return { company, owner, device, ...chat };
+}
+
+async function openChat() {
+  await pressButton(/Blue tipper/);
+  await screen.findByTestId('answer-complete');
+}
+
+describe('list', () => {
+  it('shows a colleague’s new chat with its author, live', async () => {
+    const { company } = await launchWithChat();
+    const colleague = await createTestMember(company.id, { displayName: 'Freja' });
+
+    await createAnsweredChat(colleague, 'Door will not close');
+
+    expect(await screen.findByRole('button', { name: /Door will not close.*Freja/ })).toBeOnTheScreen();
+  });
+
+  it('keeps an opened chat readable after a restart without a network', async () => {
+    const { device } = await launchWithChat();
+    await openChat();
+
+    device.goOffline();
+    await device.close();
+    await device.launch();
+    await openChat();
+
+    expect(screen.getByText('SPN 3226 FMI 2 after the ferry crossing')).toBeOnTheScreen();
+  });
+});
+
+describe('menu', () => {
+  it('renames a chat', async () => {
+    await launchWithChat();
+    await openChat();
+
+    await pressButton('Chat options');
+    await pressButton('Rename');
+    await typeText('Title', 'Red tipper');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Red tipper' })).toBeOnTheScreen();
+  });
+
+  it('deletes a chat and returns to the list', async () => {
+    await launchWithChat();
+    await openChat();
+
+    await pressButton('Chat options');
+    await pressButton('Delete chat');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Start your first diagnosis')).toBeOnTheScreen();
+  });
+
+  it('says so when an open chat is deleted elsewhere', async () => {
+    const { owner, chatId } = await launchWithChat();
+    await openChat();
+
+    await backend.call(owner, deleteChatContract, { chatId });
+
+    expect(await screen.findByText('This chat was deleted')).toBeOnTheScreen();
+  });
+});
+
+describe('outcomes', () => {
+  it('marks the chat as fixed after a confirmed fix', async () => {
+    await launchWithChat();
+    await openChat();
+
+    await pressButton('Fix worked');
+    await typeText('What was repaired? (optional)', 'Dried the plug');
+    await pressButton('Save');
+    await screen.findByText('Dried the plug');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Fixed')).toBeOnTheScreen();
+  });
+
+  it('offers the next cause after a failed fix', async () => {
+    await launchWithChat();
+    await openChat();
+    await pressButton('Did not work');
+    await pressButton('Save');
+
+    await pressButton('Ask for the next likely cause');
+
+    await screen.findByTestId('answer-streaming');
+    await waitForTextToDisappear(/You can leave/);
+    const [nextAdvice] = describeFaultCode({ kind: 'j1939', spn: 3226, fmi: 2 }, 'en').alternatives;
+    expect(screen.getByText(nextAdvice.cause)).toBeOnTheScreen();
+  });
+
+  it('opens the earlier case from "Fixed here before"', async () => {
+    const { owner, answerId } = await launchWithChat();
+    await backend.call(owner, saveOutcomeContract, { answerId, worked: true, note: 'Dried the plug' });
+    const { chatId } = await createAnsweredChat(owner, 'SPN 3226 FMI 2');
+    await backend.call(owner, renameChatContract, { chatId, title: 'Second case' });
+    await pressButton(/Second case/);
+
+    await pressButton('Fixed here before');
+    await pressButton(/Dried the plug/);
+
+    expect(await screen.findByRole('heading', { name: 'Blue tipper' })).toBeOnTheScreen();
+  });
+});
+
+describe('search', () => {
+  it('finds an unopened chat by a word in its message and shows the line', async () => {
+    await launchWithChat();
+
+    await typeText(SEARCH_LABEL, 'FERRY');
+
+    expect(await screen.findByText(/after the ferry crossing/)).toBeOnTheScreen();
+  });
+
+  it('finds a cached chat offline by another spelling of its code', async () => {
+    const { device } = await launchWithChat();
+    device.goOffline();
+
+    await typeText(SEARCH_LABEL, 'spn3226/fmi2');
+
+    expect(await screen.findByText('Blue tipper')).toBeOnTheScreen();
+  });
+
+  it('names the query when nothing matches', async () => {
+    await launchWithChat();
+
+    await typeText(SEARCH_LABEL, 'zeppelin');
+
+    expect(await screen.findByText(/Nothing matches “zeppelin”/)).toBeOnTheScreen();
+  });
+});

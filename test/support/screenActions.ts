@@ -1,0 +1,15 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+/** Waits for an enabled button named `name` and presses it. The last match is the topmost one. */
+export async function pressButton(name) {
+  const buttons = await screen.findAllByRole('button', { name, disabled: false });
+  fireEvent.press(buttons.at(-1));
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function waitForTextToDisappear(text) {
+  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+}
