@@ -1,2 +1,5 @@
 export * from './attachment';
+export * from './contracts';
 export * from './errorCodes';
+export * from './mediaFile';
+export * from './transfer';

@@ -1,6 +1,9 @@
 import { type FirebaseClient } from '../firebaseClient';
+import { createExpoDependencies } from './createExpoDependencies';
 import { type DeviceDependencies } from './DeviceDependencies';
+import { expoFileSystem } from './expoFileSystem';
+import { NativePdfViewer } from './NativePdfViewer';
 
-export function createDeviceDependencies(_firebase: FirebaseClient): DeviceDependencies {
-  return {};
+export function createDeviceDependencies(firebase: FirebaseClient): DeviceDependencies {
+  return { ...createExpoDependencies(firebase, expoFileSystem), PdfViewer: NativePdfViewer };
 }

@@ -1,1 +1,6 @@
-export type MediaParamList = Record<never, never>;
+import { type AttachmentSummary } from '@rigwright/domain';
+
+export type MediaParamList = {
+  Photo: { attachment: AttachmentSummary };
+  Pdf: { attachment: AttachmentSummary; pageNumber?: number };
+};

@@ -1,0 +1,4 @@
+/** Returns whether `error` is the Expo module exception with `code`. */
+export function hasNativeErrorCode(error: unknown, code: string): boolean {
+  return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
+}
