@@ -5,10 +5,11 @@ import { getStringAsync } from 'expo-clipboard';
 import { lightTheme } from '../../../src/theme/themes';
 import { getSeverityTone } from '../../../src/theme';
 import { backend, createTestCompany, readCompanyDocuments } from '../../support/backend';
+import { askQuestion } from '../../support/chat';
 import { createDevice } from '../../support/device';
 import { pressButton } from '../../support/screenActions';
 import { waitUntil } from '../../support/waitUntil';
-import { createAnsweredChat, launchNewChat, sendText } from './chatActions';
+import { launchNewChat, sendText } from './chatActions';
 
 const NOX_FAULT = describeFaultCode({ kind: 'j1939', spn: 3226, fmi: 2 }, 'en');
 
@@ -18,7 +19,7 @@ async function readAnswer(companyId) {
 
 async function openAnswerWith(fields) {
   const { owner } = await createTestCompany();
-  const { answerId } = await createAnsweredChat(owner, 'SPN 3226 FMI 2');
+  const { id: answerId } = await askQuestion(owner, 'SPN 3226 FMI 2');
   await backend.firestore.doc(`message/${answerId}`).update(fields);
   await (await createDevice()).launchAs(owner);
   await pressButton(/Olivia Owner/);
@@ -33,7 +34,7 @@ it('acceptance check 2: answers a fault code with a cause, checks and a coloured
   expect(card.getByText(NOX_FAULT.cause)).toBeOnTheScreen();
   expect(card.getByText(NOX_FAULT.checkFirst[0])).toBeOnTheScreen();
   expect(card.getByTestId('severity-chip')).toHaveTextContent(new RegExp(NOX_FAULT.severity, 'i'));
-  expect(card.getByTestId('severity-chip').children[0]).toHaveStyle({
+  expect(card.getByTestId('severity-chip').findAllByType('View')[1]).toHaveStyle({
     backgroundColor: lightTheme.tones[getSeverityTone(NOX_FAULT.severity)].solid,
   });
 });

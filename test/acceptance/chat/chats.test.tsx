@@ -7,20 +7,20 @@ import {
 import { screen } from '@testing-library/react-native';
 
 import { backend, createTestCompany, createTestMember } from '../../support/backend';
+import { askQuestion } from '../../support/chat';
 import { createDevice } from '../../support/device';
 import { pressButton, typeText, waitForTextToDisappear } from '../../support/screenActions';
-import { createAnsweredChat } from './chatActions';
 
 const SEARCH_LABEL = 'Search text or fault code';
 
 async function launchWithChat() {
   const { company, owner } = await createTestCompany();
-  const chat = await createAnsweredChat(owner, 'SPN 3226 FMI 2 after the ferry crossing');
-  await backend.call(owner, renameChatContract, { chatId: chat.chatId, title: 'Blue tipper' });
+  const answer = await askQuestion(owner, 'SPN 3226 FMI 2 after the ferry crossing');
+  await backend.call(owner, renameChatContract, { chatId: answer.chatId, title: 'Blue tipper' });
   const device = await createDevice();
   await device.launchAs(owner);
   await screen.findByText('Blue tipper');
-  return { company, owner, device, ...chat };
+  return { company, owner, device, chatId: answer.chatId, answerId: answer.id };
 }
 
 async function openChat() {
@@ -33,9 +33,9 @@ describe('list', () => {
     const { company } = await launchWithChat();
     const colleague = await createTestMember(company.id, { displayName: 'Freja' });
 
-    await createAnsweredChat(colleague, 'Door will not close');
+    await askQuestion(colleague, 'Door will not close');
 
-    expect(await screen.findByRole('button', { name: /Door will not close.*Freja/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Door will not close' })).toHaveTextContent(/Freja/);
   });
 
   it('keeps an opened chat readable after a restart without a network', async () => {
@@ -116,7 +116,7 @@ describe('outcomes', () => {
   it('opens the earlier case from "Fixed here before"', async () => {
     const { owner, answerId } = await launchWithChat();
     await backend.call(owner, saveOutcomeContract, { answerId, worked: true, note: 'Dried the plug' });
-    const { chatId } = await createAnsweredChat(owner, 'SPN 3226 FMI 2');
+    const { chatId } = await askQuestion(owner, 'SPN 3226 FMI 2');
     await backend.call(owner, renameChatContract, { chatId, title: 'Second case' });
     await pressButton(/Second case/);
 

@@ -34,7 +34,7 @@ export const AnswerCard = memo(function AnswerCard({
       progressText={isStreaming && severity === null ? t('chat.answer.writing') : undefined}
       testID={`answer-${state}`}
     >
-      <AnswerCodes codes={answer.faultCodes} />
+      <AnswerCodes codes={answer.faultCodes} cardSeverity={severity} />
       <Advice cause={cause} checkFirst={checkFirst} isStreaming={isStreaming && text === ''} />
       {text !== '' && <SelectableText testID="answer-text">{text}</SelectableText>}
       {!isStreaming && (

@@ -15,7 +15,7 @@ export function PendingTurn({ text }: { text: string }): ReactElement {
     <>
       <QuestionBubble text={text} />
       <SeverityCard severity={null} progressText={t('chat.thread.sending')}>
-        <AnswerCodes codes={codes} />
+        <AnswerCodes codes={codes} cardSeverity={null} />
         <Advice isStreaming cause={null} checkFirst={[]} />
       </SeverityCard>
     </>
