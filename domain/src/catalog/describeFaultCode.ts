@@ -19,9 +19,9 @@ export function describeFaultCode(code: FaultCode, language: Language): FaultCod
   const resolvedCode = resolveFaultCode(code);
   if (resolvedCode === null) return null;
 
-  const { component, fmi, name } = resolvedCode;
+  const { fmi, name } = resolvedCode;
   const [template, ...alternativeTemplates] = selectTemplates(resolvedCode);
-  const { cause, checkFirst } = renderAdvice(template, component, language);
+  const { cause, checkFirst } = renderAdvice(template, resolvedCode, language);
   const severity = getFaultSeverity(resolvedCode);
   return {
     component: name[language],
@@ -32,6 +32,6 @@ export function describeFaultCode(code: FaultCode, language: Language): FaultCod
     checkFirst: fmi === null ? [...checkFirst, READ_FMI_CHECK[language]] : checkFirst,
     alternatives: alternativeTemplates
       .slice(0, MAX_ALTERNATIVE_COUNT)
-      .map((alternative) => renderAdvice(alternative, component, language)),
+      .map((alternative) => renderAdvice(alternative, resolvedCode, language)),
   };
 }

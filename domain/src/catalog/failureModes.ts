@@ -51,11 +51,6 @@ export function getJ1939Fmi(code: FaultCode): number | null {
   return code.kind === 'j1587' && code.fmi > MAX_J1587_FMI ? RESERVED_FMI : code.fmi;
 }
 
-/** Returns whether `fmi` says how a component failed. Absent, reserved and catch-all values do not. */
-export function isSpecificFmi(fmi: number | null): boolean {
-  return fmi !== null && fmi < RESERVED_FMI && fmi !== 11 && fmi !== 14;
-}
-
 /** Returns the meaning of the FMI of `code`, whether or not the catalog knows the component. */
 export function describeFailureMode(code: FaultCode, language: Language): string | null {
   const fmi = getJ1939Fmi(code);

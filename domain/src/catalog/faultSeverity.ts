@@ -1,18 +1,31 @@
 import { compareSeverities, getHighestSeverity, SEVERITIES, type Severity } from '../common/severity';
-import { isSpecificFmi } from './failureModes';
-import type { ResolvedFaultCode } from './types';
+import { findMatchingFaults } from './selectTemplates';
+import type { Component, ResolvedFaultCode } from './types';
 
-export function getFaultSeverity({ component, fmi }: ResolvedFaultCode): Severity {
-  const { severity, fmisBySeverity = {} } = component;
-  const listedSeverity = SEVERITIES.find((level) => fmi !== null && fmisBySeverity[level]?.includes(fmi));
-  if (listedSeverity !== undefined) return listedSeverity;
-
-  // A code that does not say how the component failed may stand for its most dangerous fault.
-  const hasDangerousFault = fmisBySeverity.high !== undefined || fmisBySeverity.critical !== undefined;
-  return hasDangerousFault && !isSpecificFmi(fmi) ? getHighestSeverity([severity, 'high']) : severity;
+function findListedSeverity({ fmisBySeverity }: Component, fmi: number | null): Severity | undefined {
+  return SEVERITIES.find((severity) => fmi !== null && fmisBySeverity?.[severity]?.includes(fmi));
 }
 
 /** The catalog reserves `high` and `critical` for faults that no answer may rate lower. */
+export function isSevere(severity: Severity): boolean {
+  return compareSeverities(severity, 'high') >= 0;
+}
+
+export function getFaultSeverity(code: ResolvedFaultCode): Severity {
+  const { component, fmi } = code;
+  const listedSeverity = findListedSeverity(component, fmi);
+  if (listedSeverity !== undefined) return listedSeverity;
+  if (findMatchingFaults(code).length > 0) return component.severity;
+
+  // The code gets the advice of the typical fault, so it must not be rated as a sensor fault if that fault can be
+  // critical or, without an FMI to rule it out, high.
+  const typicalSeverity = getHighestSeverity(
+    (component.faults[0].fmis ?? []).flatMap((typicalFmi) => findListedSeverity(component, typicalFmi) ?? []),
+  );
+  const isRaised = fmi === null ? isSevere(typicalSeverity) : typicalSeverity === 'critical';
+  return isRaised ? getHighestSeverity([component.severity, 'high']) : component.severity;
+}
+
 export function getMinimumSeverity(severity: Severity): Severity {
-  return compareSeverities(severity, 'high') >= 0 ? severity : 'info';
+  return isSevere(severity) ? severity : 'info';
 }

@@ -1,14 +1,19 @@
 import type { Language } from '../common/language';
 import type { FaultCode } from '../faultCode/types';
-import { CAN_NETWORK, DERATE } from './componentTypes/electronics';
-import { LEVEL_SENSOR, POSITION_SENSOR, PRESSURE_SENSOR, TEMPERATURE_SENSOR } from './componentTypes/sensors';
+import { CAN_NETWORK } from './componentTypes/electronics';
+import {
+  ANALOG_SENSOR,
+  LEVEL_SENSOR,
+  POSITION_SENSOR,
+  PRESSURE_SENSOR,
+  TEMPERATURE_SENSOR,
+} from './componentTypes/sensors';
 import { ABOVE_NORMAL, BELOW_NORMAL, CIRCUIT, ERRATIC, NETWORK } from './failureModes';
-import { getFaultSeverity, getMinimumSeverity } from './faultSeverity';
+import { getFaultSeverity, isSevere } from './faultSeverity';
+import { canTriggerDerate, findDerateCause } from './findDerateCause';
 import { renderAdvice } from './renderAdvice';
 import { resolveFaultCode } from './resolveFaultCode';
-import { selectTemplates } from './selectTemplates';
-import { DERATE_FOLLOW_UP, SHARED_CAUSES } from './sharedCauses';
-import { EMISSION_COMPONENTS, ENGINE_COMPONENTS } from './systems';
+import { SHARED_CAUSES } from './sharedCauses';
 import type { AdviceTemplate, FaultAdvice, ResolvedFaultCode } from './types';
 
 type CodePredicate = (code: ResolvedFaultCode) => boolean;
@@ -22,8 +27,16 @@ interface SharedCauseRule {
 
 const SUPPLY_VOLTAGE_SPNS = [158, 167, 168, 444, 627, 3597];
 const SENSOR_SUPPLY_SPNS = [620, 1043, 3509, 3510, 3511, 3512, 3513, 3514, 5125];
-const ANALOG_SENSOR_TYPES = [PRESSURE_SENSOR, TEMPERATURE_SENSOR, POSITION_SENSOR, LEVEL_SENSOR];
-const TORQUE_DERATE_SPN = 1569;
+const ANALOG_SENSOR_TYPES = [
+  ANALOG_SENSOR,
+  PRESSURE_SENSOR,
+  TEMPERATURE_SENSOR,
+  POSITION_SENSOR,
+  LEVEL_SENSOR,
+];
+const DEF_TANK_SPNS = [1761, 3031, 3364, 3515, 3516, 3521];
+/** Tyre sensors transmit by radio, so their FMI 9 says nothing about a CAN bus. */
+const TYRE_SENSOR_SPNS = [241, 242, 929];
 
 function hasFmi({ fmi }: ResolvedFaultCode, fmis: readonly number[]): boolean {
   return fmi !== null && fmis.includes(fmi);
@@ -34,28 +47,16 @@ function matchCodes(spns: readonly number[], fmis: readonly number[]): CodePredi
 }
 
 function isNetworkFault(code: ResolvedFaultCode): boolean {
-  return code.component.type === CAN_NETWORK || hasFmi(code, NETWORK);
+  return (
+    code.component.type === CAN_NETWORK || (hasFmi(code, NETWORK) && !TYRE_SENSOR_SPNS.includes(code.spn))
+  );
 }
 
 function isAftertreatmentNetworkFault(code: ResolvedFaultCode): boolean {
   return hasFmi(code, NETWORK) && ['exhaust', 'def'].includes(code.component.location);
 }
 
-function isDerate({ component }: ResolvedFaultCode): boolean {
-  return component.type === DERATE;
-}
-
-/** Returns whether `source` can trigger `derate`. Emission derates follow only from emission faults. */
-function canTriggerDerate(source: ResolvedFaultCode, derate: ResolvedFaultCode): boolean {
-  if (isDerate(source) || !isDerate(derate)) return false;
-  const isEmissionFault = EMISSION_COMPONENTS.includes(source.component);
-  if (EMISSION_COMPONENTS.includes(derate.component)) return isEmissionFault;
-  return (
-    ENGINE_COMPONENTS.includes(source.component) || (isEmissionFault && derate.spn === TORQUE_DERATE_SPN)
-  );
-}
-
-/** Ordered so that a cause precedes the causes that it can itself produce. */
+/** Of two rules that explain equally many codes, the earlier one applies. */
 const RULES: readonly SharedCauseRule[] = [
   {
     isSource: matchCodes([111], BELOW_NORMAL),
@@ -79,6 +80,11 @@ const RULES: readonly SharedCauseRule[] = [
     advice: SHARED_CAUSES.sensorSupply,
   },
   {
+    isSource: matchCodes(DEF_TANK_SPNS, NETWORK),
+    isEffect: matchCodes(DEF_TANK_SPNS, NETWORK),
+    advice: SHARED_CAUSES.defTankUnit,
+  },
+  {
     isSource: isAftertreatmentNetworkFault,
     isEffect: isAftertreatmentNetworkFault,
     advice: SHARED_CAUSES.aftertreatmentNetwork,
@@ -86,42 +92,35 @@ const RULES: readonly SharedCauseRule[] = [
   { isSource: isNetworkFault, isEffect: isNetworkFault, advice: SHARED_CAUSES.network },
 ];
 
-/** Returns whether each high or critical code is in `explainedCodes` or is a derate that follows from one. */
+/** Returns whether each severe code is in `explainedCodes` or is a derate that follows from one of them. */
 function explainsSevereCodes(explainedCodes: ResolvedFaultCode[], codes: ResolvedFaultCode[]): boolean {
-  return codes.every(
-    (code) =>
-      getMinimumSeverity(getFaultSeverity(code)) === 'info' ||
-      explainedCodes.some((explainedCode) => explainedCode === code || canTriggerDerate(explainedCode, code)),
-  );
+  return codes
+    .filter((code) => isSevere(getFaultSeverity(code)))
+    .every((code) => explainedCodes.some((source) => source === code || canTriggerDerate(source, code)));
 }
 
-function findRuleCause(codes: ResolvedFaultCode[], language: Language): FaultAdvice | null {
-  for (const { isSource, isEffect, advice } of RULES) {
-    const source = codes.find(isSource);
-    if (source === undefined || !codes.some((code) => code.spn !== source.spn && isEffect(code))) continue;
-    const explainedCodes = codes.filter((code) => isSource(code) || isEffect(code));
-    if (explainsSevereCodes(explainedCodes, codes)) return renderAdvice(advice, source.component, language);
-  }
-  return null;
-}
-
-function findDerateTrigger(codes: ResolvedFaultCode[]): ResolvedFaultCode | undefined {
-  const trigger = codes.find((source) => codes.some((derate) => canTriggerDerate(source, derate)));
-  return trigger !== undefined && explainsSevereCodes([trigger], codes) ? trigger : undefined;
+/** Returns the codes that `rule` explains; empty if it does not apply. */
+function getExplainedCodes(
+  { isSource, isEffect }: SharedCauseRule,
+  codes: ResolvedFaultCode[],
+): ResolvedFaultCode[] {
+  const source = codes.find(isSource);
+  if (source === undefined || !codes.some((code) => code.spn !== source.spn && isEffect(code))) return [];
+  const explainedCodes = codes.filter((code) => isSource(code) || isEffect(code));
+  return explainsSevereCodes(explainedCodes, codes) ? explainedCodes : [];
 }
 
 /**
- * Returns one cause for several of `codes`, which must be ordered most severe first. Returns `null` if there
- * is none, or if it would draw attention from a high or critical code that it does not explain.
+ * Returns the cause that explains most of `codes`, which must be ordered most severe first. Returns `null` if
+ * there is none, or if it would draw attention from a severe code that it does not explain.
  */
 export function findSharedCause(codes: readonly FaultCode[], language: Language): FaultAdvice | null {
   const resolvedCodes = codes.flatMap((code) => resolveFaultCode(code) ?? []);
-  const ruleCause = findRuleCause(resolvedCodes, language);
-  if (ruleCause !== null) return ruleCause;
-
-  const trigger = findDerateTrigger(resolvedCodes);
-  if (trigger === undefined) return null;
-  const { cause, checkFirst } = renderAdvice(selectTemplates(trigger)[0], trigger.component, language);
-  const { causeSuffix, check } = DERATE_FOLLOW_UP[language];
-  return { cause: `${cause}${causeSuffix}`, checkFirst: [...checkFirst, check] };
+  const [bestMatch] = RULES.map((rule) => ({
+    rule,
+    explainedCodes: getExplainedCodes(rule, resolvedCodes),
+  })).sort((first, second) => second.explainedCodes.length - first.explainedCodes.length);
+  const firstCode = bestMatch?.explainedCodes[0];
+  if (bestMatch === undefined || firstCode === undefined) return findDerateCause(resolvedCodes, language);
+  return renderAdvice(bestMatch.rule.advice, firstCode, language);
 }

@@ -1,5 +1,5 @@
 import type { Language, Localized } from '../common/language';
-import type { AdviceTemplate, Component, FaultAdvice, HarnessLocation } from './types';
+import type { AdviceTemplate, FaultAdvice, HarnessLocation, ResolvedFaultCode } from './types';
 
 const INSPECTIONS: Record<HarnessLocation, Localized<string>> = {
   engine: {
@@ -15,8 +15,8 @@ const INSPECTIONS: Record<HarnessLocation, Localized<string>> = {
     da: 'Træk stikket til {part}. Se efter hvide AdBlue-krystaller og irrede ben.',
   },
   gearbox: {
-    en: 'Open the gearbox plug for {part}. Look for oil, water and wires pinched against the housing.',
-    da: 'Åbn gearkassens stik til {part}. Se efter olie, vand og ledninger i klemme mod huset.',
+    en: 'Open the plug for {part}. Look for oil, water and wires pinched against the housing.',
+    da: 'Åbn stikket til {part}. Se efter olie, vand og ledninger i klemme mod huset.',
   },
   axle: {
     en: 'Follow the cable from {part} to the frame. Look for breaks where it flexes and water in the plug.',
@@ -32,12 +32,13 @@ const INSPECTIONS: Record<HarnessLocation, Localized<string>> = {
   },
 };
 
-/** Returns `template` in `language` with its placeholders replaced for `component`. */
+/** Returns `template` in `language` with its placeholders replaced for the component of `code`. */
 export function renderAdvice(
   template: AdviceTemplate,
-  component: Component,
+  code: ResolvedFaultCode,
   language: Language,
 ): FaultAdvice {
+  const { component, position } = code;
   const renderSentence = (sentence: string): string => {
     const text = sentence
       .replace('{inspection}', INSPECTIONS[component.location][language])
@@ -45,5 +46,6 @@ export function renderAdvice(
     return text.charAt(0).toUpperCase() + text.slice(1);
   };
   const [cause, ...checks] = template[language];
-  return { cause: renderSentence(cause), checkFirst: checks.map(renderSentence) };
+  const positionSuffix = position === undefined ? '' : ` (${position[language]})`;
+  return { cause: renderSentence(cause) + positionSuffix, checkFirst: checks.map(renderSentence) };
 }

@@ -12,7 +12,9 @@ let entriesBySpn: Map<number, CatalogEntry> | undefined;
 function findEntry(spn: number): CatalogEntry | undefined {
   entriesBySpn ??= new Map(
     COMPONENTS.flatMap((component) =>
-      component.names.map(([key, en, da]) => [key, { spn: key, name: { en, da }, component }] as const),
+      component.names.map(
+        ([key, en, da, position]) => [key, { spn: key, name: { en, da }, position, component }] as const,
+      ),
     ),
   );
   return entriesBySpn.get(spn);

@@ -1,16 +1,18 @@
-import type { AdviceTemplate, ResolvedFaultCode } from './types';
+import type { AdviceTemplate, Fault, ResolvedFaultCode } from './types';
 
-/** Returns the advice for `fmi`, most likely first: the component's own, then that of its type. */
-export function selectTemplates({
-  component,
-  fmi,
-}: ResolvedFaultCode): [AdviceTemplate, ...AdviceTemplate[]] {
-  const { faults, type } = component;
-  const [firstMatch, ...otherMatches] = [...faults, ...type.faults].filter(
-    (fault) => fmi !== null && fault.fmis?.includes(fmi),
-  );
-  if (firstMatch !== undefined) return [firstMatch, ...otherMatches, ...type.alternatives];
+/** Returns the faults that list the FMI of `code`: the component's own, then those of its type. */
+export function findMatchingFaults({ component, fmi }: ResolvedFaultCode): Fault[] {
+  if (fmi === null) return [];
+  return [...component.faults, ...component.type.faults].filter(({ fmis }) => fmis?.includes(fmi));
+}
 
-  const [typicalFault, ...otherFaults] = faults;
-  return [typicalFault, ...otherFaults.slice(0, 1), ...type.alternatives];
+/** Returns the advice for `code`, most likely first. Without a matching fault, the typical one leads. */
+export function selectTemplates(code: ResolvedFaultCode): [AdviceTemplate, ...AdviceTemplate[]] {
+  const { faults, type } = code.component;
+  const matchingFaults = findMatchingFaults(code);
+  const [firstFault = faults[0], ...otherFaults] =
+    matchingFaults.length > 0 ? matchingFaults : faults.slice(0, 2);
+  const alternatives = new Set<AdviceTemplate>([...otherFaults, ...type.alternatives]);
+  alternatives.delete(firstFault);
+  return [firstFault, ...alternatives];
 }

@@ -1,4 +1,3 @@
-import type { Localized } from '../common/language';
 import type { AdviceTemplate } from './types';
 
 export const SHARED_CAUSES = {
@@ -58,6 +57,20 @@ export const SHARED_CAUSES = {
       'Kommer de ikke tilbage, så led efter en gennemgnavet forsyningsledning.',
     ],
   },
+  defTankUnit: {
+    en: [
+      'The combined sensor unit in the DEF tank has failed or lost its connection',
+      'Check its fuse, and its plug for DEF crystals and green pins.',
+      'Measure supply, ground and CAN at the tank.',
+      'If all are sound, replace the unit: it measures level, temperature and quality.',
+    ],
+    da: [
+      'Den samlede følerenhed i AdBlue-tanken er defekt eller har mistet forbindelsen',
+      'Kontrollér sikringen, og se efter AdBlue-krystaller og irrede ben i stikket.',
+      'Mål forsyning, stel og CAN ved tanken.',
+      'Er alt i orden, så skift enheden: den måler stand, temperatur og kvalitet.',
+    ],
+  },
   aftertreatmentNetwork: {
     en: [
       'The aftertreatment sensors have lost their shared supply or CAN bus',
@@ -89,17 +102,3 @@ export const SHARED_CAUSES = {
     ],
   },
 } satisfies Record<string, AdviceTemplate>;
-
-/** Extends the advice for the fault that triggered a derate. */
-export const DERATE_FOLLOW_UP: Localized<{ causeSuffix: string; check: string }> = {
-  en: {
-    causeSuffix: '; the derate follows from this',
-    check:
-      'After the repair, confirm that the derate lifts. It may need a drive or a reset with the diagnostic tool.',
-  },
-  da: {
-    causeSuffix: '; momentbegrænsningen er en følgefejl',
-    check:
-      'Kontrollér efter reparationen, at begrænsningen ophæves. Det kan kræve en køretur eller nulstilling med testeren.',
-  },
-};

@@ -49,7 +49,8 @@ export interface ComponentType {
 
 export type HarnessLocation = 'engine' | 'exhaust' | 'def' | 'gearbox' | 'axle' | 'chassis' | 'cab';
 
-export type SpnName = readonly [spn: number, en: string, da: string];
+/** `position` is a cylinder or wheel, which the cause repeats. */
+export type SpnName = readonly [spn: number, en: string, da: string, position?: Localized<string>];
 
 /** The SPNs that refer to one kind of part and therefore share their advice. */
 export interface Component {
@@ -71,5 +72,6 @@ export interface ResolvedFaultCode {
   spn: number;
   fmi: number | null;
   name: Localized<string>;
+  position: Localized<string> | undefined;
   component: Component;
 }

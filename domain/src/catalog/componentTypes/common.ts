@@ -1,8 +1,7 @@
 import { NETWORK } from '../failureModes';
 import type { AdviceTemplate, Fault } from '../types';
 
-/** For a part without its own bus connection, whose value another control unit transmits. */
-export const MISSING_NETWORK_DATA: Fault = {
+const MISSING_NETWORK_DATA: Fault = {
   fmis: NETWORK,
   en: [
     'Valid data for {part} is not arriving over the CAN bus',
@@ -15,6 +14,20 @@ export const MISSING_NETWORK_DATA: Fault = {
     'Scan alle styreenheder, og begynd med den, der sender værdien: udlæs dens egne koder.',
     'Svarer den ikke, så kontrollér dens sikring, stel og stik.',
     'Mål mellem CAN-H og CAN-L med strømmen afbrudt: ca. 60 Ω.',
+  ],
+};
+
+const DISTURBED_BUS: Fault = {
+  fmis: NETWORK,
+  en: [
+    'Retrofitted equipment or a wet plug is disturbing the CAN bus',
+    'Disconnect telematics and body equipment, clear the codes and test again.',
+    'Open the bus plugs on the frame and look for water and green pins.',
+  ],
+  da: [
+    'Eftermonteret udstyr eller et vådt stik forstyrrer CAN-bussen',
+    'Frakobl flådestyring og opbygningsudstyr, slet koderne, og prøv igen.',
+    'Åbn bussens stik på rammen, og se efter vand og irrede ben.',
   ],
 };
 
@@ -33,7 +46,8 @@ export const HIDDEN_WIRE_BREAK: AdviceTemplate = {
   ],
 };
 
-export const OUTDATED_SOFTWARE: AdviceTemplate = {
+export const OUTDATED_SOFTWARE: Fault = {
+  fmis: NETWORK,
   en: [
     'Outdated software or a wrong parameter for {part}',
     'Compare the software version with the maker’s service bulletins.',
@@ -45,3 +59,6 @@ export const OUTDATED_SOFTWARE: AdviceTemplate = {
     'Kontrollér, at parametrene passer til det monterede udstyr, især efter udskiftning af dele.',
   ],
 };
+
+/** For a part without its own bus connection, whose value another control unit transmits. */
+export const NETWORK_FAULTS: readonly Fault[] = [MISSING_NETWORK_DATA, DISTURBED_BUS, OUTDATED_SOFTWARE];

@@ -1,8 +1,9 @@
 import { CIRCUIT, NETWORK } from '../failureModes';
-import type { AdviceTemplate, ComponentType, Fault } from '../types';
-import { HIDDEN_WIRE_BREAK, MISSING_NETWORK_DATA, OUTDATED_SOFTWARE } from './common';
+import type { ComponentType, Fault } from '../types';
+import { HIDDEN_WIRE_BREAK, NETWORK_FAULTS, OUTDATED_SOFTWARE } from './common';
 
-const FAILED_ELECTRONICS: AdviceTemplate = {
+const FAILED_ELECTRONICS: Fault = {
+  fmis: [12],
   en: [
     'The electronics in {part} have failed',
     'Switch off the main power for five minutes and see whether the code returns at once.',
@@ -66,12 +67,12 @@ const MISSING_CALIBRATION: Fault = {
 
 /** A sensor, actuator or module with its own electronics and bus connection. */
 export const BUS_DEVICE: ComponentType = {
-  faults: [...BUS_DEVICE_FAULTS, MISSING_CALIBRATION],
+  faults: [...BUS_DEVICE_FAULTS, MISSING_CALIBRATION, FAILED_ELECTRONICS],
   alternatives: [FAILED_ELECTRONICS, HIDDEN_WIRE_BREAK],
 };
 
 export const CONTROLLER: ComponentType = {
-  faults: [...BUS_DEVICE_FAULTS, MISSING_CALIBRATION],
+  faults: [...BUS_DEVICE_FAULTS, MISSING_CALIBRATION, FAILED_ELECTRONICS],
   alternatives: [OUTDATED_SOFTWARE, FAILED_ELECTRONICS],
 };
 
@@ -108,7 +109,7 @@ export const CAN_NETWORK: ComponentType = {
 };
 
 export const POWER_SUPPLY: ComponentType = {
-  faults: [MISSING_NETWORK_DATA],
+  faults: NETWORK_FAULTS,
   alternatives: [
     {
       en: [
@@ -122,13 +123,24 @@ export const POWER_SUPPLY: ComponentType = {
         'Rens stelpunkterne på motor, ramme og førerhus.',
       ],
     },
-    HIDDEN_WIRE_BREAK,
+    {
+      en: [
+        'A burnt contact or chafed wire is disturbing {part}',
+        'Log the voltage’s minimum and maximum while moving the harness and switching loads on.',
+        'Look for heat marks in fuse holders, relays and the main switch.',
+      ],
+      da: [
+        'En brændt kontakt eller gennemgnavet ledning forstyrrer {part}',
+        'Log laveste og højeste spænding, mens ledningsnettet bevæges, og forbrugere tændes.',
+        'Se efter varmemærker i sikringsholdere, relæer og hovedafbryder.',
+      ],
+    },
   ],
 };
 
 /** A result that a control unit computes from several inputs. It has no circuit of its own. */
 export const MONITOR: ComponentType = {
-  faults: [MISSING_NETWORK_DATA],
+  faults: NETWORK_FAULTS,
   alternatives: [
     {
       en: [
@@ -138,7 +150,7 @@ export const MONITOR: ComponentType = {
       ],
       da: [
         'En føler, der måler forkert, vildleder overvågningen af {part}',
-        'Åbn kodens fastfrosne data, og led efter en værdi, der ikke passer til resten.',
+        'Åbn kodens freeze frame-data, og led efter en værdi, der ikke passer til resten.',
         'Sammenlign beslægtede temperaturer og tryk med kold, standset maskine: de skal stemme overens.',
       ],
     },
@@ -148,7 +160,7 @@ export const MONITOR: ComponentType = {
 
 /** A stored value, a setting or a state that one control unit reports to another. */
 export const DATA_VALUE: ComponentType = {
-  faults: [MISSING_NETWORK_DATA],
+  faults: NETWORK_FAULTS,
   alternatives: [OUTDATED_SOFTWARE],
 };
 

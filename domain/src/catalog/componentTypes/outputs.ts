@@ -1,5 +1,5 @@
 import type { AdviceTemplate, ComponentType, Fault } from '../types';
-import { MISSING_NETWORK_DATA } from './common';
+import { NETWORK_FAULTS } from './common';
 
 const FAILED_DRIVER: AdviceTemplate = {
   en: [
@@ -79,7 +79,23 @@ const COIL_FAULTS: readonly Fault[] = [
 
 /** A solenoid or a motor that the control unit drives directly. */
 export const ACTUATOR: ComponentType = {
-  faults: [...COIL_FAULTS, MISSING_NETWORK_DATA],
+  faults: [
+    ...COIL_FAULTS,
+    ...NETWORK_FAULTS,
+    {
+      fmis: [13],
+      en: [
+        'The learned values for {part} are missing or out of range',
+        'Find out whether it or the control unit was replaced, and check the part number.',
+        'Run its calibration with the diagnostic tool. If that fails, check it for sticking and wear.',
+      ],
+      da: [
+        'De indlærte værdier for {part} mangler eller er uden for området',
+        'Find ud af, om delen eller styreenheden er skiftet, og kontrollér varenummeret.',
+        'Kør kalibreringen med testeren. Mislykkes den, så se efter slid, og om delen hænger.',
+      ],
+    },
+  ],
   alternatives: [
     {
       en: [
@@ -88,7 +104,7 @@ export const ACTUATOR: ComponentType = {
         'Measure the winding cold and warm: a large jump means an internal fault.',
       ],
       da: [
-        '{part} har slid eller svigter ved varme',
+        'Slid eller varme får {part} til at svigte',
         'Kør aktuatortesten med kold og varm maskine, og sammenlign reaktionen.',
         'Mål viklingen kold og varm: et stort spring betyder intern fejl.',
       ],
@@ -129,7 +145,7 @@ export const RELAY: ComponentType = {
         'Mål styreledningen til stel med styreenheden frakoblet.',
       ],
     },
-    MISSING_NETWORK_DATA,
+    ...NETWORK_FAULTS,
   ],
   alternatives: OUTPUT_ALTERNATIVES,
 };
@@ -166,13 +182,14 @@ export const HEATER: ComponentType = {
         'Mål forsyningsledningen til stel med varmeren frakoblet, før der sættes en ny sikring i.',
       ],
     },
-    MISSING_NETWORK_DATA,
+    ...NETWORK_FAULTS,
   ],
   alternatives: OUTPUT_ALTERNATIVES,
 };
 
 export const INJECTOR: ComponentType = {
   faults: [
+    ...NETWORK_FAULTS,
     {
       fmis: [3, 4, 6],
       en: [
@@ -250,7 +267,7 @@ export const SWITCHED_OUTPUT: ComponentType = {
         'Mål ellers ledningen til stel, og begynd, hvor der er eftermonteret udstyr.',
       ],
     },
-    MISSING_NETWORK_DATA,
+    ...NETWORK_FAULTS,
   ],
   alternatives: OUTPUT_ALTERNATIVES,
 };

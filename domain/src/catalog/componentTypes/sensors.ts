@@ -1,8 +1,9 @@
 import { DRIFTED, ERRATIC, OUT_OF_RANGE } from '../failureModes';
-import type { AdviceTemplate, ComponentType, Fault } from '../types';
-import { HIDDEN_WIRE_BREAK, MISSING_NETWORK_DATA } from './common';
+import type { ComponentType, Fault } from '../types';
+import { HIDDEN_WIRE_BREAK, NETWORK_FAULTS } from './common';
 
-const FAILED_SENSOR: AdviceTemplate = {
+const FAILED_SENSOR: Fault = {
+  fmis: [12],
   en: [
     '{part} has failed internally',
     'Confirm that the wiring is sound right up to the sensor’s plug.',
@@ -65,14 +66,26 @@ const THREE_WIRE_FAULTS: readonly Fault[] = [
   },
 ];
 
-const INTERNAL_FAULT_FMI = 12;
+const SHIFTED_READING: Fault = {
+  fmis: [...OUT_OF_RANGE, ...DRIFTED],
+  en: [
+    'Resistance in the ground wire is shifting the reading from {part}',
+    'With the sensor connected, measure from its ground pin to battery negative: under about 0.1 V.',
+    'Clean the intermediate plugs, and see whether sensors on the same ground also read wrong.',
+  ],
+  da: [
+    'Modstand i stelledningen forskyder målingen fra {part}',
+    'Mål fra følerens stelben til batteriets minus med stikket isat: under ca. 0,1 V.',
+    'Rens mellemstikkene, og se, om følere på samme stel også måler forkert.',
+  ],
+};
 
 export const PRESSURE_SENSOR: ComponentType = {
   faults: [
     ...THREE_WIRE_FAULTS,
-    MISSING_NETWORK_DATA,
+    ...NETWORK_FAULTS,
     {
-      fmis: [...ERRATIC, INTERNAL_FAULT_FMI],
+      fmis: [...ERRATIC, 7],
       en: [
         'Poor contact or a blocked port at {part}',
         'With the system depressurised, read the live value: it should show zero or ambient pressure.',
@@ -101,6 +114,8 @@ export const PRESSURE_SENSOR: ComponentType = {
         'Er de uenige, så mål følerens 5 V og stel, før den skiftes.',
       ],
     },
+    SHIFTED_READING,
+    FAILED_SENSOR,
   ],
   alternatives: SENSOR_ALTERNATIVES,
 };
@@ -113,13 +128,13 @@ export const TEMPERATURE_SENSOR: ComponentType = {
         'Open circuit in {part} or its wiring',
         '{inspection}',
         'Measure the sensor’s resistance: infinite means that it is broken.',
-        'On a two-wire resistive sensor, bridge the harness plug: if the code turns to FMI 4, the wiring is sound.',
+        'On a two-wire resistive sensor, bridge the harness plug: if the code turns to FMI 4 or 6, the wiring is sound.',
       ],
       da: [
         'Afbrydelse i {part} eller ledningerne dertil',
         '{inspection}',
         'Mål følerens modstand: uendelig betyder, at den er afbrudt.',
-        'Ved en modstandsføler med to ledere: lus ledningsnettets stik. Skifter koden til FMI 4, er ledningerne hele.',
+        'Ved en modstandsføler med to ledere: sæt en lus i ledningsnettets stik. Skifter koden til FMI 4 eller 6, er ledningerne hele.',
       ],
     },
     {
@@ -127,19 +142,19 @@ export const TEMPERATURE_SENSOR: ComponentType = {
       en: [
         'Short to ground in {part} or its wiring',
         '{inspection}',
-        'Read the codes with the sensor unplugged: a change to FMI 3 means that the sensor is shorted.',
+        'Read the codes with the sensor unplugged: a change to FMI 3 or 5 means that the sensor is shorted.',
         'If the code stays, measure the signal wire to ground with the control unit unplugged.',
       ],
       da: [
         'Kortslutning til stel i {part} eller ledningerne dertil',
         '{inspection}',
-        'Udlæs koder med stikket trukket: skifter koden til FMI 3, er føleren kortsluttet.',
+        'Udlæs koder med stikket trukket: skifter koden til FMI 3 eller 5, er føleren kortsluttet.',
         'Bliver koden stående, så mål signalledningen til stel med styreenheden frakoblet.',
       ],
     },
-    MISSING_NETWORK_DATA,
+    ...NETWORK_FAULTS,
     {
-      fmis: [...ERRATIC, INTERNAL_FAULT_FMI],
+      fmis: [...ERRATIC, 7],
       en: [
         'Poor contact makes the reading from {part} jump or stick',
         'After a night’s standstill, compare with the other temperatures: they should agree within about 5 °C.',
@@ -168,6 +183,8 @@ export const TEMPERATURE_SENSOR: ComponentType = {
         'Rens stikket: ir giver ekstra modstand og flytter målingen.',
       ],
     },
+    SHIFTED_READING,
+    FAILED_SENSOR,
   ],
   alternatives: SENSOR_ALTERNATIVES,
 };
@@ -204,9 +221,9 @@ export const LEVEL_SENSOR: ComponentType = {
         'Udlæs koder med stikket trukket: skifter FMI, er føleren kortsluttet; ellers er det ledningen.',
       ],
     },
-    MISSING_NETWORK_DATA,
+    ...NETWORK_FAULTS,
     {
-      fmis: [...ERRATIC, ...OUT_OF_RANGE, ...DRIFTED, 7, INTERNAL_FAULT_FMI],
+      fmis: [...ERRATIC, ...OUT_OF_RANGE, ...DRIFTED, 7],
       en: [
         '{part} is sticking or coated with deposits',
         'On level ground, compare the real level with the live value.',
@@ -220,6 +237,7 @@ export const LEVEL_SENSOR: ComponentType = {
         'Afmontér og rens føleren. En svømmer skal gå frit, uden at værdien springer.',
       ],
     },
+    FAILED_SENSOR,
   ],
   alternatives: SENSOR_ALTERNATIVES,
 };
@@ -227,9 +245,9 @@ export const LEVEL_SENSOR: ComponentType = {
 export const POSITION_SENSOR: ComponentType = {
   faults: [
     ...THREE_WIRE_FAULTS,
-    MISSING_NETWORK_DATA,
+    ...NETWORK_FAULTS,
     {
-      fmis: [...ERRATIC, INTERNAL_FAULT_FMI],
+      fmis: [...ERRATIC, 7],
       en: [
         'A worn spot or poor contact in {part}',
         'Watch the live value slowly through the full travel: it must not jump or drop out.',
@@ -237,7 +255,7 @@ export const POSITION_SENSOR: ComponentType = {
         'Check the sensor’s mounting and linkage for play.',
       ],
       da: [
-        'Slidt punkt eller dårlig forbindelse i {part}',
+        'Slid eller dårlig forbindelse i {part}',
         'Følg livedata langsomt gennem hele vandringen: værdien må ikke springe eller falde ud.',
         '{inspection}',
         'Kontrollér følerens montering og forbindelsesled for slør.',
@@ -256,6 +274,7 @@ export const POSITION_SENSOR: ComponentType = {
         'Kør kalibreringen med testeren.',
       ],
     },
+    FAILED_SENSOR,
   ],
   alternatives: SENSOR_ALTERNATIVES,
 };
@@ -292,9 +311,9 @@ export const SPEED_SENSOR: ComponentType = {
         'Mål ledningerne til stel og indbyrdes med styreenheden frakoblet.',
       ],
     },
-    MISSING_NETWORK_DATA,
+    ...NETWORK_FAULTS,
     {
-      fmis: [...ERRATIC, ...OUT_OF_RANGE, ...DRIFTED, 7, INTERNAL_FAULT_FMI],
+      fmis: [...ERRATIC, ...OUT_OF_RANGE, ...DRIFTED, 7],
       en: [
         'Wrong air gap or debris at {part}',
         'Remove the sensor, wipe off metal particles and seat it fully.',
@@ -304,10 +323,11 @@ export const SPEED_SENSOR: ComponentType = {
       da: [
         'Forkert luftspalte eller snavs ved {part}',
         'Afmontér føleren, tør metalspåner af, og sæt den helt i bund.',
-        'Kontrollér tandhjulet for skader og kast.',
+        'Kontrollér impulshjulet for skader og kast.',
         'Se signalet på oscilloskop: pulserne skal være ens og uden huller ud over et referencemærke.',
       ],
     },
+    FAILED_SENSOR,
   ],
   alternatives: SENSOR_ALTERNATIVES,
 };
@@ -344,7 +364,7 @@ export const SWITCH: ComponentType = {
         'Skifter den ikke, så mål ledningen til stel med styreenheden frakoblet.',
       ],
     },
-    MISSING_NETWORK_DATA,
+    ...NETWORK_FAULTS,
   ],
   alternatives: [
     {
@@ -363,8 +383,27 @@ export const SWITCH: ComponentType = {
   ],
 };
 
-/** A three-wire sensor for which only the circuit tests are standard. */
+/** A three-wire sensor for which only the electrical tests are standard. */
 export const ANALOG_SENSOR: ComponentType = {
-  faults: [...THREE_WIRE_FAULTS, MISSING_NETWORK_DATA],
+  faults: [
+    ...THREE_WIRE_FAULTS,
+    ...NETWORK_FAULTS,
+    {
+      fmis: ERRATIC,
+      en: [
+        'Poor contact makes the signal from {part} drop out',
+        '{inspection}',
+        'Watch the live value while moving the harness: it must not jump.',
+        'Measure the sensor’s supply and ground with the plug connected.',
+      ],
+      da: [
+        'Dårlig forbindelse får signalet fra {part} til at falde ud',
+        '{inspection}',
+        'Følg livedata, mens ledningerne bevæges: værdien må ikke springe.',
+        'Mål følerens forsyning og stel med stikket isat.',
+      ],
+    },
+    FAILED_SENSOR,
+  ],
   alternatives: SENSOR_ALTERNATIVES,
 };

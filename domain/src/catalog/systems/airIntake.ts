@@ -69,7 +69,7 @@ export const AIR_INTAKE: readonly Component[] = [
           'Sod stopper ladetrykføleren',
           'Med standset motor skal den vise barometertrykket, eller nul ved relativ måling.',
           'Afmontér føleren, og rens den og kanalen.',
-          'Giv et gasstød: værdien skal reagere straks. Ellers test turbo og slanger.',
+          'Giv et gasstød: værdien skal reagere straks. Test ellers turbo og slanger.',
         ],
       },
       {
@@ -81,7 +81,7 @@ export const AIR_INTAKE: readonly Component[] = [
           'Watch the signal, 0.5 to 4.5 V, while moving the harness.',
         ],
         da: [
-          'Gnavet ledning eller løst stik ved ladetrykføleren på indsugningsmanifolden',
+          'Gennemgnavet ledning eller løst stik ved ladetrykføleren på indsugningsmanifolden',
           '{inspection}',
           'Mål 5 V og stel. Er der også en kode for indsugningstemperatur, peger det på fælles stel.',
           'Følg signalet, 0,5 til 4,5 V, mens ledningsnettet bevæges.',
@@ -554,7 +554,6 @@ export const AIR_INTAKE: readonly Component[] = [
   {
     names: [
       [649, 'Exhaust flap control', 'Styring af udstødningsspjæld'],
-      [5625, 'Exhaust flap position', 'Udstødningsspjældets position'],
       [5626, 'Exhaust flap', 'Udstødningsspjæld'],
       [5543, 'Exhaust brake', 'Udstødningsbremse'],
     ],
@@ -647,6 +646,28 @@ export const AIR_INTAKE: readonly Component[] = [
           'Nødstopspjældet er udløst eller hænger',
           'Find ud af, hvorfor det lukkede: overomdrejninger, gas i luften eller nødstop.',
           'Efterse ladeluftslangerne, nulstil spjældet, og test dets positionskontakt.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[5625, 'Exhaust flap position', 'Udstødningsspjældets position']],
+    part: { en: 'the exhaust flap’s position sensor', da: 'udstødningsspjældets positionsføler' },
+    type: POSITION_SENSOR,
+    location: 'exhaust',
+    severity: 'medium',
+    faults: [
+      {
+        fmis: [7],
+        en: [
+          'The exhaust flap binds before it reaches its position',
+          'With the exhaust cold, free the flap’s shaft and linkage.',
+          'Run its travel test and position learning.',
+        ],
+        da: [
+          'Udstødningsspjældet går trægt og når ikke sin position',
+          'Gør spjældets aksel og trækstang gangbare med kold udstødning.',
+          'Kør vandringstest og positionsindlæring.',
         ],
       },
     ],

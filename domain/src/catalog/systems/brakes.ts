@@ -9,17 +9,13 @@ import {
   SWITCH,
 } from '../componentTypes/sensors';
 import { ABOVE_NORMAL, BELOW_NORMAL, CIRCUIT, ERRATIC, NETWORK, OUT_OF_RANGE } from '../failureModes';
+import { nameWheels } from '../positionNames';
 import type { Component } from '../types';
 
 export const BRAKES: readonly Component[] = [
   {
     names: [
-      [789, 'ABS wheel sensor, axle 1 left', 'ABS-hjulføler, aksel 1 venstre'],
-      [790, 'ABS wheel sensor, axle 1 right', 'ABS-hjulføler, aksel 1 højre'],
-      [791, 'ABS wheel sensor, axle 2 left', 'ABS-hjulføler, aksel 2 venstre'],
-      [792, 'ABS wheel sensor, axle 2 right', 'ABS-hjulføler, aksel 2 højre'],
-      [793, 'ABS wheel sensor, axle 3 left', 'ABS-hjulføler, aksel 3 venstre'],
-      [794, 'ABS wheel sensor, axle 3 right', 'ABS-hjulføler, aksel 3 højre'],
+      ...nameWheels(789, 'ABS wheel sensor', 'ABS-hjulføler'),
       [904, 'Front axle speed', 'Forakslens hastighed'],
       [905, 'Wheel speed, front left', 'Hjulhastighed, venstre for'],
       [906, 'Wheel speed, front right', 'Hjulhastighed, højre for'],
@@ -79,24 +75,9 @@ export const BRAKES: readonly Component[] = [
   },
   {
     names: [
-      [795, 'ABS modulator valve, axle 1 left', 'ABS-ventil, aksel 1 venstre'],
-      [796, 'ABS modulator valve, axle 1 right', 'ABS-ventil, aksel 1 højre'],
-      [797, 'ABS modulator valve, axle 2 left', 'ABS-ventil, aksel 2 venstre'],
-      [798, 'ABS modulator valve, axle 2 right', 'ABS-ventil, aksel 2 højre'],
-      [799, 'ABS modulator valve, axle 3 left', 'ABS-ventil, aksel 3 venstre'],
-      [800, 'ABS modulator valve, axle 3 right', 'ABS-ventil, aksel 3 højre'],
-      [932, 'ABS hold solenoid, axle 1 left', 'ABS-holdeventil, aksel 1 venstre'],
-      [933, 'ABS hold solenoid, axle 1 right', 'ABS-holdeventil, aksel 1 højre'],
-      [934, 'ABS hold solenoid, axle 2 left', 'ABS-holdeventil, aksel 2 venstre'],
-      [935, 'ABS hold solenoid, axle 2 right', 'ABS-holdeventil, aksel 2 højre'],
-      [936, 'ABS hold solenoid, axle 3 left', 'ABS-holdeventil, aksel 3 venstre'],
-      [937, 'ABS hold solenoid, axle 3 right', 'ABS-holdeventil, aksel 3 højre'],
-      [938, 'ABS release solenoid, axle 1 left', 'ABS-udluftningsventil, aksel 1 venstre'],
-      [939, 'ABS release solenoid, axle 1 right', 'ABS-udluftningsventil, aksel 1 højre'],
-      [940, 'ABS release solenoid, axle 2 left', 'ABS-udluftningsventil, aksel 2 venstre'],
-      [941, 'ABS release solenoid, axle 2 right', 'ABS-udluftningsventil, aksel 2 højre'],
-      [942, 'ABS release solenoid, axle 3 left', 'ABS-udluftningsventil, aksel 3 venstre'],
-      [943, 'ABS release solenoid, axle 3 right', 'ABS-udluftningsventil, aksel 3 højre'],
+      ...nameWheels(795, 'ABS modulator valve', 'ABS-ventil'),
+      ...nameWheels(932, 'ABS hold solenoid', 'ABS-holdeventil'),
+      ...nameWheels(938, 'ABS release solenoid', 'ABS-udluftningsventil'),
     ],
     part: { en: 'the ABS modulator valve', da: 'ABS-ventilen' },
     type: ACTUATOR,
@@ -108,13 +89,13 @@ export const BRAKES: readonly Component[] = [
         fmis: [7],
         en: [
           'The ABS valve is sticking from dirt, oil or ice',
-          'Chock the wheels and run the valve test: it should exhaust sharply at the right wheel.',
+          'Chock the wheels and run the valve test: it should exhaust sharply at the wheel concerned.',
           'Check its exhaust port, and the air tanks for water and oil.',
           'Confirm brake force and release on a roller tester.',
         ],
         da: [
           'ABS-ventilen hænger på grund af snavs, olie eller is',
-          'Klods hjulene op, og kør ventiltesten: den skal blæse skarpt af ved det rigtige hjul.',
+          'Sæt stopklodser ved hjulene, og kør ventiltesten: den skal blæse skarpt af ved det rigtige hjul.',
           'Kontrollér udluftningen, og se efter vand og olie i lufttankene.',
           'Bekræft bremsekraft og slip på rullefeltet.',
         ],
@@ -128,7 +109,7 @@ export const BRAKES: readonly Component[] = [
           'Measure the cable to ground, then run the valve test. ABS is off on this wheel meanwhile.',
         ],
         da: [
-          'Vand eller gnav kortslutter ABS-ventilens kabel til stel',
+          'Vand eller slid kortslutter ABS-ventilens kabel til stel',
           'Åbn ventilens stik, og følg kablet langs rammen.',
           'Mål begge spoler til fællesbenet: de skal være ens og uden forbindelse til stel.',
           'Mål kablet til stel, og kør ventiltesten. ABS er imens ude af drift på hjulet.',
@@ -182,7 +163,7 @@ export const BRAKES: readonly Component[] = [
         da: [
           'ASR-ventilen hænger eller er utæt',
           'Lyt efter lækager, og kontrollér, at drivhjulenes bremser slipper.',
-          'Kontrollér lufttilførslen, og kør ventiltesten med opklodsede hjul.',
+          'Kontrollér lufttilførslen, og kør ventiltesten med stopklodser ved hjulene.',
         ],
       },
     ],
@@ -277,7 +258,7 @@ export const BRAKES: readonly Component[] = [
         ],
         da: [
           'En luftlækage, eller kompressoren kan ikke følge med',
-          'Kør ikke. Klods hjulene op, og lyt efter lækager med løsnet og aktiveret bremse.',
+          'Kør ikke. Sæt stopklodser ved hjulene, og lyt efter lækager med løsnet og aktiveret bremse.',
           'Kobl traileren fra for at se, hvilket køretøj der er utæt.',
           'Tag tid på trykopbygningen, og kontrollér lufttørrer, sikringsventil og kompressor.',
         ],
@@ -419,19 +400,16 @@ export const BRAKES: readonly Component[] = [
       [820, 'Trailer brake slack, front right', 'Trailerbremsens vandring, højre for'],
       [821, 'Trailer brake slack, rear left', 'Trailerbremsens vandring, venstre bag'],
       [822, 'Trailer brake slack, rear right', 'Trailerbremsens vandring, højre bag'],
-      [3795, 'Trailer brake stroke, axle 1 left', 'Trailerbremsens slaglængde, aksel 1 venstre'],
-      [3796, 'Trailer brake stroke, axle 1 right', 'Trailerbremsens slaglængde, aksel 1 højre'],
-      [3797, 'Trailer brake stroke, axle 2 left', 'Trailerbremsens slaglængde, aksel 2 venstre'],
-      [3798, 'Trailer brake stroke, axle 2 right', 'Trailerbremsens slaglængde, aksel 2 højre'],
-      [3799, 'Trailer brake stroke, axle 3 left', 'Trailerbremsens slaglængde, aksel 3 venstre'],
-      [3800, 'Trailer brake stroke, axle 3 right', 'Trailerbremsens slaglængde, aksel 3 højre'],
+      ...nameWheels(3795, 'Trailer brake stroke', 'Trailerbremsens slaglængde'),
     ],
     part: { en: 'the brake stroke sensor', da: 'slaglængdeføleren' },
     type: ANALOG_SENSOR,
     location: 'axle',
-    severity: 'high',
+    severity: 'medium',
+    fmisBySeverity: { high: [...OUT_OF_RANGE, 7] },
     faults: [
       {
+        fmis: [...OUT_OF_RANGE, 7],
         en: [
           'The brake has too much stroke or is dragging',
           'Chock the wheels and measure the push rod’s stroke against the other side.',
@@ -440,27 +418,17 @@ export const BRAKES: readonly Component[] = [
         ],
         da: [
           'Bremsen har for lang slaglængde eller slæber',
-          'Klods hjulene op, og mål trykstangens slag mod den anden side.',
+          'Sæt stopklodser ved hjulene, og mål trykstangens slag mod den anden side.',
           'Kontrollér belægninger, nøglebøsninger og returfjedre.',
-          'Test den automatiske bremsenøgle: manuel justering skjuler kun fejlen.',
+          'Test den selvjusterende bremsearm: manuel justering skjuler kun fejlen.',
         ],
       },
     ],
   },
   {
     names: [
-      [1060, 'Brake wear sensor, axle 1 left', 'Slidføler på bremse, aksel 1 venstre'],
-      [1061, 'Brake wear sensor, axle 1 right', 'Slidføler på bremse, aksel 1 højre'],
-      [1062, 'Brake wear sensor, axle 2 left', 'Slidføler på bremse, aksel 2 venstre'],
-      [1063, 'Brake wear sensor, axle 2 right', 'Slidføler på bremse, aksel 2 højre'],
-      [1064, 'Brake wear sensor, axle 3 left', 'Slidføler på bremse, aksel 3 venstre'],
-      [1065, 'Brake wear sensor, axle 3 right', 'Slidføler på bremse, aksel 3 højre'],
-      [1099, 'Brake lining remaining, axle 1 left', 'Resterende bremsebelægning, aksel 1 venstre'],
-      [1100, 'Brake lining remaining, axle 1 right', 'Resterende bremsebelægning, aksel 1 højre'],
-      [1101, 'Brake lining remaining, axle 2 left', 'Resterende bremsebelægning, aksel 2 venstre'],
-      [1102, 'Brake lining remaining, axle 2 right', 'Resterende bremsebelægning, aksel 2 højre'],
-      [1103, 'Brake lining remaining, axle 3 left', 'Resterende bremsebelægning, aksel 3 venstre'],
-      [1104, 'Brake lining remaining, axle 3 right', 'Resterende bremsebelægning, aksel 3 højre'],
+      ...nameWheels(1060, 'Brake wear sensor', 'Slidføler på bremse'),
+      ...nameWheels(1099, 'Brake lining remaining', 'Resterende bremsebelægning'),
     ],
     part: { en: 'the brake wear sensor', da: 'slidføleren' },
     type: ANALOG_SENSOR,
@@ -558,7 +526,7 @@ export const BRAKES: readonly Component[] = [
         ],
         da: [
           'Parkeringsbremsens kontakt følger ikke bremsen',
-          'Klods hjulene op, byg fuldt lufttryk op, og følg indgangen, mens bremsen trækkes og løsnes.',
+          'Sæt stopklodser ved hjulene, byg fuldt lufttryk op, og følg indgangen, mens bremsen trækkes og løsnes.',
           'Kontrollér kontaktens stik og luftslange.',
         ],
       },

@@ -10,8 +10,6 @@ export const CAB: readonly Component[] = [
       [596, 'Cruise control on/off switch', 'Fartpilotens hovedkontakt'],
       [599, 'Cruise control set switch', 'Fartpilotens set-knap'],
       [601, 'Cruise control resume switch', 'Fartpilotens resume-knap'],
-      [5603, 'Cruise control disable command', 'Frakobling af fartpilot'],
-      [5605, 'Cruise control pause command', 'Pause af fartpilot'],
     ],
     part: { en: 'the cruise control switch', da: 'fartpilotens kontakt' },
     type: SWITCH,
@@ -204,6 +202,30 @@ export const CAB: readonly Component[] = [
           'Der er sivet kølemiddel ud af klimaanlægget',
           'Se efter oliespor på kondensator, slanger og kompressor.',
           'Lad en certificeret tekniker lækagesøge før påfyldning.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [5603, 'Cruise control disable command', 'Frakobling af fartpilot'],
+      [5605, 'Cruise control pause command', 'Pause af fartpilot'],
+    ],
+    part: { en: 'the cruise control', da: 'fartpiloten' },
+    type: DATA_VALUE,
+    location: 'cab',
+    severity: 'low',
+    faults: [
+      {
+        en: [
+          'Another system is holding the cruise control off',
+          'Read the codes of the radar, brake and body controllers.',
+          'Clean the radar, repair those codes and cycle the ignition.',
+        ],
+        da: [
+          'Et andet system holder fartpiloten slået fra',
+          'Udlæs koder i radar, bremsestyring og opbygningsmodul.',
+          'Rens radaren, udbedr de koder, og slå tændingen fra og til.',
         ],
       },
     ],

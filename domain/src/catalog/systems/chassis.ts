@@ -1,6 +1,6 @@
 import { BUS_DEVICE, DATA_VALUE } from '../componentTypes/electronics';
 import { PRESSURE_SENSOR, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, OUT_OF_RANGE } from '../failureModes';
+import { ABOVE_NORMAL, CIRCUIT, ERRATIC, NETWORK, OUT_OF_RANGE } from '../failureModes';
 import type { Component } from '../types';
 
 export const CHASSIS: readonly Component[] = [
@@ -33,10 +33,11 @@ export const CHASSIS: readonly Component[] = [
   },
   {
     names: [
+      [2019, 'Data from the steering controller', 'Data fra styretøjets styreenhed'],
       [2923, 'Steering axle status', 'Status for styrende aksel'],
       [2927, 'Wheel steering angle', 'Hjulets styrevinkel'],
     ],
-    part: { en: 'the steering axle controller', da: 'den styrende aksels styreenhed' },
+    part: { en: 'the steering controller', da: 'styretøjets styreenhed' },
     type: BUS_DEVICE,
     location: 'chassis',
     severity: 'high',
@@ -59,7 +60,7 @@ export const CHASSIS: readonly Component[] = [
   },
   {
     names: [
-      [1808, 'Yaw rate sensor', 'Drejeratesensor (ESP)'],
+      [1808, 'Yaw rate sensor', 'Drejningsføler (ESP)'],
       [1809, 'Lateral acceleration sensor', 'Sideaccelerationsføler'],
       [583, 'Pitch sensor', 'Hældningsføler'],
     ],
@@ -112,10 +113,7 @@ export const CHASSIS: readonly Component[] = [
     ],
   },
   {
-    names: [
-      [241, 'Tyre pressure', 'Dæktryk'],
-      [929, 'Tyre pressure sensor position', 'Placering af dæktryksføler'],
-    ],
+    names: [[241, 'Tyre pressure', 'Dæktryk']],
     part: { en: 'the tyre pressure system', da: 'dæktryksovervågningen' },
     type: DATA_VALUE,
     location: 'axle',
@@ -136,7 +134,29 @@ export const CHASSIS: readonly Component[] = [
         ],
       },
       {
-        fmis: [9, 2, 12, 13],
+        fmis: [...ERRATIC, ...CIRCUIT, ...NETWORK, 12, 13],
+        en: [
+          'The tyre’s pressure sensor gives no valid reading',
+          'Measure the tyre with a gauge.',
+          'Read the sensor and its battery state with a TPMS tool.',
+        ],
+        da: [
+          'Dækkets trykføler giver ingen gyldig måling',
+          'Mål dækket med dæktryksmåler.',
+          'Aflæs føleren og dens batteritilstand med et TPMS-værktøj.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[929, 'Tyre pressure sensor position', 'Placering af dæktryksføler']],
+    part: { en: 'the tyre pressure system', da: 'dæktryksovervågningen' },
+    type: DATA_VALUE,
+    location: 'axle',
+    severity: 'low',
+    faults: [
+      {
+        fmis: [9],
         en: [
           'A tyre sensor is silent: flat battery, or not learned after a wheel change',
           'Find the wheel with no reading and measure its pressure by hand.',
@@ -184,7 +204,6 @@ export const CHASSIS: readonly Component[] = [
       [1726, 'Bellows pressure, front right', 'Bælgtryk, højre for'],
       [1727, 'Bellows pressure, rear left', 'Bælgtryk, venstre bag'],
       [1728, 'Bellows pressure, rear right', 'Bælgtryk, højre bag'],
-      [2984, 'Traction help (load transfer)', 'Starthjælp (lastoverførsel)'],
     ],
     part: { en: 'the bellows pressure sensor', da: 'bælgtrykføleren' },
     type: PRESSURE_SENSOR,
@@ -230,10 +249,31 @@ export const CHASSIS: readonly Component[] = [
           'Check that the differential lock is out and the tyre sizes match.',
         ],
         da: [
-          'For lidt olie eller et slæbende leje eller bremse opvarmer akslen',
+          'For lidt olie eller modstand i leje eller bremse opvarmer akslen',
           'Sammenlign nav og akselhus med et infrarødt termometer.',
           'Kontrollér oliestanden, og se efter metal på bundproppen, når akslen er kold.',
           'Kontrollér, at spærren er koblet ud, og at dækstørrelserne er ens.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[2984, 'Traction help (load transfer)', 'Igangsætningshjælp (lastoverførsel)']],
+    part: { en: 'the traction help', da: 'igangsætningshjælpen' },
+    type: DATA_VALUE,
+    location: 'chassis',
+    severity: 'low',
+    faults: [
+      {
+        en: [
+          'The suspension cannot move load to the drive axle',
+          'Check air pressure, and that axle load and speed are within the function’s limits.',
+          'Read the suspension’s codes, and check the lift axle’s valve and bellows for leaks.',
+        ],
+        da: [
+          'Affjedringen kan ikke flytte last til drivakslen',
+          'Kontrollér lufttrykket, og at akseltryk og hastighed er inden for funktionens grænser.',
+          'Udlæs affjedringens koder, og kontrollér løfteakslens ventil og bælge for lækager.',
         ],
       },
     ],

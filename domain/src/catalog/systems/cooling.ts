@@ -256,6 +256,7 @@ export const COOLING: readonly Component[] = [
     fmisBySeverity: { high: [7] },
     faults: [
       {
+        fmis: [7],
         en: [
           'The variable coolant pump does not reach its commanded speed',
           'Check coolant level, belt and tensioner.',

@@ -6,10 +6,7 @@ import type { Component } from '../types';
 
 export const DEF_SUPPLY: readonly Component[] = [
   {
-    names: [
-      [1761, 'DEF (AdBlue) level', 'AdBlue-stand'],
-      [5245, 'Low DEF warning', 'Advarsel om lav AdBlue-stand'],
-    ],
+    names: [[1761, 'DEF (AdBlue) level', 'AdBlue-stand']],
     part: { en: 'the DEF level sensor', da: 'AdBlue-niveauføleren' },
     type: LEVEL_SENSOR,
     location: 'def',
@@ -525,6 +522,27 @@ export const DEF_SUPPLY: readonly Component[] = [
           'Kontrollér sikring, relæ og forsyningen ved batterikassen.',
           'Åbn stikket, og se efter AdBlue, der er krøbet langs ledningerne.',
           'Mål forsyning og stel under belastning og ca. 60 Ω over CAN med strømmen afbrudt.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[5245, 'Low DEF warning', 'Advarsel om lav AdBlue-stand']],
+    part: { en: 'the DEF level', da: 'AdBlue-standen' },
+    type: MONITOR,
+    location: 'def',
+    severity: 'medium',
+    faults: [
+      {
+        en: [
+          'The DEF tank is low enough to start the warning before a derate',
+          'Fill the tank and leave the ignition on for a minute.',
+          'If the warning stays, compare the live level with the real one and check the float.',
+        ],
+        da: [
+          'AdBlue-standen er så lav, at advarslen før momentbegrænsning er startet',
+          'Fyld tanken, og lad tændingen stå på i et minut.',
+          'Bliver advarslen stående, så sammenlign livedata med den faktiske stand, og kontrollér svømmeren.',
         ],
       },
     ],

@@ -1,7 +1,7 @@
 import { CAN_NETWORK, CONTROLLER, DATA_VALUE, POWER_SUPPLY } from '../componentTypes/electronics';
-import { RELAY, SWITCHED_OUTPUT } from '../componentTypes/outputs';
+import { ACTUATOR, RELAY, SWITCHED_OUTPUT } from '../componentTypes/outputs';
 import { PRESSURE_SENSOR, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL, ERRATIC, NETWORK, OUT_OF_RANGE } from '../failureModes';
+import { ABOVE_NORMAL, BELOW_NORMAL, CIRCUIT, ERRATIC, NETWORK, OUT_OF_RANGE } from '../failureModes';
 import type { Component } from '../types';
 
 export const ELECTRICAL: readonly Component[] = [
@@ -107,7 +107,7 @@ export const ELECTRICAL: readonly Component[] = [
         da: [
           'Der kommer batterispænding ind på følerforsyningen',
           'Mål forsyningen ved en føler: normalt 5 V.',
-          'Se efter våde stik og gnavet ledningsnet, og frakobl sektioner, til spændingen falder.',
+          'Se efter våde stik og gennemgnavet ledningsnet, og frakobl sektioner, til spændingen falder.',
         ],
       },
     ],
@@ -167,7 +167,6 @@ export const ELECTRICAL: readonly Component[] = [
     names: [
       [1485, 'Control unit main relay', 'Styreenhedens hovedrelæ'],
       [2634, 'Power relay', 'Forsyningsrelæ'],
-      [1267, 'Idle shutdown accessory relay', 'Tilbehørsrelæ ved tomgangsstop'],
     ],
     part: { en: 'the power relay', da: 'forsyningsrelæet' },
     type: RELAY,
@@ -225,7 +224,6 @@ export const ELECTRICAL: readonly Component[] = [
       [2006, 'Data from the second gear selector', 'Data fra den ekstra gearvælger'],
       [2011, 'Data from the brake controller', 'Data fra bremsestyringen'],
       [2017, 'Data from the cruise control', 'Data fra fartpiloten'],
-      [2019, 'Data from the steering controller', 'Data fra styretøjets styreenhed'],
       [2023, 'Data from the instrument cluster', 'Data fra kombiinstrumentet'],
       [2029, 'Data from the security system', 'Data fra tyverisikringen'],
       [2033, 'Data from the body controller', 'Data fra opbygningsmodulet'],
@@ -234,13 +232,13 @@ export const ELECTRICAL: readonly Component[] = [
       [1482, 'Device controlling the transmission', 'Enhed, der styrer gearkassen'],
       [1481, 'Device controlling the brakes', 'Enhed, der styrer bremserne'],
     ],
-    part: { en: 'the named control unit', da: 'den nævnte styreenhed' },
-    type: CONTROLLER,
+    part: { en: 'the sending control unit', da: 'den afsendende styreenhed' },
+    type: DATA_VALUE,
     location: 'chassis',
     severity: 'medium',
     faults: [
       {
-        fmis: NETWORK,
+        fmis: [9],
         en: [
           'The sending control unit has dropped off the CAN bus',
           'See whether it answers the diagnostic tool, and read its own codes.',
@@ -252,6 +250,43 @@ export const ELECTRICAL: readonly Component[] = [
           'Se, om den svarer testeren, og udlæs dens egne koder.',
           'Er den tavs, så kontrollér dens sikring, stel og stik.',
           'Mål mellem CAN-H og CAN-L i dens stik med strømmen afbrudt: ca. 60 Ω.',
+        ],
+      },
+      {
+        fmis: [2, 12, 13, 14, 19],
+        en: [
+          'The sending control unit is on the bus but marks its data as faulty',
+          'Read that unit’s own codes: a sensor fault there is the usual reason.',
+          'If it was replaced or updated, check its parameters against the machine’s build data.',
+        ],
+        da: [
+          'Den afsendende styreenhed er på bussen, men melder sine data ugyldige',
+          'Udlæs enhedens egne koder: årsagen er oftest en følerfejl dér.',
+          'Er den skiftet eller opdateret, så kontrollér parametrene mod maskinens fabriksdata.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[608, 'J1708/J1587 data link', 'J1708/J1587-databus']],
+    part: { en: 'the J1708 data link', da: 'J1708-databussen' },
+    type: DATA_VALUE,
+    location: 'chassis',
+    severity: 'medium',
+    faults: [
+      {
+        fmis: [...NETWORK, ...ERRATIC, ...CIRCUIT],
+        en: [
+          'A wire of the J1708 data link is broken or shorted',
+          'Scan all control units and note which MIDs do not answer.',
+          'With the ignition on, measure wires A and B to ground: A should be clearly higher, and neither at 0 V or battery voltage.',
+          'Disconnect retrofitted equipment, then one unit at a time. This link has no terminators to measure.',
+        ],
+        da: [
+          'En ledning i J1708-databussen er knækket eller kortsluttet',
+          'Scan alle styreenheder, og notér, hvilke MID’er der ikke svarer.',
+          'Mål ledning A og B til stel med tænding på: A skal ligge tydeligt højest, og ingen må ligge på 0 V eller batterispænding.',
+          'Frakobl eftermonteret udstyr og derefter én enhed ad gangen. Bussen har ingen endemodstande at måle.',
         ],
       },
     ],
@@ -699,8 +734,8 @@ export const ELECTRICAL: readonly Component[] = [
       [1464, 'Desired combustion time', 'Ønsket forbrændingstid'],
       [4276, 'Exhaust valve actuator, cylinder 10', 'Aktuator til udstødningsventil, cylinder 10'],
     ],
-    part: { en: 'the cylinder control', da: 'cylinderstyringen' },
-    type: DATA_VALUE,
+    part: { en: 'the cylinder’s coil or actuator', da: 'cylinderens spole eller aktuator' },
+    type: ACTUATOR,
     location: 'engine',
     severity: 'medium',
     faults: [
@@ -735,6 +770,27 @@ export const ELECTRICAL: readonly Component[] = [
           'Afbryderen til generatorens hjælpeudstyr er slået fra',
           'Afbryd forsyningen, og lad en elektriker teste varmere og lader for fejl.',
           'Slå den først til igen, når årsagen er fundet, og kontrollér så signalkontakten.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[1267, 'Idle shutdown accessory relay', 'Tilbehørsrelæ ved tomgangsstop']],
+    part: { en: 'the accessory relay', da: 'tilbehørsrelæet' },
+    type: RELAY,
+    location: 'cab',
+    severity: 'low',
+    faults: [
+      {
+        en: [
+          'The relay that cuts accessories after an idle shutdown does not switch',
+          'Check that cab accessories go off when the idle timer stops the engine.',
+          'Swap the relay. If none is fitted, disable the function in the parameters.',
+        ],
+        da: [
+          'Relæet, der afbryder tilbehør efter tomgangsstop, skifter ikke',
+          'Kontrollér, at tilbehøret i førerhuset slukker, når tomgangstimeren stopper motoren.',
+          'Byt relæet. Er der intet monteret, så slå funktionen fra i parametrene.',
         ],
       },
     ],

@@ -194,7 +194,7 @@ export const ENGINE_CONTROL: readonly Component[] = [
           'Motorbeskyttelsen er udløst, oftest af olietryk eller kølervæske',
           'Stands sikkert, og start ikke igen endnu.',
           'Kontrollér olie- og kølervæskestand, og se efter lækager og et indtrykket nødstop.',
-          'Udlæs de andre koder og deres fastfrosne data for at se, hvilken grænse der blev overskredet.',
+          'Udlæs de andre koder og deres freeze frame-data for at se, hvilken grænse der blev overskredet.',
         ],
       },
     ],

@@ -1,4 +1,4 @@
-import { MONITOR } from '../componentTypes/electronics';
+import { BUS_DEVICE, MONITOR } from '../componentTypes/electronics';
 import { ACTUATOR, INJECTOR } from '../componentTypes/outputs';
 import {
   ANALOG_SENSOR,
@@ -8,6 +8,7 @@ import {
   TEMPERATURE_SENSOR,
 } from '../componentTypes/sensors';
 import { ABOVE_NORMAL, BELOW_NORMAL, CIRCUIT, DRIFTED, ERRATIC, OUT_OF_RANGE } from '../failureModes';
+import { nameCylinders } from '../positionNames';
 import type { Component } from '../types';
 
 export const FUEL: readonly Component[] = [
@@ -105,7 +106,7 @@ export const FUEL: readonly Component[] = [
     type: ANALOG_SENSOR,
     location: 'engine',
     severity: 'medium',
-    fmisBySeverity: { critical: [0], high: [1, 15, 16, 17, 18] },
+    fmisBySeverity: { critical: [0], high: [1, 7, 15, 16, 17, 18] },
     faults: [
       {
         fmis: BELOW_NORMAL,
@@ -357,22 +358,7 @@ export const FUEL: readonly Component[] = [
   },
   {
     names: [
-      [651, 'Injector, cylinder 1', 'Injektor, cylinder 1'],
-      [652, 'Injector, cylinder 2', 'Injektor, cylinder 2'],
-      [653, 'Injector, cylinder 3', 'Injektor, cylinder 3'],
-      [654, 'Injector, cylinder 4', 'Injektor, cylinder 4'],
-      [655, 'Injector, cylinder 5', 'Injektor, cylinder 5'],
-      [656, 'Injector, cylinder 6', 'Injektor, cylinder 6'],
-      [657, 'Injector, cylinder 7', 'Injektor, cylinder 7'],
-      [658, 'Injector, cylinder 8', 'Injektor, cylinder 8'],
-      [659, 'Injector, cylinder 9', 'Injektor, cylinder 9'],
-      [660, 'Injector, cylinder 10', 'Injektor, cylinder 10'],
-      [661, 'Injector, cylinder 11', 'Injektor, cylinder 11'],
-      [662, 'Injector, cylinder 12', 'Injektor, cylinder 12'],
-      [663, 'Injector, cylinder 13', 'Injektor, cylinder 13'],
-      [664, 'Injector, cylinder 14', 'Injektor, cylinder 14'],
-      [665, 'Injector, cylinder 15', 'Injektor, cylinder 15'],
-      [666, 'Injector, cylinder 16', 'Injektor, cylinder 16'],
+      ...nameCylinders(651, 16, 'Injector', 'Injektor'),
       [3663, 'Injector, cylinder 5, second actuator', 'Injektor, cylinder 5, anden aktuator'],
     ],
     part: { en: 'the injector', da: 'injektoren' },
@@ -418,21 +404,14 @@ export const FUEL: readonly Component[] = [
         da: [
           'Én kortsluttet injektor eller ledning lukker hele gruppen ned',
           'Slå først tændingen fra: injektorer arbejder med farlig spænding.',
-          'Se efter gnavede ledninger under ventildækslet.',
+          'Se efter gennemgnavede ledninger under ventildækslet.',
           'Mål hver injektor i gruppen til stel, og sammenlign modstandene.',
         ],
       },
     ],
   },
   {
-    names: [
-      [1323, 'Misfire, cylinder 1', 'Udsætter, cylinder 1'],
-      [1324, 'Misfire, cylinder 2', 'Udsætter, cylinder 2'],
-      [1325, 'Misfire, cylinder 3', 'Udsætter, cylinder 3'],
-      [1326, 'Misfire, cylinder 4', 'Udsætter, cylinder 4'],
-      [1327, 'Misfire, cylinder 5', 'Udsætter, cylinder 5'],
-      [1328, 'Misfire, cylinder 6', 'Udsætter, cylinder 6'],
-    ],
+    names: [...nameCylinders(1323, 6, 'Misfire', 'Udsætter')],
     part: { en: 'the combustion', da: 'forbrændingen' },
     type: MONITOR,
     location: 'engine',
@@ -440,13 +419,13 @@ export const FUEL: readonly Component[] = [
     faults: [
       {
         en: [
-          'A weak injector or low compression on this cylinder',
+          'A weak injector or low compression',
           'Confirm with a cylinder cut-out test.',
           'Run a relative compression test and check valve clearance.',
           'Swap the injector, or coil and plug on a gas engine, and see whether the misfire follows.',
         ],
         da: [
-          'Svag injektor eller lav kompression på denne cylinder',
+          'Svag injektor eller lav kompression',
           'Bekræft med en cylinderfrakoblingstest.',
           'Kør en relativ kompressionstest, og kontrollér ventilspillerum.',
           'Flyt injektoren, eller spole og tændrør på en gasmotor, og se, om udsætteren følger med.',
@@ -567,7 +546,8 @@ export const FUEL: readonly Component[] = [
     part: { en: 'the fuel rack actuator', da: 'reguleringsstangens aktuator' },
     type: ACTUATOR,
     location: 'engine',
-    severity: 'critical',
+    severity: 'high',
+    fmisBySeverity: { critical: [7] },
     faults: [
       {
         fmis: [7],
@@ -612,8 +592,8 @@ export const FUEL: readonly Component[] = [
     ],
   },
   {
-    names: [[635, 'Injection timing actuator', 'Sprøjteforstiller']],
-    part: { en: 'the injection timing actuator', da: 'sprøjteforstilleren' },
+    names: [[635, 'Injection timing actuator', 'Indsprøjtningsforstiller']],
+    part: { en: 'the injection timing actuator', da: 'indsprøjtningsforstilleren' },
     type: ACTUATOR,
     location: 'engine',
     severity: 'medium',
@@ -676,6 +656,7 @@ export const FUEL: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [...ERRATIC, ...CIRCUIT],
         en: [
           'The sensing injector gives no clean start-of-injection signal',
           'Check the fuel filter and bleed the system.',
@@ -717,12 +698,13 @@ export const FUEL: readonly Component[] = [
       [5380, 'Fuel valve 1', 'Brændstofventil 1'],
     ],
     part: { en: 'the gas control valve', da: 'gasreguleringsventilen' },
-    type: ACTUATOR,
+    type: BUS_DEVICE,
     location: 'engine',
     severity: 'medium',
     fmisBySeverity: { high: [7] },
     faults: [
       {
+        fmis: [7],
         en: [
           'The gas control valve is sticking or has the wrong supply pressure',
           'Ventilate and check for gas leaks before other work.',
@@ -734,6 +716,31 @@ export const FUEL: readonly Component[] = [
           'Luft ud, og kontrollér for gaslækager før andet arbejde.',
           'Kontrollér gasfilter og regulatortryk.',
           'Sammenlign ventilens ønskede og faktiske position.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[164, 'Injection control pressure', 'Styreolietryk til injektorer']],
+    part: { en: 'the injection control pressure sensor', da: 'styreolietrykføleren' },
+    type: PRESSURE_SENSOR,
+    location: 'engine',
+    severity: 'medium',
+    fmisBySeverity: { high: OUT_OF_RANGE },
+    faults: [
+      {
+        fmis: OUT_OF_RANGE,
+        en: [
+          'An oil leak or a sticking regulator in the injectors’ high-pressure oil system',
+          'Check the engine oil’s level, and look for foam.',
+          'Compare requested and actual pressure while cranking, and look for oil in the sensor’s plug.',
+          'Test the regulator, then leak-test the oil rail and injector O-rings.',
+        ],
+        da: [
+          'Olielækage eller hængende regulator i injektorernes højtryksoliesystem',
+          'Kontrollér motoroliestanden, og se efter skum.',
+          'Sammenlign ønsket og faktisk tryk under start, og se efter olie i følerens stik.',
+          'Test regulatoren, og tæthedsprøv derefter olierail og injektorernes O-ringe.',
         ],
       },
     ],

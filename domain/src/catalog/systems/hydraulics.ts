@@ -1,3 +1,4 @@
+import { BUS_DEVICE } from '../componentTypes/electronics';
 import { ACTUATOR } from '../componentTypes/outputs';
 import {
   ANALOG_SENSOR,
@@ -8,7 +9,7 @@ import {
   SWITCH,
   TEMPERATURE_SENSOR,
 } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL } from '../failureModes';
+import { ABOVE_NORMAL, BELOW_NORMAL, CIRCUIT, ERRATIC } from '../failureModes';
 import type { Component } from '../types';
 
 export const HYDRAULICS: readonly Component[] = [
@@ -201,15 +202,18 @@ export const HYDRAULICS: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [...CIRCUIT, ...ERRATIC],
         en: [
           'A draft sensing pin is overloaded or its cable is pinched',
           'Remove the implement and compare left and right signals unloaded.',
-          'Check the cables at the lower links, then calibrate the hitch.',
+          'Check the cables at the lower links, and the pins’ supply against the maker’s value.',
+          'Calibrate the hitch.',
         ],
         da: [
           'En målebolt er overbelastet, eller dens kabel er i klemme',
           'Tag redskabet af, og sammenlign venstre og højre signal uden belastning.',
-          'Kontrollér kablerne ved liftarmene, og kalibrér liften.',
+          'Kontrollér kablerne ved liftarmene og boltenes forsyning mod producentens værdi.',
+          'Kalibrér liften.',
         ],
       },
     ],
@@ -251,7 +255,7 @@ export const HYDRAULICS: readonly Component[] = [
         da: [
           'Kraftudtaget kører for hurtigt til den valgte hastighed',
           'Kobl det fra, og kontrollér valget af 540, 1000 eller eco mod redskabet.',
-          'Akslen skal standse, når kraftudtaget er slået fra. Ellers kontrollér kobling og bremse.',
+          'Akslen skal standse, når kraftudtaget er slået fra. Kontrollér ellers kobling og bremse.',
         ],
       },
     ],
@@ -331,7 +335,7 @@ export const HYDRAULICS: readonly Component[] = [
         da: [
           'Kraftudtaget kørte med tomt sæde, eller sædekontakten er defekt',
           'Kobl kraftudtaget fra, før sædet forlades, eller brug producentens stationære funktion.',
-          'Følg sædekontakten i livedata, og kontrollér stikket. Lus den aldrig.',
+          'Følg sædekontakten i livedata, og kontrollér stikket. Den må aldrig forbikobles.',
         ],
       },
     ],
@@ -361,7 +365,7 @@ export const HYDRAULICS: readonly Component[] = [
   {
     names: [[1859, 'Ground speed radar', 'Hastighedsradar']],
     part: { en: 'the ground speed radar', da: 'hastighedsradaren' },
-    type: ANALOG_SENSOR,
+    type: BUS_DEVICE,
     location: 'chassis',
     severity: 'low',
     faults: [

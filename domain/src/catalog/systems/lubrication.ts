@@ -220,7 +220,7 @@ export const LUBRICATION: readonly Component[] = [
         da: [
           'Forsmørepumpen bygger ikke olietryk op før start',
           'Kontrollér oliestanden og pumpens sikring og relæ.',
-          'Kør pumpen, og se, om olietrykket stiger. Ellers kontrollér sugeledning og kontraventil.',
+          'Kør pumpen, og se, om olietrykket stiger. Kontrollér ellers sugeledning og kontraventil.',
         ],
       },
     ],

@@ -60,7 +60,7 @@ export const PARTICULATE_FILTER: readonly Component[] = [
           'Stoppet, revnet eller ombyttet slange ved partikelfilterets trykføler',
           'Med standset motor skal differenstrykket vise nul.',
           'Tag begge slanger af føleren, blæs dem igennem mod filteret, og se efter revner.',
-          'Hæv omdrejningerne: værdien skal stige jævnt. Ellers test føleren, og se efter revnet filter.',
+          'Hæv omdrejningerne: værdien skal stige jævnt. Test ellers føleren, og se efter revnet filter.',
         ],
       },
       {

@@ -1,7 +1,6 @@
 import { BUS_DEVICE, DATA_VALUE, MONITOR } from '../componentTypes/electronics';
 import { ACTUATOR } from '../componentTypes/outputs';
 import {
-  ANALOG_SENSOR,
   LEVEL_SENSOR,
   POSITION_SENSOR,
   PRESSURE_SENSOR,
@@ -9,7 +8,7 @@ import {
   SWITCH,
   TEMPERATURE_SENSOR,
 } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL } from '../failureModes';
+import { ABOVE_NORMAL, BELOW_NORMAL, OUT_OF_RANGE } from '../failureModes';
 import type { Component } from '../types';
 
 export const TRANSMISSION: readonly Component[] = [
@@ -59,7 +58,7 @@ export const TRANSMISSION: readonly Component[] = [
           'Measure main pressure with a gauge before driving: slipping clutches burn quickly.',
         ],
         da: [
-          'For lidt olie eller et stoppet filter sulter gearkassens pumpe',
+          'Gearkassens pumpe mangler olie på grund af lav stand eller stoppet filter',
           'Stands, og kontrollér oliestanden efter producentens metode.',
           'Se efter lækager ved kølerrørene, og skift filteret.',
           'Mål hovedtrykket med manometer før kørsel: glidende koblinger brænder hurtigt af.',
@@ -124,8 +123,8 @@ export const TRANSMISSION: readonly Component[] = [
       [126, 'Gearbox filter restriction', 'Trykfald over gearoliefilter'],
       [3359, 'Gearbox filter switch', 'Kontakt på gearoliefilter'],
     ],
-    part: { en: 'the gearbox filter sensor', da: 'gearoliefilterets føler' },
-    type: ANALOG_SENSOR,
+    part: { en: 'the gearbox filter switch', da: 'gearoliefilterets kontakt' },
+    type: SWITCH,
     location: 'gearbox',
     severity: 'medium',
     faults: [
@@ -236,7 +235,7 @@ export const TRANSMISSION: readonly Component[] = [
         da: [
           'Koblingsaktuatoren er utæt eller kan ikke flytte koblingen helt',
           'Kontrollér luft- eller strømforsyningen, og lyt efter lækager, mens den arbejder.',
-          'Aflæs koblingssliddet, og kør koblingskalibreringen med opklodsede hjul.',
+          'Aflæs koblingssliddet, og kør koblingskalibreringen med stopklodser ved hjulene.',
           'Efterse gaffel og udrykkerleje.',
         ],
       },
@@ -319,7 +318,7 @@ export const TRANSMISSION: readonly Component[] = [
           'Gearkassen kan ikke bekræfte det ønskede gear eller koblingens tilstand',
           'Udlæs gearkassens egne koder, og kontrollér dens luft- eller olietryk.',
           'Sammenlign signalerne for gearvælger, gear, bremse og kobling i livedata.',
-          'Kør gearkassens kalibrering med opklodsede hjul.',
+          'Kør gearkassens kalibrering med stopklodser ved hjulene.',
         ],
       },
     ],
@@ -414,7 +413,6 @@ export const TRANSMISSION: readonly Component[] = [
     type: ACTUATOR,
     location: 'gearbox',
     severity: 'medium',
-    fmisBySeverity: { high: [7] },
     faults: [
       {
         fmis: [7],
@@ -534,10 +532,7 @@ export const TRANSMISSION: readonly Component[] = [
     ],
   },
   {
-    names: [
-      [748, 'Gearbox retarder', 'Retarder på gearkasse'],
-      [119, 'Retarder pressure', 'Retardertryk'],
-    ],
+    names: [[748, 'Gearbox retarder', 'Retarder på gearkasse']],
     part: { en: 'the retarder valve', da: 'retarderventilen' },
     type: ACTUATOR,
     location: 'gearbox',
@@ -553,6 +548,28 @@ export const TRANSMISSION: readonly Component[] = [
           'Retarderen bygger ikke det ønskede bremsetryk op',
           'Kontrollér oliestand, lufttilførsel og kølervæsketemperatur.',
           'Sammenlign ønsket og faktisk tryk i hvert trin på håndtaget.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[119, 'Retarder pressure', 'Retardertryk']],
+    part: { en: 'the retarder pressure sensor', da: 'retarderens trykføler' },
+    type: PRESSURE_SENSOR,
+    location: 'gearbox',
+    severity: 'medium',
+    faults: [
+      {
+        fmis: OUT_OF_RANGE,
+        en: [
+          'The retarder’s control valve leaks or sticks',
+          'Check the retarder’s oil level and air supply.',
+          'Compare the live pressure with a gauge in each lever step. It must fall away when released.',
+        ],
+        da: [
+          'Retarderens reguleringsventil er utæt eller hænger',
+          'Kontrollér retarderens oliestand og lufttilførsel.',
+          'Sammenlign livedata med et manometer i hvert trin. Trykket skal falde, når håndtaget slippes.',
         ],
       },
     ],
