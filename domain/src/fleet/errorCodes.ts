@@ -11,4 +11,5 @@ export type FleetErrorCode =
   | 'reading-changed'
   | 'service-plan-limit'
   | 'service-date-in-future'
+  | 'service-before-meter-change'
   | 'record-has-report';
