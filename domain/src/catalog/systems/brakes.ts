@@ -14,13 +14,7 @@ import type { Component } from '../types';
 
 export const BRAKES: readonly Component[] = [
   {
-    names: [
-      ...nameWheels(789, 'ABS wheel sensor', 'ABS-hjulføler'),
-      [904, 'Front axle speed', 'Forakslens hastighed'],
-      [905, 'Wheel speed, front left', 'Hjulhastighed, venstre for'],
-      [906, 'Wheel speed, front right', 'Hjulhastighed, højre for'],
-      [907, 'Wheel speed, rear left', 'Hjulhastighed, venstre bag'],
-    ],
+    names: [...nameWheels(789, 'ABS wheel sensor', 'ABS-hjulføler')],
     part: { en: 'the wheel speed sensor', da: 'hjulføleren' },
     type: SPEED_SENSOR,
     location: 'axle',
@@ -44,7 +38,7 @@ export const BRAKES: readonly Component[] = [
         ],
       },
       {
-        fmis: [...ERRATIC, 7, 14],
+        fmis: [...ERRATIC, 7, 9, 14],
         en: [
           'A dirty or damaged tone ring, or a cable that breaks contact',
           'Compare all wheel speeds on a slow drive and look for drop-outs.',
@@ -600,6 +594,35 @@ export const BRAKES: readonly Component[] = [
           'Bremsepumpen kører ikke eller kan ikke bygge tryk op',
           'Kontrollér væskestanden og pumpens sikring, relæ og stel.',
           'Aktivér den, og mål spænding, strøm og trykstigning.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [
+      [904, 'Front axle speed', 'Forakslens hastighed'],
+      [905, 'Wheel speed, front left', 'Hjulhastighed, venstre for'],
+      [906, 'Wheel speed, front right', 'Hjulhastighed, højre for'],
+      [907, 'Wheel speed, rear left', 'Hjulhastighed, venstre bag'],
+    ],
+    part: { en: 'the wheel speed sensor', da: 'hjulføleren' },
+    type: SPEED_SENSOR,
+    location: 'axle',
+    severity: 'medium',
+    faults: [
+      {
+        fmis: [...ERRATIC, ...OUT_OF_RANGE],
+        en: [
+          'The wheel speed from the brake controller drops out or differs from the others',
+          'Read the brake controller’s own codes: they name the sensor.',
+          'Compare all wheel speeds on a slow drive, and check the tyre sizes.',
+          'On the odd wheel, push the sensor fully in and inspect its cable and tone ring.',
+        ],
+        da: [
+          'Hjulhastigheden fra bremsestyringen falder ud eller afviger fra de andre',
+          'Udlæs bremsestyringens egne koder: de udpeger føleren.',
+          'Sammenlign alle hjulhastigheder ved langsom kørsel, og kontrollér dækstørrelserne.',
+          'Skub føleren helt i bund på det hjul, der afviger, og efterse kabel og tandkrans.',
         ],
       },
     ],

@@ -243,6 +243,19 @@ export const DEF_SUPPLY: readonly Component[] = [
           'Mål slangens modstand, mens enderne bøjes. Er den afbrudt, så skift slangen.',
         ],
       },
+      {
+        fmis: ABOVE_NORMAL,
+        en: [
+          'The DEF line heater draws too much current or stays on',
+          'Measure its current with a clamp meter, commanded on and off.',
+          'If it stays on, swap the relay. If it draws too much, measure the line against the maker’s value.',
+        ],
+        da: [
+          'AdBlue-slangevarmen trækker for meget strøm eller slår ikke fra',
+          'Mål strømmen med tangamperemeter, både slået til og fra.',
+          'Slår den ikke fra, så byt relæet. Trækker den for meget, så mål slangen mod producentens værdi.',
+        ],
+      },
     ],
   },
   {
