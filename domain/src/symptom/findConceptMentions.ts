@@ -35,6 +35,7 @@ const CLAUSE_BREAK_PATTERN = /^(?:[,.;!?\n]|but|men)$/;
 const MAX_WORD_LENGTH = 40;
 /** Approximate lookups are the costly ones, so a long text gets them only for its first words. */
 const MAX_APPROXIMATE_LOOKUP_COUNT = 60;
+const MAX_SUBJECT_DISTANCE = 3;
 const DENIAL_PATTERN = /^(?:no|not|never|without|isnt|doesnt|ingen|intet|ikke|uden)$/;
 const DENIAL_FILLER_PATTERN = /^(?:visible|obvious|external|any|synlige?|synligt|nogen|noget)$/;
 
@@ -114,6 +115,22 @@ function removeDeniedMentions(mentions: ConceptMention[], words: Word[]): Concep
   return mentions.filter(({ wordIndex }) => !removedIndices.has(wordIndex));
 }
 
+/** Removes what the user reports as working: "oil pressure is fine", but not "is not fine". */
+function removeNormalMentions(mentions: ConceptMention[]): ConceptMention[] {
+  const removedMentions = new Set<ConceptMention>();
+  mentions.forEach(({ concept, wordIndex, clauseIndex }, index) => {
+    if (concept !== 'normal') return;
+    const subjects = mentions
+      .slice(Math.max(0, index - MAX_SUBJECT_DISTANCE), index)
+      .filter(
+        (other) => other.clauseIndex === clauseIndex && wordIndex - other.wordIndex <= MAX_SUBJECT_DISTANCE,
+      );
+    if (subjects.some((subject) => subject.concept === 'not')) return;
+    subjects.forEach((subject) => removedMentions.add(subject));
+  });
+  return mentions.filter((mention) => !removedMentions.has(mention));
+}
+
 /** Returns the vocabulary concepts that `text` mentions, in order. Terms of both languages count. */
 export function findConceptMentions(text: string, language: Language): ConceptMention[] {
   const lexicon = (cachedLexicon ??= buildLexicon());
@@ -137,5 +154,5 @@ export function findConceptMentions(text: string, language: Language): ConceptMe
       isApproximate: analysis.isApproximate,
     }));
   });
-  return removeDeniedMentions(mentions, words);
+  return removeNormalMentions(removeDeniedMentions(mentions, words));
 }

@@ -17,10 +17,12 @@ export interface Lexicon {
 }
 
 const MIN_COMPOUND_LENGTH = 7;
+const MAX_COMPOUND_PART_COUNT = 4;
 const MIN_COMPOUND_PART_LENGTH = 3;
 /** A shorter term occurs inside unrelated words too often to count beside an unknown part. */
 const MIN_LONE_PART_LENGTH = 5;
 const MIN_MISSPELLING_LENGTH = 5;
+const MIN_SUBSTITUTION_LENGTH = 7;
 const MIN_TWO_EDIT_LENGTH = 10;
 
 export function buildLexicon(): Lexicon {
@@ -64,15 +66,19 @@ export function lookUpInflection({ conceptsByTerm }: Lexicon, word: string): str
 }
 
 /** Returns the concepts of a compound whose parts are all terms, such as "olie|tryks|lampen". */
-export function lookUpCompound(lexicon: Lexicon, word: string): string[] | undefined {
-  if (word.length < MIN_COMPOUND_LENGTH) return undefined;
+export function lookUpCompound(
+  lexicon: Lexicon,
+  word: string,
+  maxPartCount = MAX_COMPOUND_PART_COUNT,
+): string[] | undefined {
+  if (word.length < MIN_COMPOUND_LENGTH || maxPartCount < 2) return undefined;
   for (let index = word.length - MIN_COMPOUND_PART_LENGTH; index >= MIN_COMPOUND_PART_LENGTH; index--) {
     const head = word.slice(0, index);
     const headConcepts =
       lexicon.conceptsByTerm.get(head) ?? lexicon.conceptsByTerm.get(head.replace(/[se]$/, ''));
     if (!headConcepts) continue;
     const tail = word.slice(index);
-    const tailConcepts = lookUpInflection(lexicon, tail) ?? lookUpCompound(lexicon, tail);
+    const tailConcepts = lookUpInflection(lexicon, tail) ?? lookUpCompound(lexicon, tail, maxPartCount - 1);
     if (tailConcepts) return [...headConcepts, ...tailConcepts];
   }
   return undefined;
@@ -91,7 +97,7 @@ export function lookUpMisspelling(lexicon: Lexicon, word: string): string[] | un
       // One changed letter in a short word usually gives another word: "spoke" and "smoke".
       .filter(
         ([term]) =>
-          term[0] === stem[0] && (term.length !== stem.length || stem.length > MIN_MISSPELLING_LENGTH),
+          term[0] === stem[0] && (term.length !== stem.length || stem.length >= MIN_SUBSTITUTION_LENGTH),
       )
       .filter(() => stem === word || stem.length >= MIN_MISSPELLING_LENGTH)
       .sort(([, [, firstDistance]], [, [, secondDistance]]) => firstDistance - secondDistance);

@@ -2,6 +2,25 @@
 const SUFFIXES = 'e s r n t y en er et es ed ne te de ly ens ene ede ing erne ende ings ingen inger'.split(
   ' ',
 );
+const IRREGULAR_STEMS = new Map(
+  Object.entries({
+    going: 'go',
+    goes: 'go',
+    went: 'go',
+    came: 'come',
+    threw: 'throw',
+    took: 'take',
+    fell: 'fall',
+    ran: 'run',
+    gik: 'gaa',
+    loeb: 'loebe',
+    trak: 'traekke',
+    hang: 'haenge',
+    slog: 'slaa',
+    sad: 'sidde',
+    faldt: 'falde',
+  }),
+);
 const MIN_STEM_LENGTH = 3;
 const LETTER_REPLACEMENTS: Record<string, string> = { æ: 'ae', ä: 'ae', ø: 'oe', ö: 'oe', å: 'aa', é: 'e' };
 
@@ -15,6 +34,8 @@ export function foldText(text: string): string {
 
 /** Returns `word`, then each stem of which it may be an inflection, longest first. */
 export function listStems(word: string): string[] {
+  const irregularStem = IRREGULAR_STEMS.get(word);
+  if (irregularStem) return [word, irregularStem];
   const stems = [word];
   for (const suffix of SUFFIXES) {
     if (!word.endsWith(suffix) || word.length - suffix.length < MIN_STEM_LENGTH) continue;

@@ -4,7 +4,11 @@ export const AGRICULTURAL_GUIDES: readonly SymptomGuideDefinition[] = [
   {
     id: 'pto-no-engage',
     severity: 'medium',
-    rules: ['pto not|fault|dead|stall|slip|stuck|warning', 'pto engage|start|move|crank not'],
+    rules: [
+      'pto not|fault|dead|stall|slip|stuck|warning',
+      'pto engage|start|move|crank not',
+      'pto release|jumpOut',
+    ],
     context: 'tractor',
     en: {
       title: 'PTO will not engage',

@@ -251,6 +251,9 @@ export const BRAKES_GUIDES: readonly SymptomGuideDefinition[] = [
       'air warning',
       'brake pressure low|not|warning',
       'pressure build slow|not',
+      'air build hard',
+      'air not',
+      'air build',
     ],
     context: 'brake build',
     en: {
@@ -296,6 +299,8 @@ export const BRAKES_GUIDES: readonly SymptomGuideDefinition[] = [
       'air pressure low overnight',
       'brake hiss|leak',
       'air hold not',
+      'air empty',
+      'air empty overnight',
     ],
     context: 'overnight hose',
     en: {

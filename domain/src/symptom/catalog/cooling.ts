@@ -60,6 +60,7 @@ export const COOLING_GUIDES: readonly SymptomGuideDefinition[] = [
       'water leak|consume',
       'water low engine',
       'coolant level low',
+      'coolant sink',
     ],
     context: 'engine level hose',
     en: {
@@ -102,7 +103,7 @@ export const COOLING_GUIDES: readonly SymptomGuideDefinition[] = [
   {
     id: 'oil-coolant-mixing',
     severity: 'high',
-    rules: ['oil coolant', 'oil milky|water', 'coolant milky', 'milky'],
+    rules: ['coolant milky', 'milky', 'coolantInOil', 'oil coolant mixed', 'oil milky'],
     context: 'engine',
     en: {
       title: 'Oil and coolant are mixing',

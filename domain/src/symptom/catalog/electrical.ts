@@ -202,7 +202,13 @@ export const ELECTRICAL_GUIDES: readonly SymptomGuideDefinition[] = [
   {
     id: 'fuse-blows',
     severity: 'high',
-    rules: ['fuse blown|frequent|jumpOut|burnt|fault|fire', 'fuse'],
+    rules: [
+      'fuse blown|frequent|jumpOut|burnt|fault|fire',
+      'fuse not hold',
+      'fuse move frequent',
+      'fuse blown frequent',
+      'fuse blown lights|wiper',
+    ],
     context: 'wiring',
     en: {
       title: 'Fuse keeps blowing',
@@ -243,8 +249,8 @@ export const ELECTRICAL_GUIDES: readonly SymptomGuideDefinition[] = [
       'fire engine|cab|wheel|brake|bus|trailer|baler|combine|battery|tyre',
       'smell burnt',
       'wiring burnt|smoke|hot|smell',
-      'smoke cab|dash|battery|fuse',
       'wiring smell burnt',
+      'smoke cab|dash|battery',
     ],
     context: 'smoke',
     en: {

@@ -11,6 +11,7 @@ export const ENGINE_GUIDES: readonly SymptomGuideDefinition[] = [
       'start not crank not',
       'start dead',
       'start not click|dead',
+      'key not|dead|click',
     ],
     context: 'click battery dead',
     en: {
@@ -56,7 +57,7 @@ export const ENGINE_GUIDES: readonly SymptomGuideDefinition[] = [
   {
     id: 'engine-no-start',
     severity: 'medium',
-    rules: ['start not', 'crank start not', 'noStart', 'start fault'],
+    rules: ['start not', 'noStart', 'start fault', 'crank start not', 'start not fuel'],
     context: 'engine fuel',
     en: {
       title: 'Engine cranks but will not start',
@@ -484,7 +485,7 @@ export const ENGINE_GUIDES: readonly SymptomGuideDefinition[] = [
   {
     id: 'low-oil-pressure',
     severity: 'critical',
-    rules: ['oil pressure low|not|warning|fault', 'oil warning', 'oil pressure'],
+    rules: ['oil pressure low|not|warning|fault', 'oil warning'],
     context: 'engine idle',
     en: {
       title: 'Low oil pressure',
@@ -564,7 +565,7 @@ export const ENGINE_GUIDES: readonly SymptomGuideDefinition[] = [
   {
     id: 'oil-level-rising',
     severity: 'high',
-    rules: ['oil level high', 'oil fuel smell', 'oil fuel level high', 'oil fuel'],
+    rules: ['oil level high', 'oil fuel smell', 'oil fuel level high', 'fuelInOil'],
     context: 'engine',
     en: {
       title: 'Oil level rising or diesel in the oil',

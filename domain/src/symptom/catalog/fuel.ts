@@ -153,7 +153,7 @@ export const FUEL_GUIDES: readonly SymptomGuideDefinition[] = [
   {
     id: 'wrong-fuel',
     severity: 'high',
-    rules: ['petrol', 'petrol fuel', 'adblue fuel'],
+    rules: ['petrol', 'petrol fuel'],
     context: 'engine',
     en: {
       title: 'Petrol or AdBlue in the diesel',

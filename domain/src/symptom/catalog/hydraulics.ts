@@ -9,6 +9,7 @@ export const HYDRAULICS_GUIDES: readonly SymptomGuideDefinition[] = [
       'hydraulics|boom power|pressure low|not',
       'boom|hydraulics lift not|slow|low',
       'hydraulics slow|low hot',
+      'hydraulics|boom slow|low oil hot',
     ],
     context: 'hill pump',
     en: {

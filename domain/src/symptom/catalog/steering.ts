@@ -42,7 +42,7 @@ export const STEERING_GUIDES: readonly SymptomGuideDefinition[] = [
   {
     id: 'steering-play',
     severity: 'critical',
-    rules: ['steering play|knock|wear|sway'],
+    rules: ['steering play|knock|wear|sway', 'wander'],
     context: 'wheel',
     en: {
       title: 'Play in the steering',

@@ -6,7 +6,10 @@ export const COMPONENT_TERMS: Record<string, Localized<string>> = {
     en: 'exhaust, tailpipe, stack, manifold, silencer, muffler',
     da: 'udstødning, udstødningsmanifold, manifold, potte, lydpotte, flexrør',
   },
-  oil: { en: 'oil, lube, sump, dipstick', da: 'olie, bundkar, oliepind, målepind' },
+  oil: {
+    en: 'oil, lube, sump, dipstick, oil under, oil on ground, oil on floor',
+    da: 'olie, bundkar, oliepind, målepind, olie under, olie på gulv, olie på jord, brænde olie',
+  },
   turbo: {
     en: 'turbo, turbocharger, boost, intercooler',
     da: 'turbolader, ladetryk, ladeluft, ladeluftkøler',
@@ -35,8 +38,8 @@ export const COMPONENT_TERMS: Record<string, Localized<string>> = {
   fan: { en: 'fan, viscous', da: 'blæser, ventilator, visco, viskokobling' },
   fuel: { en: 'fuel, diesel, derv, injector', da: 'brændstof, diesel, solar, dyse, indsprøjtning' },
   petrol: {
-    en: 'petrol, gasoline, misfuel, misfuelled, wrong fuel',
-    da: 'benzin, fejltanket, fejltankning, forkert brændstof',
+    en: 'petrol, gasoline, misfuel, misfuelled, wrong fuel, unleaded, adblue in diesel, adblue in fuel, diesel in adblue',
+    da: 'benzin, fejltanket, fejltankning, forkert brændstof, adblue i diesel, adblue i dieseltank, diesel i adblue',
   },
   dpf: { en: 'dpf, particulate, soot', da: 'partikelfilter, sodfilter, sod' },
   regen: {
@@ -46,7 +49,7 @@ export const COMPONENT_TERMS: Record<string, Localized<string>> = {
   adblue: { en: 'adblue, ad blue, def, urea, scr, nox', da: 'adblue, urea' },
   egr: { en: 'egr', da: 'egr, egrventil' },
   brake: {
-    en: 'brake, caliper, calliper, pad, disc, rotor, drum, lining, anchors',
+    en: 'brake, caliper, calliper, pad, disc, rotor, drum, lining, anchors, break',
     da: 'bremse, bremsning, opbremsning, nedbremsning, kaliber, bremsekaliber, klods, bremseklods, bremseskive, bremsetromle, belægning',
   },
   parkBrake: {
@@ -56,7 +59,7 @@ export const COMPONENT_TERMS: Record<string, Localized<string>> = {
   pedal: { en: 'pedal', da: 'pedal' },
   abs: { en: 'abs, ebs, esp, antilock, anti lock', da: 'abs, ebs, blokeringsfri' },
   retarder: { en: 'retarder, intarder', da: 'retarder' },
-  air: { en: 'air', da: 'luft, trykluft' },
+  air: { en: 'air, air tank, get air, air up', da: 'luft, trykluft, lufttank, luftbeholder, få luft' },
   compressor: { en: 'compressor', da: 'kompressor' },
   dryer: {
     en: 'dryer, drier, air dryer, air tank, wet tank, purge',
@@ -71,8 +74,8 @@ export const COMPONENT_TERMS: Record<string, Localized<string>> = {
   wheelNut: { en: 'nut, lug, stud, wheel bolt', da: 'møtrik, hjulbolt, hjulmøtrik' },
   tyre: { en: 'tyre, tire, tread, sidewall', da: 'dæk, slidbane, fordæk, bagdæk' },
   suspension: {
-    en: 'suspension, airbag, air bag, bellows, ecas, ride height, air suspension, air spring',
-    da: 'affjedring, luftaffjedring, luftbælg, bælg, luftpude, kørehøjde, niveauregulering, undervogn',
+    en: 'suspension, airbag, air bag, bellows, ecas, ride height, air suspension, air spring, sit low, sitting low, sit down',
+    da: 'affjedring, luftaffjedring, luftbælg, bælg, luftpude, kørehøjde, niveauregulering, undervogn, står skævt, står lavt, hænger skævt, hænger i side',
   },
   spring: {
     en: 'spring, leaf spring, shock, damper, bush, shock absorber',
@@ -103,8 +106,8 @@ export const COMPONENT_TERMS: Record<string, Localized<string>> = {
   },
   voltage: { en: 'voltage, volt', da: 'spænding' },
   lights: {
-    en: 'lights, headlight, headlamp, bulb, indicator, tail light, brake light, marker, beam, flasher, taillight',
-    da: 'lys, lygte, forlygte, baglygte, baglys, blinklys, bremselys, stoplys, nærlys, fjernlys, pære, markeringslys',
+    en: 'lights, headlight, headlamp, bulb, indicator, tail light, brake light, beam, flasher, taillight, marker light, marker lamp, side marker, light not working, light out',
+    da: 'lys, lygte, forlygte, baglygte, baglys, blinklys, bremselys, stoplys, nærlys, fjernlys, pære, markeringslys, lyser ikke',
   },
   dash: {
     en: 'dash, dashboard, cluster, instrument, gauges, display, canbus, can bus',
@@ -137,7 +140,7 @@ export const COMPONENT_TERMS: Record<string, Localized<string>> = {
   },
   fifthWheel: {
     en: 'fifth wheel, 5th wheel, kingpin, king pin, drawbar, towing eye',
-    da: 'skammel, drejeskammel, sættevognsskammel, kongetap, kongebolt, trækstang, trækøje',
+    da: 'skammel, drejeskammel, sættevognsskammel, kongetap, kongebolt, trækstang, trækøje, skamle',
   },
   liftAxle: {
     en: 'lift axle, tag axle, lifting axle, midlift, pusher',
@@ -151,7 +154,7 @@ export const COMPONENT_TERMS: Record<string, Localized<string>> = {
     en: 'reefer, fridge, refrigeration, thermo king, thermoking',
     da: 'kølemaskine, køletrailer, køleaggregat, køleanlæg, kølebil',
   },
-  tipper: { en: 'tipper, tip, tipping, dump body, hoist', da: 'tip, tippelad, tipvogn' },
+  tipper: { en: 'tipper, tip, tipping, dump body, hoist, tilt', da: 'tip, tippelad, tipvogn, vippe' },
   landingLeg: { en: 'landing leg, landing gear, legs', da: 'støtteben' },
   bus: { en: 'bus, coach, passenger', da: 'bus, bybus, turistbus, passager' },
   door: { en: 'door', da: 'dør, fordør, bagdør, midterdør' },
@@ -162,14 +165,17 @@ export const COMPONENT_TERMS: Record<string, Localized<string>> = {
     da: 'holdebremse, stoppestedsbremse, dørbremse',
   },
   highVoltage: {
-    en: 'high voltage, hv, isolation, insulation, traction battery, electric bus, electric truck, ev',
-    da: 'højvolt, højspænding, isolationsfejl, elbus, ellastbil',
+    en: 'high voltage, hv, isolation, insulation, traction battery, electric bus, electric truck, ev, electric vehicle',
+    da: 'højvolt, højspænding, isolationsfejl, elbus, ellastbil, højvoltsfejl',
   },
   gas: {
     en: 'cng, lng, biogas, natural gas, gas smell, smell gas, gas leak',
     da: 'biogas, naturgas, gaslugt, gasbus, gasudslip, lugte af gas',
   },
-  hydraulics: { en: 'hydraulic, hyd, hydro', da: 'hydraulik, hydraulisk' },
+  hydraulics: {
+    en: 'hydraulic, hyd, hydro, water in hydraulic',
+    da: 'hydraulik, hydraulisk, vand i hydraulikolie',
+  },
   boom: {
     en: 'boom, arm, dipper, stick, bucket, ram, cylinder, crane, mast, front loader, forks, loader',
     da: 'bom, arm, gravearm, skovl, cylinder, stempel, kran, frontlæsser, læsser, gafler',
@@ -179,7 +185,7 @@ export const COMPONENT_TERMS: Record<string, Localized<string>> = {
   pto: { en: 'pto, power take off', da: 'pto, kraftudtag, kraftoverføring, kraftoverføringsaksel' },
   hitch: {
     en: 'hitch, linkage, three point, 3 point, lift arms, link arms',
-    da: 'trepunkt, trepunktsophæng, liftarm, baglift, frontlift, liften',
+    da: 'trepunkt, trepunktsophæng, liftarm, baglift, frontlift, liften, trepunktslift',
   },
   spoolValve: {
     en: 'spool, scv, remote, remotes, aux, auxiliary',

@@ -44,12 +44,13 @@ export const FALSE_FRIENDS: Localized<readonly string[]> = {
   da: ['fire', 'dies', 'loader', 'pin', 'red', 'tap', 'drive', 'stud', 'lug', 'bad', 'spring'],
 };
 
-/** Everyday words that would otherwise be read as an inflection or a misspelling of a term. */
+/** Words and phrases that would otherwise be read as a term, or as its inflection or misspelling. */
 export const NON_TERMS: readonly string[] = (
-  'fired, firing, lighter, better, before, after, there, their, where, which, while, would, could, should, about, again, ' +
+  'fired, fire truck, fire extinguisher, brandbil, brandslukker, lighter, better, before, after, there, their, where, which, while, would, could, should, about, again, ' +
   'still, other, thing, think, thanks, please, hello, truck, lorry, machine, service, check, change, changed, replace, ' +
-  'work, working, break, weather, customer, price, order, driver, from, form, that, this, with, when, then, than, have, ' +
+  'work, working, weather, customer, price, order, driver, from, form, that, this, with, when, then, than, have, ' +
   'bare, eller, efter, eksempel, hvordan, hvorfor, hvornår, hvilken, skal, skulle, kunne, ville, bliver, blev, kommer, ' +
   'virker, skiftet, skifte, lastbil, maskine, kunde, mange, meget, noget, nogle, siger, står, sidder, stadig, under, ' +
-  'over, lave, laver, lavet, hedder, tager, gange, morgenmad, godmorgen'
+  'over, lave, laver, lavet, hedder, tager, gange, morgenmad, godmorgen, ' +
+  'air filter, luftfilter, where to start, should use, to use, do i use, skal bruge, skal bruges, i morgen, good morning'
 ).split(', ');
