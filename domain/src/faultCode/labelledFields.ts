@@ -42,7 +42,7 @@ const FIELD_PATTERN = new RegExp(
  * Asserts that a number ends a list item. Only punctuation or a function word may follow, because
  * any noun makes it a quantity: "FMI 2, 3 times", "SPN 100, 2019 Volvo".
  */
-const ITEM_END = String.raw`(?=[ \t]{0,3}(?:$|[\r\n)|?!&+(]|[,.;:/-](?!\d)|,\d{1,6}(?![\d.]|${UNIT}))| {1,3}(?:fmi|spn|(?:and|or|both|all|are|is|were|keeps?|came|comes?|on|at|with|when|after|since|from|but|again|too|together|now|today|active|inactive|stored|logged|showing|og|eller|begge|alle|er|var|kommer|kom|på|i|ved|med|når|efter|siden|fra|men|igen|samtidig|nu|aktive?|gemt|lagret)${WORD_END}))`;
+const ITEM_END = String.raw`(?=[ \t]{0,3}(?:$|[\r\n)|?!&+(]|[,.;:/-](?!\d)|,\d{1,6}(?![\d.]|${UNIT}))| {1,3}(?:fmi|spn|(?:and|or|plus|then|samt|both|all|are|is|were|keeps?|came|comes?|on|at|with|when|after|since|from|but|again|too|together|now|today|active|inactive|stored|logged|showing|og|eller|begge|alle|er|var|kommer|kom|på|i|ved|med|når|efter|siden|fra|men|igen|samtidig|nu|aktive?|gemt|lagret)${WORD_END}))`;
 
 const PAIRED_FMI_PATTERN = new RegExp(
   String.raw`(?:[-/:._](\d{1,2})(?![a-z\d]|[-.:]\d|${UNIT})| [-/:] (\d{1,2})${ITEM_END})(?! {0,3}[,/]? {0,3}fmi)`,
@@ -60,7 +60,7 @@ const NEXT_FMI_PATTERN = new RegExp(
   String.raw`(?:${LIST_SEPARATOR}|/)(\d{1,2})${ITEM_END}(?! {0,3}fmi)`,
   'iy',
 );
-const DUAL_FMI_PATTERN = /(?: ?\/ ?)(\d{1,2})(?![\d/])/y;
+const DUAL_FMI_PATTERN = new RegExp(String.raw` ?/ ?(\d{1,2})(?![\d/]|${UNIT})`, 'iy');
 const FIRST_J1939_ONLY_FMI = 15;
 
 /** Returns the number that the sticky `pattern` captures at `index`, with the span of its digits. */
@@ -115,14 +115,21 @@ function readField(text: string, label: FieldLabel, firstValue: FieldValue): Lab
 }
 
 /** In "3226 SPN 2 FMI" each label follows its number. */
-const TRAILING_LABELS_PATTERN = /\d{2} ?spn \d{1,2} ?fmi(?![\s:=#.-]*\d)/i;
+const TRAILING_LABELS_PATTERN = /(?<=\d{2} ?)spn \d{1,2} ?fmi(?![\s:=#.-]{0,12}\d)/iy;
 /** In "SPN/FMI 651/5" the number belongs to both labels, which the pair reader handles. */
-const COMBINED_LABEL_PATTERN = /spn[\s/:.&,+-]{0,3}(?:and |og )?$/i;
+const COMBINED_LABEL_PATTERN = /(?<=spn[\s/:.&,+-]{0,3}(?:and |og )?)fmi/iy;
 const UNIT_PATTERN = new RegExp(UNIT, 'iy');
 
-function isQuantity(text: string, { end }: TextSpan): boolean {
-  UNIT_PATTERN.lastIndex = end;
-  return UNIT_PATTERN.test(text);
+function matchesAt(pattern: RegExp, text: string, index: number): boolean {
+  pattern.lastIndex = index;
+  return pattern.test(text);
+}
+
+/** Returns whether the number that ends `span` is the value of the `label` that starts it. */
+function isLabelledNumber(text: string, label: FieldLabel, { start, end }: TextSpan): boolean {
+  if (label === 'spn') return !matchesAt(TRAILING_LABELS_PATTERN, text, start);
+  if (label === 'fmi') return !matchesAt(COMBINED_LABEL_PATTERN, text, start);
+  return !matchesAt(UNIT_PATTERN, text, end);
 }
 
 /** Returns every labelled number in `text`, in order. */
@@ -140,11 +147,7 @@ export function findLabelledFields(text: string): LabelledField[] {
       start,
       end: start + match[0].length,
     };
-    const isCombinedLabel =
-      label === 'fmi' && COMBINED_LABEL_PATTERN.test(text.slice(Math.max(0, start - 10), start));
-    const isTrailingLabel = TRAILING_LABELS_PATTERN.test(text.slice(Math.max(0, start - 3), value.end + 10));
-    if (!isCombinedLabel && !isTrailingLabel && !isQuantity(text, value))
-      fields.push(readField(text, label, value));
+    if (isLabelledNumber(text, label, value)) fields.push(readField(text, label, value));
   }
   return fields;
 }

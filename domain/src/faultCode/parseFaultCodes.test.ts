@@ -66,6 +66,8 @@ describe('parseFaultCodes', () => {
     'SPN 168 FMI 4 and 2 other lamps',
     'SPN 168 FMI 4, 11,5 V',
     'SPN 168 FMI 4\n3 dage siden',
+    'SPN 168 FMI 4 / 20 times',
+    'SPN 168 FMI 4 min lastbil',
   ])('does not read the quantity in %j as an FMI', (text) => {
     expect(parseToText(text)).toEqual(['SPN 168 FMI 4']);
   });

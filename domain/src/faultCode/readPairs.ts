@@ -46,7 +46,7 @@ const CONTEXT_PATTERNS: readonly (readonly [PairContext, RegExp])[] = [
 ];
 const LIST_GAP_PATTERN = new RegExp(String.raw`^(?:${LIST_SEPARATOR}|[\s,/*•-]{1,6})$`, 'i');
 const OTHER_NUMBER_CONTEXT_PATTERN = new RegExp(
-  String.raw`(?:\d |(?:part|p/n|nr|no|number|nummer|varenr|order|ordre|invoice|faktura|filter|version|software|firmware|model|type|size|tyres?|tires?|dæk|page|side|section|afsnit|fig|figure|price|pris|costs?|koster|kr|dkk|eur|usd|ratio|blink code|flash code|blinkkode|between|mellem|meter|odometer|hours|timer|timetæller|tæller|reading|km)${WORD_END}[\s.:#]{0,3}(?:(?:is|are|was|er|var) )?)$`,
+  String.raw`(?:\d |(?:part|p/n|nr|no|number|nummer|varenr|order|ordre|invoice|faktura|filter|version|software|firmware|model|type|size|tyres?|tires?|dæk|page|side|section|afsnit|fig|figure|price|pris|costs?|koster|kr|dkk|eur|usd|ratio|blink code|flash code|blinkkode|new ecu|ny ecu|between|mellem|meter|odometer|hours|timer|timetæller|tæller|reading|km)${WORD_END}[\s.:#]{0,3}(?:(?:is|are|was|er|var) )?)$`,
   'i',
 );
 

@@ -32,7 +32,7 @@ interface WordAnalysis {
 
 const TOKEN_PATTERN = /[a-z0-9]+|[,.;!?\n]/g;
 const CLAUSE_BREAK_PATTERN = /^(?:[,.;!?\n]|but|men)$/;
-const MAX_WORD_LENGTH = 40;
+const MAX_WORD_LENGTH = 32;
 /** Approximate lookups are the costly ones, so a long text gets them only for its first words. */
 const MAX_APPROXIMATE_LOOKUP_COUNT = 60;
 const MAX_SUBJECT_DISTANCE = 3;

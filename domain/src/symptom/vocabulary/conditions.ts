@@ -14,7 +14,7 @@ export const CONDITION_TERMS: Record<string, Localized<string>> = {
     da: 'advarsel, lampe, lyser, alarm, summer, bipper, melding, blinker',
   },
   low: {
-    en: 'low, weak, poor, bad, lose, lost, loss, lack, drop, down on, reduced, little, barely, hardly, insufficient, zero, only, not enough, useless, rubbish, terrible, short of, ineffective',
+    en: 'low, weak, poor, bad, lose, lost, loss, lack, drop, down on, reduced, little, barely, hardly, insufficient, zero, only, not enough, useless, rubbish, terrible, short of, ineffective, loosing, looses',
     da: 'lav, svag, dårlig, ringe, tabe, tab, miste, mangle, falde, nedsat, slap, sløj, næsten ikke, kun, for lidt, elendig, ubrugelig',
   },
   high: {
@@ -34,7 +34,10 @@ export const CONDITION_TERMS: Record<string, Localized<string>> = {
     da: 'tørne, dreje rundt, køre rundt, startmotor, selvstarter, starteren',
   },
   click: { en: 'click', da: 'klik' },
-  dead: { en: 'dead, flat, blank, dark, drain, discharge', da: 'død, flad, afladet, aflade, dræne, mørk' },
+  dead: {
+    en: 'dead, flat, blank, dark, drain, discharge',
+    da: 'død, flad, afladet, aflade, dræne, mørk, stå stille',
+  },
   hard: {
     en: 'hard, difficult, heavy, stiff, struggle, reluctant, ages, tight',
     da: 'svær, tung, stram, hård, træg, besvær, længe',
@@ -154,9 +157,9 @@ export const CONDITION_TERMS: Record<string, Localized<string>> = {
   },
   hold: { en: 'hold', da: 'holde' },
   roll: { en: 'roll', da: 'trille, rulle' },
-  pull: { en: 'pull, veer, tug, dart', da: 'trække, hive' },
+  pull: { en: 'pull, veer, tug, dart, drift to, drift left, drift right', da: 'trække, hive' },
   side: {
-    en: 'side, left, right, sideways, crooked, lean, lopsided, off line, circles, sit low, sitting low, sit down',
+    en: 'side, left, right, sideways, crooked, lean, lopsided, off line, circles, sit low, sitting low, sit down, drift left, drift right',
     da: 'side, venstre, højre, skæv, hælde, står skævt, står lavt, hænger skævt, hænger i side',
   },
   soft: { en: 'soft, spongy, floor', da: 'blød, svampet, i bund' },
