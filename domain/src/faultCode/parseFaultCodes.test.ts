@@ -29,6 +29,7 @@ describe('parseFaultCodes', () => {
     'Suspect Parameter Number (SPN): 4364\nFailure Mode Identifier (FMI): 18',
     'SPN/FMI 4364/18',
     'fejlkode 4364-18 igen',
+    'fejlkode 4364-18 min lastbil',
     'the code is 4364:18',
     'DTC #4364.18',
     'ECU 004364.18',

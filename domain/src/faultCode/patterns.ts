@@ -8,8 +8,8 @@ export const WORD_END = '(?![a-zà-öø-ÿ0-9])';
 /** Asserts that a number is not the start of a longer number, date, time or range. */
 export const NUMBER_END = String.raw`(?![a-zà-öø-ÿ0-9]|[-.:/]\d)`;
 
-/** A unit or counted noun, which makes the number before it a quantity. */
-export const UNIT = String.raw` ?(?:[%°€$£]|,-|(?:k?m|mi|miles?|mph|h|hrs?|hours?|t|timer?|min|mins|minutes?|minutter|sec|seconds?|sek|sekunder|days?|dage?|weeks?|uger?|months?|måneder|years?|år|times|gange?|x|v|volts?|mv|ma|amps?|k?ohms?|m?bar|psi|[km]pa|rpm|omdr|nm|kw|hp|hk|kg|tons?|mm|cm|l|lit(?:er|re)s?|ppm|degrees|grader|kr|dkk|eur|euros?|usd|gbp|stk|pcs)${WORD_END})`;
+/** A unit or counted noun, which makes the number before it a quantity. Danish "min" is also "my". */
+export const UNIT = String.raw` ?(?:[%°€$£]|,-|(?:k?m|mi|miles?|mph|h|hrs?|hours?|t|timer?|min(?! (?!after|ago|later|efter|siden|senere)[a-z])|mins|minutes?|minutter|sec|seconds?|sek|sekunder|days?|dage?|weeks?|uger?|months?|måneder|years?|år|times|gange?|x|v|volts?|mv|ma|amps?|k?ohms?|m?bar|psi|[km]pa|rpm|omdr|nm|kw|hp|hk|kg|tons?|mm|cm|l|lit(?:er|re)s?|ppm|degrees|grader|kr|dkk|eur|euros?|usd|gbp|stk|pcs)${WORD_END})`;
 
 export const LIST_SEPARATOR = String.raw`(?: {0,2}[,;&+] {0,2}(?:(?:and|og|or|eller) )?| (?:and|og|or|eller|samt|plus|then) )`;
 
