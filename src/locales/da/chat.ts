@@ -35,14 +35,11 @@ export const chat: typeof english.chat = {
     takePhoto: 'Tag et billede',
     attach: 'Vedhæft billede eller PDF',
     offline: 'Ingen forbindelse. Din besked er gemt; send den, når du er online.',
-    kept: 'Din besked er gemt.',
     tooLong_one: 'Beskeden er {{count}} tegn for lang. Forkort den, eller vedhæft den som PDF.',
     tooLong_other: 'Beskeden er {{count}} tegn for lang. Forkort den, eller vedhæft den som PDF.',
     confirmCode: '{{code}}?',
     spnOutOfRange: 'SPN {{value}} er uden for området. Tjek tallet på testeren.',
     fmiOutOfRange: 'FMI {{value}} findes ikke. En FMI er fra 0 til 31.',
-    moreCodes_one: '{{count}} kode mere',
-    moreCodes_other: '{{count}} koder mere',
     guide: 'Indbygget vejledning',
   },
   answer: {
@@ -91,7 +88,6 @@ export const chat: typeof english.chat = {
       '“{{title}}” slettes for alle med beskeder, billeder og PDF-filer. Bekræftede løsninger bevares.',
     deleted: 'Chatten er slettet',
     authorOnly: 'Det kan kun forfatteren eller ejeren.',
-    needsConnection: 'Kræver forbindelse.',
   },
   vehicle: {
     link: 'Tilknyt et køretøj',

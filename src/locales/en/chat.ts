@@ -37,14 +37,11 @@ export const chat = {
     takePhoto: 'Take a photo',
     attach: 'Attach a photo or PDF',
     offline: 'No connection. Your message is kept; send it when you are online.',
-    kept: 'Your message is kept.',
     tooLong_one: 'The message is {{count}} character too long. Shorten it, or attach it as a PDF.',
     tooLong_other: 'The message is {{count}} characters too long. Shorten it, or attach it as a PDF.',
     confirmCode: '{{code}}?',
     spnOutOfRange: 'SPN {{value}} is out of range. Check the number on the tool.',
     fmiOutOfRange: 'FMI {{value}} does not exist. An FMI is 0 to 31.',
-    moreCodes_one: '{{count}} more code',
-    moreCodes_other: '{{count}} more codes',
     guide: 'Built-in guide',
   },
   answer: {
@@ -93,7 +90,6 @@ export const chat = {
       '“{{title}}” is deleted for the whole team, with its messages, photos and PDFs. Confirmed fixes are kept.',
     deleted: 'Chat deleted',
     authorOnly: 'Only its author or the owner can do this.',
-    needsConnection: 'Needs a connection.',
   },
   vehicle: {
     link: 'Link a vehicle',

@@ -82,6 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     color: colors.text,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   // An empty input keeps one line, however long its placeholder is.

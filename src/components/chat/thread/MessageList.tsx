@@ -1,6 +1,6 @@
 import { isFinalState, type Message, type Outcome } from '@rigwright/domain';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,8 +23,6 @@ interface MessageListProps {
   actions: AnswerActions;
   /** `null` when the first message of the chat is loaded. */
   onLoadEarlier: (() => void) | null;
-  /** Follows the last message. */
-  children?: ReactNode;
 }
 
 export function MessageList({
@@ -33,7 +31,6 @@ export function MessageList({
   pendingQuestion,
   actions,
   onLoadEarlier,
-  children,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const memberId = useSession().member.id;
@@ -92,7 +89,6 @@ export function MessageList({
                 {t('chat.answer.canLeave')}
               </AppText>
             )}
-            {children}
           </View>
         }
         onScroll={onScroll}

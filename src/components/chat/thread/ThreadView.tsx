@@ -1,12 +1,14 @@
 import { type EarlierFix, type Message } from '@rigwright/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../../context/ConnectivityContext';
 import { useSession } from '../../../context/SessionContext';
 import { type MessageSender } from '../../../hooks/chat/useMessageSender';
 import { type Thread } from '../../../hooks/chat/useThread';
-import { Button } from '../../common';
+import { spacing } from '../../../theme';
+import { Button, ScreenContent } from '../../common';
 import { type AnswerActions } from './answerActions';
 import { EarlierFixesSheet } from './EarlierFixesSheet';
 import { MessageList } from './MessageList';
@@ -47,8 +49,9 @@ export function ThreadView({ thread, messages, sender }: ThreadViewProps): React
         pendingQuestion={sender.pendingQuestion}
         actions={actions}
         onLoadEarlier={thread.hasMore && isOnline ? thread.loadMore : null}
-      >
-        {hasLastFixFailed && sender.pendingQuestion === null && (
+      />
+      {hasLastFixFailed && sender.pendingQuestion === null && (
+        <ScreenContent style={styles.nextCause}>
           <Button
             icon="arrow-forward"
             label={t('chat.outcome.askNext')}
@@ -57,8 +60,8 @@ export function ThreadView({ thread, messages, sender }: ThreadViewProps): React
               sender.send({ text: t('chat.outcome.nextCauseQuestion', { lng: lastMessage.language }) })
             }
           />
-        )}
-      </MessageList>
+        </ScreenContent>
+      )}
       <OutcomeSheet
         target={outcomeTarget}
         ownOutcome={targetOutcomes?.find(({ memberId }) => memberId === member.id)}
@@ -68,3 +71,5 @@ export function ThreadView({ thread, messages, sender }: ThreadViewProps): React
     </>
   );
 }
+
+const styles = StyleSheet.create({ nextCause: { paddingVertical: spacing.sm } });
