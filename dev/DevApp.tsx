@@ -1,11 +1,43 @@
-import { type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { App } from '../src/App';
-import { createFakeBilling } from './billing/fakeBilling';
+import { ThemeProvider } from '../src/theme';
+import { createFakeBilling, type FakeStoreChoice } from './billing/fakeBilling';
+import { FakeStoreDialog } from './billing/FakeStoreDialog';
 import { createDevDependencies } from './createDevDependencies';
 
-const dependencies = { ...createDevDependencies(), billing: createFakeBilling() };
+interface StoreRequest {
+  choices: FakeStoreChoice[];
+  resolve: (choice: FakeStoreChoice) => void;
+}
+
+const devDependencies = createDevDependencies();
 
 export function DevApp(): ReactElement {
-  return <App dependencies={dependencies} />;
+  const [storeRequest, setStoreRequest] = useState<StoreRequest | null>(null);
+  const [dependencies] = useState(() => ({
+    ...devDependencies,
+    billing: createFakeBilling(
+      devDependencies.firebase,
+      devDependencies.storage,
+      (choices) => new Promise((resolve) => setStoreRequest({ choices, resolve })),
+    ),
+  }));
+
+  return (
+    <>
+      <App dependencies={dependencies} />
+      {storeRequest !== null && (
+        <ThemeProvider>
+          <FakeStoreDialog
+            choices={storeRequest.choices}
+            onChoose={(choice) => {
+              storeRequest.resolve(choice);
+              setStoreRequest(null);
+            }}
+          />
+        </ThemeProvider>
+      )}
+    </>
+  );
 }

@@ -8,24 +8,24 @@ import {
   type ReactElement,
 } from 'react';
 
-import { signOutUser, subscribeToAuthUser, type AuthUser } from '../services/account/authUserService';
-import { createDeviceCache, type DeviceCache } from '../services/common/deviceCache';
+import {
+  createAccountTracker,
+  INITIAL_ACCOUNT_STATE,
+  type AccountState,
+  type AccountTracker,
+} from '../services/account/accountTracker';
 import { useDependencies } from './DependenciesContext';
+import { PendingInviteProvider } from './PendingInviteContext';
 import { useRequiredContext } from './useRequiredContext';
 
-export type SignOutReason = 'removed' | 'company-deleted';
-
-interface Auth {
-  /** `undefined` until the stored user is known. */
-  user: AuthUser | null | undefined;
-  deviceCache: DeviceCache | null;
-  /** Why the app signed the last user out; `null` if the user chose to. */
-  signOutReason: SignOutReason | null;
-  /** Clears the account's cache and signs out. */
-  signOut: (reason?: SignOutReason) => Promise<void>;
+interface Auth extends AccountState, Pick<AccountTracker, 'signOut'> {
+  /** Reports no user until `operation` settles, so that a screen that signs in stays until its last step. */
+  deferSignIn: (operation: () => Promise<void>) => Promise<void>;
 }
 
 const AuthContext = createContext<Auth | null>(null);
+
+const DEFERRED_ACCOUNT_STATE: AccountState = { ...INITIAL_ACCOUNT_STATE, user: null };
 
 function createQueryClient(): QueryClient {
   // `networkMode: 'always'` makes an offline request fail with its error instead of pausing.
@@ -37,42 +37,37 @@ function createQueryClient(): QueryClient {
   });
 }
 
-/** Tracks the signed-in user and gives each one its own query client and device cache. */
+function UserQueryClientProvider({ children }: PropsWithChildren): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+}
+
+/** Tracks the signed-in user. Each user gets its own query client, device cache and mount of `children`. */
 export function AuthProvider({ children }: PropsWithChildren): ReactElement {
   const dependencies = useDependencies();
-  const [user, setUser] = useState<Auth['user']>(undefined);
-  const [signOutReason, setSignOutReason] = useState<SignOutReason | null>(null);
-  useEffect(() => subscribeToAuthUser(dependencies, setUser), [dependencies]);
-
-  const uid = user?.uid;
-  const { queryClient, deviceCache } = useMemo(
-    () => ({
-      queryClient: createQueryClient(),
-      deviceCache: uid === undefined ? null : createDeviceCache(dependencies.storage, uid),
-    }),
-    [dependencies, uid],
-  );
-  useEffect(() => () => queryClient.clear(), [queryClient]);
+  const [accountState, setAccountState] = useState(INITIAL_ACCOUNT_STATE);
+  const [isSignInDeferred, setIsSignInDeferred] = useState(false);
+  const tracker = useMemo(() => createAccountTracker(dependencies, setAccountState), [dependencies]);
+  useEffect(() => tracker.start(), [tracker]);
 
   const auth = useMemo<Auth>(
     () => ({
-      user,
-      deviceCache,
-      signOutReason,
-      async signOut(reason) {
-        setSignOutReason(reason ?? null);
-        await deviceCache?.clear();
-        await signOutUser(dependencies);
+      ...(isSignInDeferred ? DEFERRED_ACCOUNT_STATE : accountState),
+      signOut: tracker.signOut,
+      deferSignIn(operation) {
+        setIsSignInDeferred(true);
+        return operation().finally(() => setIsSignInDeferred(false));
       },
     }),
-    [dependencies, deviceCache, signOutReason, user],
+    [accountState, isSignInDeferred, tracker],
   );
 
   return (
     <AuthContext value={auth}>
-      <QueryClientProvider key={uid} client={queryClient}>
-        {children}
-      </QueryClientProvider>
+      <PendingInviteProvider>
+        <UserQueryClientProvider key={auth.user?.uid}>{children}</UserQueryClientProvider>
+      </PendingInviteProvider>
     </AuthContext>
   );
 }

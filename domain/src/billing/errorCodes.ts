@@ -1,1 +1,6 @@
-export type BillingErrorCode = 'store-not-configured';
+export type BillingErrorCode =
+  | 'store-not-configured'
+  | 'purchase-failed'
+  | 'purchase-not-verified'
+  | 'purchase-expired'
+  | 'purchase-for-other-company';

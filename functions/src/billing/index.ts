@@ -1,1 +1,3 @@
-export const billingFunctions = {};
+import { updateSubscription } from './updateSubscription';
+
+export const billingFunctions = { updateSubscription };

@@ -62,7 +62,7 @@ export function BrandScreen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
   backButton: { position: 'absolute', top: spacing.xs, left: spacing.md },
   panel: {
     alignSelf: 'center',

@@ -1,11 +1,19 @@
 import { MIN_PASSWORD_LENGTH } from '@rigwright/domain';
 import { type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { FormTextField } from '../common';
 
 /** Each field has a default `name` and `label`. */
 type FieldProps = Partial<ComponentProps<typeof FormTextField>>;
+
+/** Makes the return key move to the next field. */
+export const NEXT_FIELD_PROPS: FieldProps = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
 
 export function EmailField(props: FieldProps): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { getPlanState, type AppError } from '@rigwright/domain';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAuth } from '../../context/AuthContext';
@@ -8,6 +8,7 @@ import { type Session } from '../../context/SessionContext';
 import { createCompanyQuery, createMemberQuery } from '../../services/account/sessionQueries';
 import { useHasPassed } from '../common/useHasPassed';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { useMembershipEnd } from './useMembershipEnd';
 
 export type SessionState =
   | { status: 'loading'; error: AppError | null; retry: () => void }
@@ -16,8 +17,8 @@ export type SessionState =
 
 /** Follows the user's member and company, and signs out when an active membership ends. */
 export function useSessionState(): SessionState {
-  const { firebase, deviceLocale, crashReporter } = useDependencies();
-  const { user, signOut } = useAuth();
+  const { firebase, deviceLocale } = useDependencies();
+  const { user } = useAuth();
   const { i18n } = useTranslation();
 
   const uid = user?.uid;
@@ -33,14 +34,7 @@ export function useSessionState(): SessionState {
   const language = member?.language ?? deviceLocale.language;
   useEffect(() => void i18n.changeLanguage(language), [i18n, language]);
 
-  const wasActiveRef = useRef(false);
-  useEffect(() => {
-    const isActive = member?.status === 'active';
-    if (wasActiveRef.current && !isActive) {
-      signOut(member ? 'removed' : 'company-deleted').catch(crashReporter.reportError);
-    }
-    wasActiveRef.current = isActive;
-  }, [crashReporter, member, signOut]);
+  const isWithoutCompany = useMembershipEnd(member);
 
   const hasPlanExpired = useHasPassed(company?.planExpiresAt ?? null);
   const session = useMemo<Session | null>(() => {
@@ -51,7 +45,7 @@ export function useSessionState(): SessionState {
 
   if (user === null) return { status: 'signedOut' };
   if (session !== null) return { status: 'active', session };
-  if (member !== undefined && scope === null) return { status: 'withoutCompany' };
+  if (isWithoutCompany) return { status: 'withoutCompany' };
   const { error, retry } = member === undefined ? memberResult : companyResult;
   return { status: 'loading', error, retry };
 }

@@ -1,3 +1,4 @@
+import { PlanScreen } from '../../screens/billing/PlanScreen';
 import { Stack } from '../Stack';
 
-export const billingScreens = <Stack.Group>{null}</Stack.Group>;
+export const billingScreens = <Stack.Screen name="Plan" component={PlanScreen} />;

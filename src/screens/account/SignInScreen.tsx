@@ -1,12 +1,12 @@
 import { currentPasswordSchema, emailSchema } from '@rigwright/domain';
 import { FormikProvider, useFormik } from 'formik';
-import { useRef, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 
 import { BrandScreen } from '../../components/account/BrandScreen';
-import { EmailField, PasswordField } from '../../components/account/fields';
+import { EmailField, NEXT_FIELD_PROPS, PasswordField } from '../../components/account/fields';
 import { Banner, Button, ButtonRow } from '../../components/common';
 import { ErrorBanner } from '../../components/shell/ErrorBanner';
 import { useAuth } from '../../context/AuthContext';
@@ -20,7 +20,6 @@ const formSchema = object({ email: emailSchema, password: currentPasswordSchema 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { signOutReason } = useAuth();
-  const passwordRef = useRef<TextInput>(null);
   const signIn = useSignIn();
   const { fieldErrors, formError } = useErrorPlacement(signIn.error, { 'wrong-credentials': 'password' });
   const form = useFormik({
@@ -39,14 +38,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         />
       )}
       <FormikProvider value={form}>
-        <EmailField
-          returnKeyType="next"
-          submitBehavior="submit"
-          onChangeText={signIn.reset}
-          onSubmitEditing={() => passwordRef.current?.focus()}
-        />
+        <EmailField {...NEXT_FIELD_PROPS} onChangeText={signIn.reset} />
         <PasswordField
-          ref={passwordRef}
           error={fieldErrors.password}
           onChangeText={signIn.reset}
           onSubmitEditing={form.submitForm}

@@ -1,6 +1,8 @@
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 
 import { type AppDependencies } from '../../adapters/AppDependencies';
+import { type FirebaseClient } from '../../adapters/firebaseClient';
+import { type KeyValueStorage } from '../../adapters/KeyValueStorage';
 
 export interface AuthUser {
   uid: string;
@@ -8,6 +10,23 @@ export interface AuthUser {
 }
 
 const LAST_USER_KEY = 'lastUser:v1';
+
+/** A storage failure only removes the early start; the SDK still reports the user. */
+async function readLastUser(storage: KeyValueStorage): Promise<AuthUser | null> {
+  try {
+    const lastUser = JSON.parse((await storage.getItem(LAST_USER_KEY)) ?? 'null') as AuthUser | null;
+    return typeof lastUser?.uid === 'string' ? lastUser : null;
+  } catch {
+    return null;
+  }
+}
+
+function writeLastUser(storage: KeyValueStorage, user: AuthUser | null): Promise<void> {
+  const operation = user
+    ? storage.setItem(LAST_USER_KEY, JSON.stringify(user))
+    : storage.removeItem(LAST_USER_KEY);
+  return operation.catch(() => undefined);
+}
 
 /**
  * Reports the last signed-in user first, then each auth state. The SDK reloads its persisted user over the
@@ -17,28 +36,21 @@ export function subscribeToAuthUser(
   { firebase, storage }: Pick<AppDependencies, 'firebase' | 'storage'>,
   listener: (user: AuthUser | null) => void,
 ): () => void {
-  let hasAuthState = false;
-
-  // A storage failure only removes the early start; the SDK still reports the user.
-  storage
-    .getItem(LAST_USER_KEY)
-    .then((json) => {
-      const lastUser = JSON.parse(json ?? 'null') as AuthUser | null;
-      if (!hasAuthState && typeof lastUser?.uid === 'string') listener(lastUser);
-    })
-    .catch(() => undefined);
-
-  return onAuthStateChanged(firebase.auth, (firebaseUser) => {
-    hasAuthState = true;
-    const user = firebaseUser && { uid: firebaseUser.uid, email: firebaseUser.email ?? '' };
-    const operation = user
-      ? storage.setItem(LAST_USER_KEY, JSON.stringify(user))
-      : storage.removeItem(LAST_USER_KEY);
-    operation.catch(() => undefined);
-    listener(user);
+  const subscription = readLastUser(storage).then((lastUser) => {
+    if (lastUser !== null) listener(lastUser);
+    return onAuthStateChanged(firebase.auth, (firebaseUser) => {
+      const user = firebaseUser && { uid: firebaseUser.uid, email: firebaseUser.email ?? '' };
+      void writeLastUser(storage, user);
+      listener(user);
+    });
   });
+  return () => void subscription.then((unsubscribe) => unsubscribe());
 }
 
 export function signOutUser({ firebase }: Pick<AppDependencies, 'firebase'>): Promise<void> {
   return signOut(firebase.auth);
+}
+
+export function hasSignedInUser({ auth }: FirebaseClient): boolean {
+  return auth.currentUser !== null;
 }

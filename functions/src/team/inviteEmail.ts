@@ -1,0 +1,26 @@
+import { formatInviteCode, getInviteLink, type Language } from '@rigwright/domain';
+
+import { type Email } from '../adapters/Mailer';
+import { renderInviteHtml } from './inviteHtml';
+import { INVITE_TEXT, type InviteNames } from './inviteText';
+
+export function createInviteEmail(
+  invite: InviteNames,
+  token: string,
+  language: Language,
+  functionsUrl: string,
+): Email {
+  const text = INVITE_TEXT[language];
+  const link = getInviteLink(functionsUrl, token);
+  return {
+    to: invite.email,
+    subject: text.formatTitle(invite),
+    text: [
+      text.formatIntroduction(invite),
+      `${text.openApp}:\n${link}`,
+      `${text.codeInstruction}\n${formatInviteCode(token)}`,
+      text.formatValidity(invite),
+    ].join('\n\n'),
+    html: renderInviteHtml({ invite, token, language, link }),
+  };
+}

@@ -1,0 +1,24 @@
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAuth } from '../../context/AuthContext';
+import { useErrors } from '../../context/ErrorContext';
+import { ConfirmSheet } from '../common';
+
+export function SignOutSheet({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { signOut } = useAuth();
+  const { showError } = useErrors();
+
+  return (
+    <ConfirmSheet
+      visible={visible}
+      title={t('account.settings.signOutTitle')}
+      message={t('account.settings.signOutMessage')}
+      confirmLabel={t('common.signOut')}
+      testID="sign-out-sheet"
+      onConfirm={() => signOut().catch(showError)}
+      onClose={onClose}
+    />
+  );
+}
