@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getVehicleName, type Chat, type Vehicle } from '@rigwright/domain';
+import { getVehicleName, type Chat } from '@rigwright/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMemberName } from '../../hooks/account/useMembers';
 import { useCurrentMinute } from '../../hooks/common/useCurrentMinute';
 import { useLanguage } from '../../hooks/common/useLanguage';
+import { useVehicle } from '../../hooks/fleet/useVehicles';
 import { getSeverityTone, spacing } from '../../theme';
 import { AppText, Badge, Card, IconAvatar, SeverityChip } from '../common';
 import { FaultCodeBadge } from './FaultCodeBadge';
@@ -23,7 +24,7 @@ export const ChatCard = memo(function ChatCard({ chat, matchingLine }: ChatCardP
   const navigation = useNavigation();
   const age = formatAge(chat.updatedAt, useCurrentMinute(), useLanguage(), t);
   const authorName = useMemberName()(chat.createdBy);
-  const vehicle = null as Vehicle | null;
+  const vehicle = useVehicle(chat.vehicleId).data;
   const [firstCode] = chat.faultCodes;
 
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getVehicleName, type Chat, type Vehicle } from '@rigwright/domain';
+import { getVehicleLabel, getVehicleName, type Chat, type Vehicle } from '@rigwright/domain';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,11 +26,7 @@ export function ChatHeader({ title, chat, vehicle, onPickVehicle }: ChatHeaderPr
   return (
     <ScreenHeader
       title={title}
-      subtitle={
-        vehicle
-          ? [getVehicleName(vehicle), vehicle.plate].filter(Boolean).join(' · ')
-          : (chat?.make ?? undefined)
-      }
+      subtitle={vehicle ? getVehicleLabel(vehicle) : (chat?.make ?? undefined)}
       trailing={
         <>
           {vehicle && (

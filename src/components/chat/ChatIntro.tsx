@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode } from 'react';
+import { getVehicleLabel, type Vehicle } from '@rigwright/domain';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -11,13 +12,28 @@ const INPUT_KINDS = [
   { kind: 'attachment', icon: 'camera' },
 ] as const;
 
+interface ChatIntroProps {
+  vehicle: Vehicle | null;
+  /** `null` if the plan has no vehicles. */
+  onPickVehicle: (() => void) | null;
+}
+
 /** Fills a chat that has no message yet. */
-export function ChatIntro({ children }: { children: ReactNode }): ReactElement {
+export function ChatIntro({ vehicle, onPickVehicle }: ChatIntroProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
       <ScreenContent style={styles.content}>
-        {children}
+        {onPickVehicle && (
+          <ListGroup>
+            <ListRow
+              leading={<IconAvatar icon={vehicle?.category ?? 'truck'} />}
+              title={vehicle ? getVehicleLabel(vehicle) : t('chat.vehicle.link')}
+              subtitle={t('chat.vehicle.linkHint')}
+              onPress={onPickVehicle}
+            />
+          </ListGroup>
+        )}
         <SectionHeader title={t('chat.intro.title')} />
         <ListGroup>
           {INPUT_KINDS.map(({ kind, icon }) => (

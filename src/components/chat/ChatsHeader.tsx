@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { spacing } from '../../theme';
 import { AppText, Avatar, GradientHeader, HeaderTileRow, Touchable } from '../common';
+import { VehiclesTile } from '../fleet/VehiclesTile';
 import { TeamTile } from '../team/TeamTile';
 
 export function ChatsHeader(): ReactElement {
@@ -28,7 +29,10 @@ export function ChatsHeader(): ReactElement {
           <Avatar name={member.displayName} tone="onGradient" />
         </Touchable>
       </View>
-      <HeaderTileRow>{isOwner && <TeamTile />}</HeaderTileRow>
+      <HeaderTileRow>
+        <VehiclesTile />
+        {isOwner && <TeamTile />}
+      </HeaderTileRow>
     </GradientHeader>
   );
 }

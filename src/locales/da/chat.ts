@@ -93,8 +93,7 @@ export const chat: typeof english.chat = {
     link: 'Tilknyt et køretøj',
     change: 'Skift køretøj',
     open: 'Åbn {{name}}',
-    linkHint: 'Så bruger svaret dets historik og manualer',
-    deleted: 'Slettet køretøj',
+    linkHint: 'Svaret bruger dets historik og manualer',
   },
   guide: {
     open: 'Forklar {{code}}',

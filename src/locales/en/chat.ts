@@ -95,8 +95,7 @@ export const chat = {
     link: 'Link a vehicle',
     change: 'Change vehicle',
     open: 'Open {{name}}',
-    linkHint: 'The answer then uses its history and manuals',
-    deleted: 'Deleted vehicle',
+    linkHint: 'The answer uses its history and manuals',
   },
   guide: {
     open: 'Explain {{code}}',

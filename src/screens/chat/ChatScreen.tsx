@@ -7,8 +7,11 @@ import { ChatIntro } from '../../components/chat/ChatIntro';
 import { Composer } from '../../components/chat/composer/Composer';
 import { ThreadView } from '../../components/chat/thread/ThreadView';
 import { EmptyState, Screen, ScreenContent } from '../../components/common';
+import { VehiclePickerSheet } from '../../components/fleet/VehiclePickerSheet';
 import { QueryFallback } from '../../components/shell/QueryFallback';
+import { useSession } from '../../context/SessionContext';
 import { useChat } from '../../hooks/chat/useChat';
+import { useChatVehicle } from '../../hooks/chat/useChatVehicle';
 import { useMessageSender } from '../../hooks/chat/useMessageSender';
 import { useThread } from '../../hooks/chat/useThread';
 import { type ScreenProps } from '../../navigation/types';
@@ -20,8 +23,18 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
   const { chat, status } = useChat(chatId, openedChatId === undefined);
   const isNewChat = status === 'new';
 
+  const { vehicle, selectedVehicleId, selectVehicle } = useChatVehicle(chat, initialVehicleId);
+  const [isPickingVehicle, setIsPickingVehicle] = useState(false);
+  const isPro = useSession().planState === 'pro';
+  const pickVehicle = isPro ? () => setIsPickingVehicle(true) : null;
+
   const thread = useThread(chatId);
-  const sender = useMessageSender({ chatId, isNewChat, vehicleId: initialVehicleId, messages: thread.data });
+  const sender = useMessageSender({
+    chatId,
+    isNewChat,
+    vehicleId: isNewChat && isPro ? selectedVehicleId : null,
+    messages: thread.data,
+  });
   const draftKey = isNewChat ? `new/${initialVehicleId}/${draftText.slice(0, 80)}` : chatId;
 
   function renderContent(): ReactElement {
@@ -39,7 +52,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
     if (thread.data?.length || sender.pendingQuestion) {
       return <ThreadView thread={thread} messages={thread.data ?? []} sender={sender} />;
     }
-    if (isNewChat) return <ChatIntro>{null}</ChatIntro>;
+    if (isNewChat) return <ChatIntro vehicle={vehicle} onPickVehicle={pickVehicle} />;
     return (
       <ScreenContent>
         <QueryFallback result={thread} />
@@ -54,8 +67,8 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
         <ChatHeader
           title={chat?.title ?? (isNewChat ? t('chat.newDiagnosis') : '')}
           chat={chat}
-          vehicle={null}
-          onPickVehicle={null}
+          vehicle={vehicle}
+          onPickVehicle={pickVehicle}
         />
       }
       footer={
@@ -71,6 +84,13 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
       }
     >
       {renderContent()}
+      <VehiclePickerSheet
+        hasNoneOption
+        visible={isPickingVehicle}
+        selectedVehicleId={vehicle?.id ?? null}
+        onSelect={selectVehicle}
+        onClose={() => setIsPickingVehicle(false)}
+      />
     </Screen>
   );
 }
