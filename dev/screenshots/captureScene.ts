@@ -12,6 +12,9 @@ import { type Variant } from './variants';
 /** Longer than the app's transitions, which run in JavaScript and so cannot be awaited as CSS animations. */
 const TRANSITION_DELAY_MS = 500;
 
+/** The dev crash reporter logs the errors that the app catches, such as a render error. */
+const LOGGED_ERROR_PATTERN = /^\w*Error\b/;
+
 export interface VariantRun {
   browser: Browser;
   appUrl: string;
@@ -44,12 +47,17 @@ async function openApp(page: Page, run: VariantRun, user: DemoUserKey | null): P
   }
 }
 
-/** Runs `scene` in a new page. A failure or an uncaught page error is returned in `errors`. */
+/** Runs `scene` in a new page. A failure, an uncaught error or a crash report is returned in `errors`. */
 export async function captureScene(run: VariantRun, scene: AreaScene): Promise<SceneResult> {
   const { browser, variant, t, outputDirectory, storageStates } = run;
   const result: SceneResult = { scene, imagePaths: [], errors: [] };
   const page = await openDevicePage(browser, variant, scene.user ? storageStates.get(scene.user) : undefined);
   page.on('pageerror', (error) => result.errors.push(`Page error: ${error.stack ?? error.message}`));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && LOGGED_ERROR_PATTERN.test(message.text())) {
+      result.errors.push(`Reported error: ${message.text()}`);
+    }
+  });
 
   function getImagePath(suffix?: string): string {
     return path.join(outputDirectory, suffix ? `${scene.id}-${suffix}.png` : `${scene.id}.png`);
