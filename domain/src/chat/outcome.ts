@@ -1,4 +1,5 @@
 import { type Collection, type CompanyDocument } from '../common/collection';
+import { type Severity } from '../common/severity';
 
 /** One per member and answer. A confirmed outcome outlives its chat, so it copies what it needs. */
 export interface Outcome extends CompanyDocument {
@@ -10,8 +11,9 @@ export interface Outcome extends CompanyDocument {
   worked: boolean;
   /** What was repaired. */
   note: string | null;
-  /** The cause that the answer gave. */
+  /** The cause and the severity that the answer gave. */
   cause: string;
+  severity: Severity;
   make: string | null;
   /** `getFaultCodeKey` of each of the answer's codes. */
   faultCodeKeys: string[];

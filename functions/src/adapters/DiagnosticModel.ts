@@ -10,11 +10,8 @@ import {
   type Severity,
 } from '@rigwright/domain';
 
-export interface DocumentPage {
-  attachment: AttachmentSummary;
-  pageNumber: number;
-  text: string;
-}
+import { type VehicleContext } from '../fleet/loadVehicleContext';
+import { type MatchingPage } from '../media/findMatchingPages';
 
 export interface Photo {
   attachment: AttachmentSummary;
@@ -38,9 +35,12 @@ export interface DiagnosisRequest {
   confirmedFixes: Outcome[];
   /** The outcomes with `worked: false` in this chat or on its vehicle. */
   failedFixes: Outcome[];
-  pages: DocumentPage[];
+  vehicleContext: VehicleContext | null;
+  pages: MatchingPage[];
   photos: Photo[];
 }
+
+export const MAX_CHECK_COUNT = 5;
 
 /** The JSON object that a model streams. Without a `cause` there is no diagnosis, and `remark` says why. */
 export interface ModelAnswer {

@@ -9,6 +9,7 @@ import {
   truncateText,
   type Chat,
   type FaultCode,
+  type Language,
   type Question,
 } from '@rigwright/domain';
 
@@ -20,25 +21,33 @@ export function createTitleFields(title: string): Pick<Chat, 'title' | 'searchTo
   return { title, searchTokens: createSearchTokens([title]) };
 }
 
-function describeCodes(code: FaultCode, codeCount: number, language: Question['language']): string {
-  const codeText = formatFaultCode(code) + (codeCount > 1 ? ` +${codeCount - 1}` : '');
+function hasWords(text: string): boolean {
+  return /\p{L}{2}/u.test(removeFaultCodes(text));
+}
+
+function describeCodes([code, ...otherCodes]: readonly FaultCode[], language: Language): string | undefined {
+  if (code === undefined) return undefined;
+  const codeText = formatFaultCode(code) + (otherCodes.length > 0 ? ` +${otherCodes.length}` : '');
   const component = describeFaultCode(code, language)?.component;
-  if (component === undefined) return codeText;
-  return `${codeText} · ${component}`;
+  return component === undefined ? codeText : `${component} · ${codeText}`;
+}
+
+/** Returns the first sentence without the clauses that hold only codes, which the list shows beside it. */
+function getFirstSentence(text: string): string {
+  const clauses = normalizeFaultCodes(text)
+    .split(/(?<=[.,;:!?])\s+|\n/)
+    .filter(hasWords);
+  const prose = clauses.join(' ').replace(/\s+/g, ' ').trim();
+  // A shorter first sentence is usually a greeting or the machine's name, so the next one is added.
+  const sentence = /^.{20,}?[.!?](?= \p{Lu})/u.exec(prose)?.[0] ?? prose;
+  return sentence.replace(/[.,;:!]$/, '').replace(/^\p{Ll}(?=\p{Ll})/u, (letter) => letter.toUpperCase());
 }
 
 /** Returns the first sentence of `question`, its code with the component's name, or its attachment's name. */
 export function createChatTitle({ text, attachments, language }: Question): string {
-  const codes = parseFaultCodes(text);
-  const hasWords = /\p{L}{2}/u.test(removeFaultCodes(text));
-  const sentences = normalizeFaultCodes(text).replace(/\s+/g, ' ').trim();
-  // A first sentence under 20 characters is usually a greeting or the machine's name, so it is extended.
-  const firstSentence = /^.{20,}?(?=[.!] \p{Lu})/u.exec(sentences)?.[0] ?? sentences.replace(/\.$/, '');
   const title =
-    codes[0] !== undefined && !hasWords
-      ? describeCodes(codes[0], codes.length, language)
-      : firstSentence.replace(/^\p{Ll}(?=\p{Ll})/u, (letter) => letter.toUpperCase());
-  return truncateText(title || (attachments[0]?.name ?? text), MAX_GENERATED_TITLE_LENGTH);
+    getFirstSentence(text) || describeCodes(parseFaultCodes(text), language) || attachments[0]?.name || text;
+  return truncateText(title.replace(/\s+/g, ' '), MAX_GENERATED_TITLE_LENGTH);
 }
 
 /** Returns the code fields of `chat` with `faultCodes` added. */

@@ -8,6 +8,7 @@ import {
   queryCompanyDocuments,
 } from '../common/documents';
 import { type MemberContext } from '../common/memberContext';
+import { deleteAttachments } from '../media/deleteAttachments';
 import { deletedChatCollection, requireAuthorOrOwner } from './chatAccess';
 import { queryOutcomes } from './context/readOutcomes';
 
@@ -38,7 +39,8 @@ export const deleteChat = defineCallable(
     await markChatDeleted(context, chatId);
     await Promise.all([
       deleteDocuments(queryCompanyDocuments(context, messageCollection).where('chatId', '==', chatId)),
-      deleteDocuments(queryOutcomes(context, false).where('chatId', '==', chatId)),
+      deleteAttachments(context, { chatId }),
+    deleteDocuments(queryOutcomes(context, false).where('chatId', '==', chatId)),
     ]);
   },
 );

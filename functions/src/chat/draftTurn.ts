@@ -1,27 +1,32 @@
 import {
+  attachmentCollection,
   chatCollection,
   createSearchTokens,
   findMakes,
+  getAttachmentSummary,
   getSearchableTexts,
+  normalizeMake,
+  vehicleCollection,
   type Chat,
   type Question,
   type SendMessageRequest,
+  type Vehicle,
 } from '@rigwright/domain';
 
 import { findCompanyDocument } from '../common/documents';
-import { type MemberContext } from '../common/memberContext';
+import { requirePro, type MemberContext } from '../common/memberContext';
 import { createChatTitle, createTitleFields } from './chatFields';
 import { scoreLanguages, selectLanguage } from './context/detectLanguage';
 import { type Turn } from './context/loadDiagnosis';
 import { readEarlierMessages } from './context/readEarlierMessages';
 
-function createChat(question: Question): Chat {
+function createChat(question: Question, vehicle: Vehicle | null): Chat {
   return {
     id: question.chatId,
     companyId: question.companyId,
     ...createTitleFields(createChatTitle(question)),
-    vehicleId: null,
-    make: null,
+    vehicleId: vehicle?.id ?? null,
+    make: vehicle && normalizeMake(vehicle.make),
     severity: null,
     faultCodes: [],
     faultCodeKeys: [],
@@ -42,14 +47,17 @@ export function getChatMake(chat: Chat, question: Question): string | null {
 /** Builds the question and its chat from one round of parallel reads. Writes nothing. */
 export async function draftTurn(context: MemberContext, request: SendMessageRequest): Promise<Turn> {
   const { companyId, member, getTime } = context;
-  const { chatId, messageId, text } = request;
-  const [storedChat, earlierMessages, , languageScores] = await Promise.all([
+  const { chatId, messageId, text, attachmentIds, vehicleId } = request;
+  const [storedChat, earlierMessages, attachments, vehicle, languageScores] = await Promise.all([
     findCompanyDocument(context, chatCollection, chatId),
     readEarlierMessages(context, chatId),
-    // The quota check needs the company next.
-    context.getCompany(),
+    Promise.all([...new Set(attachmentIds)].map((id) => findCompanyDocument(context, attachmentCollection, id))),
+    vehicleId === null ? null : findCompanyDocument(context, vehicleCollection, vehicleId),
     scoreLanguages(text),
+    // The plan check and the quota check need the company next.
+    context.getCompany(),
   ]);
+  if (storedChat === null && vehicleId !== null) await requirePro(context);
 
   const { language, foreignLanguage } = selectLanguage(
     languageScores,
@@ -62,13 +70,15 @@ export async function draftTurn(context: MemberContext, request: SendMessageRequ
     role: 'user',
     state: 'complete',
     text,
-    attachments: [],
+    // Claiming the attachments refuses one that is missing.
+    attachments: attachments.filter((attachment) => attachment !== null).map(getAttachmentSummary),
     language,
     searchTokens: [],
     createdBy: member.id,
     createdAt: getTime(),
   };
-  const chat = storedChat ?? createChat(question);
+  // A vehicle that was deleted while the question was typed leaves the chat unlinked.
+  const chat = storedChat ?? createChat(question, vehicle);
   return {
     chat: { ...chat, make: getChatMake(chat, question) },
     question: { ...question, searchTokens: createSearchTokens(getSearchableTexts(question)) },

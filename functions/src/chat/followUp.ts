@@ -32,11 +32,17 @@ export function detectFollowUpIntent(text: string): FollowUpIntent | null {
 }
 
 /** Returns whether `text` describes a symptom of its own instead of continuing with the previous fault. */
-export function startsNewTopic(text: string, language: Language): boolean {
+function startsNewTopic(text: string, language: Language): boolean {
   return detectFollowUpIntent(text) === null && findSymptomGuides(text, language).length > 0;
 }
 
-/** Returns the previous answer's codes for a follow-up. An FMI on its own completes a code that lacked it. */
+/** Returns the FMI in a text that has no whole code, such as "it is FMI 2". */
+export function findLoneFmi(text: string): number | null {
+  const digits = /\bfmi\D{0,6}0*([12]?\d|3[01])\b/i.exec(text)?.[1];
+  return digits === undefined ? null : Number(digits);
+}
+
+/** Returns the previous answer's codes for a follow-up. An FMI on its own completes a single code. */
 export function getInheritedFaultCodes(
   text: string,
   language: Language,
@@ -46,11 +52,7 @@ export function getInheritedFaultCodes(
   if (previousAnswer === undefined || startsNewTopic(text, language)) return [];
 
   const [code, ...otherCodes] = previousAnswer.faultCodes;
-  const fmiDigits = /\bfmi\D{0,6}0*([12]?\d|3[01])\b/i.exec(text)?.[1];
-  return fmiDigits !== undefined &&
-    code !== undefined &&
-    code.kind !== 'manufacturer' &&
-    otherCodes.length === 0
-    ? [{ ...code, fmi: Number(fmiDigits) }]
-    : previousAnswer.faultCodes;
+  const fmi = findLoneFmi(text);
+  const canComplete = code !== undefined && code.kind !== 'manufacturer' && otherCodes.length === 0;
+  return fmi !== null && canComplete ? [{ ...code, fmi }] : previousAnswer.faultCodes;
 }

@@ -1,4 +1,5 @@
 import { deleteChat } from './deleteChat';
+import { linkChatVehicle } from './linkChatVehicle';
 import { renameChat } from './renameChat';
 import { retryAnswer } from './retryAnswer';
 import { saveOutcome } from './saveOutcome';
@@ -8,6 +9,7 @@ import { withdrawOutcome } from './withdrawOutcome';
 
 export const chatFunctions = {
   deleteChat,
+  linkChatVehicle,
   renameChat,
   retryAnswer,
   saveOutcome,

@@ -18,8 +18,8 @@ export const saveOutcome = defineCallable(
   ({ answerId, worked, note }, context) =>
     context.firestore.runTransaction(async (transaction) => {
       const { firestore, companyId, member, getTime } = context;
-      const { chatId, state, cause, faultCodes } = await getAnswer(context, answerId, transaction);
-      if (state !== 'complete' || cause === null) {
+      const { chatId, state, severity, cause, faultCodes } = await getAnswer(context, answerId, transaction);
+      if (state !== 'complete' || cause === null || severity === null) {
         throw new AppError('invalid-request', `message ${answerId} is not a complete answer with a cause`);
       }
       const id = getOutcomeId(context, answerId);
@@ -40,6 +40,7 @@ export const saveOutcome = defineCallable(
         worked,
         note,
         cause,
+        severity,
         make: chat.make,
         faultCodeKeys: faultCodes.map(getFaultCodeKey),
         searchTokens: createSearchTokens(note === null ? [] : [note]),

@@ -13,6 +13,7 @@ import {
 import { defineCallable } from '../common/defineCallable';
 import { findCompanyDocument, getCollection } from '../common/documents';
 import { type MemberContext } from '../common/memberContext';
+import { claimAttachments } from '../media/claimAttachments';
 import { findChat } from './chatAccess';
 import { addFaultCodes } from './chatFields';
 import { loadDiagnosis, type Turn } from './context/loadDiagnosis';
@@ -39,7 +40,7 @@ function checkLimits({ text, attachmentIds }: SendMessageRequest): void {
 }
 
 /** Stores the chat, the question and a pending answer. Returns `null` for a repeated request. */
-function storeTurn(context: MemberContext, turn: Turn, isNewChat: boolean): Promise<Answer | null> {
+function storeTurn(context: MemberContext, turn: Turn, { isNewChat, attachmentIds }: SendMessageRequest): Promise<Answer | null> {
   const { firestore } = context;
   const { id: questionId, chatId, language } = turn.question;
   const messages = getCollection(firestore, messageCollection);
@@ -61,6 +62,7 @@ function storeTurn(context: MemberContext, turn: Turn, isNewChat: boolean): Prom
     if (storedChat === null && !isNewChat)
       throw new AppError('chat-deleted', `chat ${chatId} does not exist`);
     const countMessage = await pendingQuota;
+    await claimAttachments(context, transaction, attachmentIds, { chatId, messageId: questionId });
 
     const chat = storedChat ?? turn.chat;
     const question = { ...turn.question, createdAt: Math.max(turn.question.createdAt, chat.updatedAt + 1) };
@@ -89,7 +91,7 @@ export const sendMessage = defineCallable(
     // The reads overlap the transaction. Their failure matters only once `generateAnswer` can store it.
     const pendingDiagnosis = loadDiagnosis(context, turn);
     pendingDiagnosis.catch(() => undefined);
-    const answer = await storeTurn(context, turn, request.isNewChat);
+    const answer = await storeTurn(context, turn, request);
     if (answer !== null) await generateAnswer(context, answer, pendingDiagnosis);
   },
 );

@@ -1,4 +1,4 @@
-import { type Localized, type Severity } from '@rigwright/domain';
+import { type Localized, type Severity, type SymptomGuide } from '@rigwright/domain';
 
 export interface CatalogTexts {
   confirmedFixCause(note: string): string;
@@ -7,8 +7,8 @@ export interface CatalogTexts {
   usualCause(cause: string): string;
   nextCause: string;
   noOtherCause: string;
-  otherCodes(descriptions: string): string;
-  otherSymptom(cause: string): string;
+  separateCode(code: string, cause: string): string;
+  dangerousSymptom(guide: SymptomGuide): string;
   unknownCodes(codes: string): string;
   ambiguousCode(code: string): string;
   outOfRange: Record<'spn-out-of-range' | 'fmi-out-of-range', (value: number) => string>;
@@ -33,15 +33,15 @@ const UNREADABLE_NEXT_STEP: Localized<string> = {
 
 export const CATALOG_TEXTS: Localized<CatalogTexts> = {
   en: {
-    confirmedFixCause: (note) => `Probably the same fault as last time. Your workshop’s fix then: “${note}”`,
+    confirmedFixCause: (note) => `Probably the same fault as last time. The fix then: “${note}”`,
     confirmedFixCheck: 'Inspect the part that was repaired last time before you replace anything.',
     confirmedBefore: 'Your workshop has confirmed this cause before.',
     usualCause: (cause) => `If it is not that, the usual cause is: ${cause}`,
     nextCause: 'This is the next most likely cause.',
     noOtherCause:
       'The built-in catalog has no other cause for this fault. Read the codes again and send any new ones, describe what you measured, or follow the maker’s test procedure.',
-    otherCodes: (descriptions) => `Also reported: ${descriptions}.`,
-    otherSymptom: (cause) => `The symptom you describe can also have its own cause: ${cause}`,
+    separateCode: (code, cause) => `Deal with the symptom first. Then ${code}: ${cause}`,
+    dangerousSymptom: ({ title, cause }) => `Do not overlook the symptom “${title}”: ${cause}`,
     unknownCodes: (codes) =>
       `The built-in catalog does not know ${codes}. Send the SPN and FMI from the tool’s J1939 view, or describe the symptom.`,
     ambiguousCode: (code) => `Did you mean ${code}? Send it written that way, and it will be explained.`,
@@ -49,7 +49,7 @@ export const CATALOG_TEXTS: Localized<CatalogTexts> = {
       'spn-out-of-range': (value) => `There is no SPN ${value}. Check the number and send it again.`,
       'fmi-out-of-range': (value) => `There is no FMI ${value}: it runs from 0 to 31. Check the number.`,
     },
-    citedPages: 'The cited pages cover this. Where they differ from the catalog, follow the maker.',
+    citedPages: 'See the cited pages. The maker’s instructions come before the catalog’s.',
     unreadableDocument: {
       scanned: (name) => `“${name}” is a scan, so its text could not be read. ${UNREADABLE_NEXT_STEP.en}`,
       encrypted: (name) =>
@@ -82,15 +82,15 @@ export const CATALOG_TEXTS: Localized<CatalogTexts> = {
     },
   },
   da: {
-    confirmedFixCause: (note) => `Sandsynligvis samme fejl som sidst. Værkstedets løsning dengang: “${note}”`,
+    confirmedFixCause: (note) => `Sandsynligvis samme fejl som sidst. Løsningen dengang: “${note}”`,
     confirmedFixCheck: 'Undersøg den del, der blev repareret sidst, før du skifter noget.',
     confirmedBefore: 'Værkstedet har bekræftet denne årsag før.',
     usualCause: (cause) => `Er det ikke det, er den typiske årsag: ${cause}`,
     nextCause: 'Dette er den næste sandsynlige årsag.',
     noOtherCause:
       'Det indbyggede katalog har ikke flere årsager til denne fejl. Udlæs koderne igen og send eventuelle nye, beskriv hvad du har målt, eller følg producentens fejlsøgning.',
-    otherCodes: (descriptions) => `Også meldt: ${descriptions}.`,
-    otherSymptom: (cause) => `Symptomet, du beskriver, kan også have sin egen årsag: ${cause}`,
+    separateCode: (code, cause) => `Tag symptomet først. Derefter ${code}: ${cause}`,
+    dangerousSymptom: ({ title, cause }) => `Overse ikke symptomet “${title}”: ${cause}`,
     unknownCodes: (codes) =>
       `Det indbyggede katalog kender ikke ${codes}. Send SPN og FMI fra testerens J1939-visning, eller beskriv symptomet.`,
     ambiguousCode: (code) => `Mente du ${code}? Send koden skrevet sådan, så bliver den forklaret.`,
@@ -98,7 +98,7 @@ export const CATALOG_TEXTS: Localized<CatalogTexts> = {
       'spn-out-of-range': (value) => `SPN ${value} findes ikke. Tjek nummeret, og send det igen.`,
       'fmi-out-of-range': (value) => `FMI ${value} findes ikke: FMI går fra 0 til 31. Tjek nummeret.`,
     },
-    citedPages: 'De viste sider handler om dette. Følg producenten, hvor de afviger fra kataloget.',
+    citedPages: 'Se de sider, der henvises til. Producentens anvisninger går forud for katalogets.',
     unreadableDocument: {
       scanned: (name) => `“${name}” er indscannet, så teksten kunne ikke læses. ${UNREADABLE_NEXT_STEP.da}`,
       encrypted: (name) =>

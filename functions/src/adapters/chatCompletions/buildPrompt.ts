@@ -9,13 +9,16 @@ import {
 } from '@rigwright/domain';
 import { type ChatCompletionMessageParam } from 'openai/resources/chat/completions';
 
+import { type VehicleContext } from '../../fleet/loadVehicleContext';
 import { type DiagnosisRequest } from '../DiagnosticModel';
 import { buildInstructions } from './instructions';
 
-// With the limits of a message and a page, these keep the prompt's text under 100,000 characters.
+// With the limit of a message, these bound the length of the prompt.
 const MAX_HISTORY_LENGTH = 12_000;
 const MAX_EARLIER_QUESTION_LENGTH = 2_000;
 const MAX_SECTION_LENGTH = 6_000;
+const MAX_PAGE_LENGTH = 6_000;
+const MAX_DESCRIPTION_LENGTH = 400;
 const MAX_SYMPTOM_GUIDE_COUNT = 2;
 
 /** Returns `value` as JSON in a tag. `<` is replaced, so no text in `value` can close or open a tag. */
@@ -34,7 +37,28 @@ function formatSection(tagName: string, items: readonly unknown[]): string[] {
 }
 
 function describeOutcome({ faultCodeKeys, make, cause, note }: Outcome): object {
-  return { codes: faultCodeKeys.slice(0, 3), make, cause: truncateText(cause, 500), note };
+  return { codes: faultCodeKeys.slice(0, 3), make, cause: truncateText(cause, MAX_DESCRIPTION_LENGTH), note };
+}
+
+/** Leaves out the customer's name, the plate and the VIN, which a diagnosis does not need. */
+function formatVehicleContext({ vehicle, serviceRecords, openRecalls, openDefects }: VehicleContext): string[] {
+  const { make, model, year, category, lastReading, readingUnit } = vehicle;
+  const shorten = (text: string | null): string | null => text && truncateText(text, MAX_DESCRIPTION_LENGTH);
+  return [
+    formatData('vehicle', { make, model, year, category, lastReading, readingUnit }),
+    ...formatSection(
+      'service_history',
+      serviceRecords.map(({ date, reading, summary }) => ({ date, reading, summary: shorten(summary) })),
+    ),
+    ...formatSection(
+      'open_recalls',
+      openRecalls.map(({ title, reference, description }) => ({ title, reference, description: shorten(description) })),
+    ),
+    ...formatSection(
+      'open_defects',
+      openDefects.map(({ label, note, value, unit, min, max }) => ({ label, note: shorten(note), value, unit, min, max })),
+    ),
+  ];
 }
 
 function formatCatalogFacts({ faultCodes, question, language }: DiagnosisRequest): string[] {
@@ -58,18 +82,19 @@ function formatCatalogFacts({ faultCodes, question, language }: DiagnosisRequest
 }
 
 function formatLastTurn(request: DiagnosisRequest): string {
-  const { question, make, confirmedFixes, failedFixes, pages } = request;
+  const { question, make, vehicleContext, confirmedFixes, failedFixes, pages } = request;
   const unreadableDocuments = question.attachments
     .filter(({ textStatus }) => textStatus !== null && textStatus !== 'extracted')
     .map(({ name, textStatus }) => ({ name, reason: textStatus }));
   return [
     ...(make === null ? [] : [formatData('make', make)]),
+    ...(vehicleContext === null ? [] : formatVehicleContext(vehicleContext)),
     ...formatCatalogFacts(request),
     ...formatSection('confirmed_fixes', confirmedFixes.map(describeOutcome)),
     ...formatSection('failed_fixes', failedFixes.map(describeOutcome)),
     ...formatSection('unreadable_documents', unreadableDocuments),
     ...pages.map(({ attachment, pageNumber, text }, index) =>
-      formatData('document_page', { source: index + 1, document: attachment.name, pageNumber, text }),
+      formatData('document_page', { source: index + 1, document: attachment.name, pageNumber, text: truncateText(text, MAX_PAGE_LENGTH) }),
     ),
     formatData('question', normalizeFaultCodes(question.text)),
   ].join('\n');

@@ -2,6 +2,8 @@ import { getFaultCodeKey, type Answer, type Chat, type Message, type Question } 
 
 import { type DiagnosisRequest } from '../../adapters/DiagnosticModel';
 import { type MemberContext } from '../../common/memberContext';
+import { loadVehicleContext } from '../../fleet/loadVehicleContext';
+import { readDocumentsAndPhotos } from './readDocumentsAndPhotos';
 import { readConfirmedFixes, readFailedFixes, selectEarlierFixes } from './readOutcomes';
 import { readRecurrence } from './readRecurrence';
 import { selectFaultCodes } from './selectFaultCodes';
@@ -26,7 +28,10 @@ export async function loadDiagnosis(
 ): Promise<Diagnosis> {
   const faultCodes = selectFaultCodes(question, earlierMessages);
   const faultCodeKeys = faultCodes.map(getFaultCodeKey);
-  const [confirmedFixes, failedFixes, recurrence] = await Promise.all([
+  const pendingVehicleContext = chat.vehicleId === null ? null : loadVehicleContext(context, chat.vehicleId);
+  const [vehicleContext, { pages, photos }, confirmedFixes, failedFixes, recurrence] = await Promise.all([
+    pendingVehicleContext,
+    readDocumentsAndPhotos(context, question, earlierMessages, faultCodes, pendingVehicleContext),
     readConfirmedFixes(context, faultCodeKeys, chat.make),
     readFailedFixes(context, chat.id, chat.vehicleId),
     readRecurrence(context, chat, faultCodes),
@@ -43,8 +48,9 @@ export async function loadDiagnosis(
       make: chat.make,
       confirmedFixes,
       failedFixes,
-      pages: [],
-      photos: [],
+      vehicleContext,
+      pages,
+      photos,
     },
     earlierFixes: selectEarlierFixes(confirmedFixes, chat.id, faultCodeKeys),
     recurrence,

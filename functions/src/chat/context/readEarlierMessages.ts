@@ -2,7 +2,7 @@ import { messageCollection, type Message } from '@rigwright/domain';
 
 import { queryCompanyDocuments, readDocuments, type CompanyScope } from '../../common/documents';
 
-const MAX_EARLIER_MESSAGE_COUNT = 12;
+const MAX_EARLIER_MESSAGE_COUNT = 20;
 
 /** Returns the last messages of `chatId` that were created before `endTime`, oldest first. */
 export async function readEarlierMessages(

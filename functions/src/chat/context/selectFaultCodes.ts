@@ -14,12 +14,12 @@ const MAX_FAULT_CODE_COUNT = 30;
 
 /** Returns the distinct codes that the answer to `question` is about, most severe first. */
 export function selectFaultCodes(
-  { text, language }: Question,
+  { text, attachments, language }: Question,
   earlierMessages: readonly Message[],
-  reportCodes: readonly FaultCode[] = [],
 ): FaultCode[] {
+  const reportCodes = attachments.flatMap(({ faultCodes }) => faultCodes);
   const codesByKey = new Map(
-    [...reportCodes, ...parseFaultCodes(text)].map((code) => [getFaultCodeKey(code), code]),
+    [...parseFaultCodes(text), ...reportCodes].map((code) => [getFaultCodeKey(code), code]),
   );
   if (codesByKey.size === 0) return getInheritedFaultCodes(text, language, earlierMessages);
   const { describedCodes, unknownCodes } = diagnoseFaultCodes([...codesByKey.values()], language);

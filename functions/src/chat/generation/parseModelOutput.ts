@@ -1,9 +1,7 @@
 import { isSeverity } from '@rigwright/domain';
 import { parse as parsePartialJson } from 'partial-json';
 
-import { type ModelAnswer } from '../../adapters/DiagnosticModel';
-
-export const MAX_CHECK_COUNT = 5;
+import { MAX_CHECK_COUNT, type ModelAnswer } from '../../adapters/DiagnosticModel';
 
 export const EMPTY_ANSWER: ModelAnswer = {
   severity: null,
