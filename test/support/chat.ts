@@ -4,6 +4,7 @@ import { getAnswerId, messageCollection, saveOutcomeContract, sendMessageContrac
 
 import { createInProcessBackend } from '../../dev/functions/inProcessBackend';
 import { backend, readDocument } from './backend';
+import { createScriptedModel, formatModelAnswer } from './chatModel';
 import { waitUntil } from './waitUntil';
 
 export function createModelBackend(model, overrides = {}) {
@@ -53,4 +54,11 @@ export function requestStop(answerId) {
 
 export function reportOutcome(member, answer, worked, note = null) {
   return backend.call(member, saveOutcomeContract, { answerId: answer.id, worked, note });
+}
+
+/** Sends `text` and returns the `DiagnosisRequest` that a configured model receives. */
+export async function captureModelRequest(member, text, fields = {}) {
+  const model = createScriptedModel(formatModelAnswer());
+  await askQuestion(member, text, fields, createModelBackend(model));
+  return model.calls[0].request;
 }

@@ -10,6 +10,9 @@ export const MODEL_ANSWER = {
   sources: [],
 };
 
+/** The start of `formatModelAnswer()`. */
+export const PARTIAL_OUTPUT = '{"severity":"medium","cause":"A chafed';
+
 export function formatModelAnswer(fields = {}) {
   return JSON.stringify({ ...MODEL_ANSWER, ...fields });
 }
@@ -23,7 +26,7 @@ export function createScriptedModel(...outputs) {
   return {
     source: 'model',
     calls,
-    waitForCall: (index = 0) => waitUntil(() => calls[index]),
+    waitForCall: (index = 0, timeoutMs?) => waitUntil(() => calls[index], timeoutMs),
     streamAnswer(request, signal) {
       const stream = new PassThrough({ objectMode: true, signal });
       const output = outputs[calls.length] ?? outputs.at(-1);

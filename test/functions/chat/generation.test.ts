@@ -23,9 +23,9 @@ import {
   startMessage,
   waitForAnswer,
 } from '../../support/chat';
-import { createScriptedModel, formatModelAnswer, MODEL_ANSWER } from '../../support/chatModel';
+import { createScriptedModel, formatModelAnswer, MODEL_ANSWER, PARTIAL_OUTPUT } from '../../support/chatModel';
 
-const PARTIAL_OUTPUT = '{"severity":"medium","cause":"A chafed';
+jest.mock('firebase-functions/logger');
 
 let owner;
 

@@ -1,0 +1,25 @@
+import { describeFaultCode } from '@rigwright/domain';
+
+import { buildAttachmentSummary, buildQuestion } from '../../../test/support/chatBuilders';
+import { createChatTitle } from './chatFields';
+
+it.each([
+  ['spn 3226/fmi 2, loses power on hills', 'Loses power on hills'],
+  ['Oil pressure drops when hot. SPN 100 FMI 1, SPN 110 FMI 16', 'Oil pressure drops when hot'],
+  ['Volvo FH. No start when cold. It was fine yesterday.', 'Volvo FH. No start when cold'],
+  ['what does spn3226fmi2 mean?', 'What does SPN 3226 FMI 2 mean?'],
+  ['P0420', 'P0420'],
+  ['word '.repeat(40), `Word${' word'.repeat(11)}…`],
+])('titles "%s" as "%s"', (text, expectedTitle) => {
+  expect(createChatTitle(buildQuestion(text))).toBe(expectedTitle);
+});
+
+it('titles a bare code with its component', () => {
+  const { component } = describeFaultCode({ kind: 'j1939', spn: 100, fmi: 1 }, 'da');
+
+  expect(createChatTitle(buildQuestion('spn100 fmi1', { language: 'da' }))).toBe(`${component} · SPN 100 FMI 1`);
+});
+
+it('titles an attachment alone with its name', () => {
+  expect(createChatTitle(buildQuestion('', { attachments: [buildAttachmentSummary()] }))).toBe('Scan.pdf');
+});
