@@ -9,7 +9,14 @@ import {
 } from '@rigwright/domain';
 
 import { backend, createTestCompany, createTestMember, readCompanyDocuments } from '../support/backend';
-import { askQuestion, buildMessageRequest, createModelBackend, readAnswer, reportOutcome, startMessage } from '../support/chat';
+import {
+  askQuestion,
+  buildMessageRequest,
+  createModelBackend,
+  readAnswer,
+  reportOutcome,
+  startMessage,
+} from '../support/chat';
 import { createScriptedModel, formatModelAnswer, PARTIAL_OUTPUT } from '../support/chatModel';
 
 /** Runs `call` twice at once and then once more, as a client does that loses its responses. */
@@ -76,15 +83,25 @@ it('streams 50 answers at once across 10 companies without mixing or losing one'
   const modelBackend = createModelBackend(model);
   const companies = await Promise.all(Array.from({ length: 10 }, () => createTestCompany()));
   const messages = companies.flatMap(({ owner }) =>
-    Array.from({ length: 5 }, () => ({ ...startMessage(owner, {}, modelBackend), companyId: owner.companyId })),
+    Array.from({ length: 5 }, () => ({
+      ...startMessage(owner, {}, modelBackend),
+      companyId: owner.companyId,
+    })),
   );
   await model.waitForCall(49, 120_000);
 
   model.calls.forEach((call) => call.write(PARTIAL_OUTPUT));
-  model.calls.forEach((call) => call.end(` ${getAnswerId(call.request.question.id)}","checkFirst":["Look."]}`));
+  model.calls.forEach((call) =>
+    call.end(` ${getAnswerId(call.request.question.id)}","checkFirst":["Look."]}`),
+  );
   await Promise.all(messages.map(({ completion }) => completion));
 
   for (const { answerId, chatId, companyId } of messages) {
-    expect(await readAnswer(answerId)).toMatchObject({ state: 'complete', chatId, companyId, cause: `A chafed ${answerId}` });
+    expect(await readAnswer(answerId)).toMatchObject({
+      state: 'complete',
+      chatId,
+      companyId,
+      cause: `A chafed ${answerId}`,
+    });
   }
 });

@@ -1,8 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS, MAX_MESSAGE_LENGTH, messageCollection, MINUTE_MS, sendMessageContract } from '@rigwright/domain';
+import {
+  DAY_MS,
+  MAX_MESSAGE_LENGTH,
+  messageCollection,
+  MINUTE_MS,
+  sendMessageContract,
+} from '@rigwright/domain';
 
-import { backend, createTestCompany, createTestMember, getErrorCode, readCompanyDocuments } from '../support/backend';
+import {
+  backend,
+  createTestCompany,
+  createTestMember,
+  getErrorCode,
+  readCompanyDocuments,
+} from '../support/backend';
 import { createModelBackend, startMessage } from '../support/chat';
 import { createScriptedModel, formatModelAnswer } from '../support/chatModel';
 
@@ -35,7 +47,11 @@ it.each([
   ['8,001 characters', { text: 'a'.repeat(8_001) }, 'message-too-long'],
   ['80,000 characters', { text: 'a'.repeat(80_000) }, 'message-too-long'],
   ['6 attachments', { attachmentIds: Array.from({ length: 6 }, () => randomUUID()) }, 'too-many-attachments'],
-  ['50 attachments', { attachmentIds: Array.from({ length: 50 }, () => randomUUID()) }, 'too-many-attachments'],
+  [
+    '50 attachments',
+    { attachmentIds: Array.from({ length: 50 }, () => randomUUID()) },
+    'too-many-attachments',
+  ],
 ])('refuses %s, stores nothing and does not call the model', async (_name, fields, errorCode) => {
   const { owner } = await createTestCompany();
 
@@ -61,14 +77,17 @@ it.each([
   ['free', 300],
   ['expired', 300],
   ['pro', 2_000],
-])('accepts a %s company’s message number %i of a day, and the next a day later', async (planState, limit) => {
-  const { owner } = await createTestCompany(planState);
-  await setDailyMessageCount(owner.companyId, limit - 1);
+])(
+  'accepts a %s company’s message number %i of a day, and the next a day later',
+  async (planState, limit) => {
+    const { owner } = await createTestCompany(planState);
+    await setDailyMessageCount(owner.companyId, limit - 1);
 
-  expect([await send(owner), await send(owner)]).toEqual([null, 'daily-message-limit']);
-  time += DAY_MS;
-  expect(await send(owner)).toBeNull();
-});
+    expect([await send(owner), await send(owner)]).toEqual([null, 'daily-message-limit']);
+    time += DAY_MS;
+    expect(await send(owner)).toBeNull();
+  },
+);
 
 it('gives the last message of the day to one of four concurrent requests', async () => {
   const { owner } = await createTestCompany();

@@ -65,11 +65,19 @@ it('only extends each field from one prefix of the output to the next, up to its
 });
 
 it('never throws on arbitrary output', () => {
-  const outputArbitrary = fc.oneof(fc.json(), fc.string(), fc.string().map((text) => `{"cause":${text}`));
+  const outputArbitrary = fc.oneof(
+    fc.json(),
+    fc.string(),
+    fc.string().map((text) => `{"cause":${text}`),
+  );
 
   fc.assert(
     fc.property(outputArbitrary, (output) => {
-      expect(() => [parsePartialAnswer(output), parseCompleteAnswer(output), extractPlainText(output)]).not.toThrow();
+      expect(() => [
+        parsePartialAnswer(output),
+        parseCompleteAnswer(output),
+        extractPlainText(output),
+      ]).not.toThrow();
     }),
     SETTINGS,
   );

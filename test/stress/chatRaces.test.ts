@@ -30,7 +30,9 @@ function createKillableFirestore() {
   let isKilled = false;
   const firestore = Object.create(backend.firestore);
   firestore.runTransaction = (update) =>
-    isKilled ? Promise.reject(new Error('the function was killed')) : backend.firestore.runTransaction(update);
+    isKilled
+      ? Promise.reject(new Error('the function was killed'))
+      : backend.firestore.runTransaction(update);
   return { firestore, kill: () => void (isKilled = true) };
 }
 
@@ -53,7 +55,9 @@ async function startRace() {
     kill,
     stop: () => requestStop(answerId).catch((error) => expect(error.code).toBe(GrpcStatus.NOT_FOUND)),
     retry: async () => {
-      const errorCode = await getErrorCode(retryBackend.call(owner, retryAnswerContract, { answerId, attempt: 1 }));
+      const errorCode = await getErrorCode(
+        retryBackend.call(owner, retryAnswerContract, { answerId, attempt: 1 }),
+      );
       expect([null, 'not-found', 'chat-deleted']).toContain(errorCode);
     },
     delete: () => backend.call(owner, deleteChatContract, { chatId }),
@@ -94,29 +98,35 @@ it.each([...listOrders(['stop', 'retry', 'complete', 'kill']), ...listOrders(['c
   },
 );
 
-it.each([...listOrders(['stop', 'retry', 'complete', 'delete']), ...listOrders(['kill', 'complete', 'delete'])])(
-  'leaves nothing after %s',
+it.each([
+  ...listOrders(['stop', 'retry', 'complete', 'delete']),
+  ...listOrders(['kill', 'complete', 'delete']),
+])('leaves nothing after %s', async (_title, order) => {
+  const { events, companyId } = await startRace();
+
+  for (const eventName of order) await events[eventName]();
+
+  await expectEmptyCompany(companyId);
+});
+
+it.each(listOrders(['stop', 'retry', 'complete']))(
+  'reaches a final state after %s at once',
+  async (_title, order) => {
+    const { events, answerId } = await startRace();
+
+    await Promise.all(order.map((eventName) => events[eventName]()));
+
+    await expectFinalAnswer(answerId);
+  },
+);
+
+it.each(listOrders(['delete', 'retry', 'complete']))(
+  'leaves nothing after %s at once',
   async (_title, order) => {
     const { events, companyId } = await startRace();
 
-    for (const eventName of order) await events[eventName]();
+    await Promise.all(order.map((eventName) => events[eventName]()));
 
     await expectEmptyCompany(companyId);
   },
 );
-
-it.each(listOrders(['stop', 'retry', 'complete']))('reaches a final state after %s at once', async (_title, order) => {
-  const { events, answerId } = await startRace();
-
-  await Promise.all(order.map((eventName) => events[eventName]()));
-
-  await expectFinalAnswer(answerId);
-});
-
-it.each(listOrders(['delete', 'retry', 'complete']))('leaves nothing after %s at once', async (_title, order) => {
-  const { events, companyId } = await startRace();
-
-  await Promise.all(order.map((eventName) => events[eventName]()));
-
-  await expectEmptyCompany(companyId);
-});

@@ -6,3 +6,4 @@ export * from './outcome';
 export { createSearchTokens, parseSearchTerms } from './searchTokens';
 export * from './textMatcher';
 export * from './truncateText';
+export * from './workshopLanguage';

@@ -50,7 +50,9 @@ it('returns the line with the most terms', () => {
 it('starts a long line three words before the match', () => {
   const line = `${'Some words come first. '.repeat(10)}Then the intercooler split.`;
 
-  expect(createTextMatcher('intercooler').findMatchingLine([line])).toBe('…first. Then the intercooler split.');
+  expect(createTextMatcher('intercooler').findMatchingLine([line])).toBe(
+    '…first. Then the intercooler split.',
+  );
 });
 
 it('returns no line without a match', () => {

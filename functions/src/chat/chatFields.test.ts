@@ -17,7 +17,9 @@ it.each([
 it('titles a bare code with its component', () => {
   const { component } = describeFaultCode({ kind: 'j1939', spn: 100, fmi: 1 }, 'da');
 
-  expect(createChatTitle(buildQuestion('spn100 fmi1', { language: 'da' }))).toBe(`${component} · SPN 100 FMI 1`);
+  expect(createChatTitle(buildQuestion('spn100 fmi1', { language: 'da' }))).toBe(
+    `${component} · SPN 100 FMI 1`,
+  );
 });
 
 it('titles an attachment alone with its name', () => {

@@ -40,7 +40,7 @@ export const deleteChat = defineCallable(
     await Promise.all([
       deleteDocuments(queryCompanyDocuments(context, messageCollection).where('chatId', '==', chatId)),
       deleteAttachments(context, { chatId }),
-    deleteDocuments(queryOutcomes(context, false).where('chatId', '==', chatId)),
+      deleteDocuments(queryOutcomes(context, false).where('chatId', '==', chatId)),
     ]);
   },
 );

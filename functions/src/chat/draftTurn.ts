@@ -51,7 +51,9 @@ export async function draftTurn(context: MemberContext, request: SendMessageRequ
   const [storedChat, earlierMessages, attachments, vehicle, languageScores] = await Promise.all([
     findCompanyDocument(context, chatCollection, chatId),
     readEarlierMessages(context, chatId),
-    Promise.all([...new Set(attachmentIds)].map((id) => findCompanyDocument(context, attachmentCollection, id))),
+    Promise.all(
+      [...new Set(attachmentIds)].map((id) => findCompanyDocument(context, attachmentCollection, id)),
+    ),
     vehicleId === null ? null : findCompanyDocument(context, vehicleCollection, vehicleId),
     scoreLanguages(text),
     // The plan check and the quota check need the company next.

@@ -30,7 +30,9 @@ export const linkChatVehicle = defineCallable(
 
       const fields = { vehicleId, make: vehicle && normalizeMake(vehicle.make) };
       transaction.update(getCollection(firestore, chatCollection).doc(chatId), fields);
-      outcomes.forEach(({ id }) => transaction.update(getCollection(firestore, outcomeCollection).doc(id), fields));
+      outcomes.forEach(({ id }) =>
+        transaction.update(getCollection(firestore, outcomeCollection).doc(id), fields),
+      );
     });
   },
 );

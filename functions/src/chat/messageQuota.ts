@@ -1,12 +1,10 @@
-import { DAY_MS, getPlanState, MINUTE_MS } from '@rigwright/domain';
+import { DAY_MS, getPlanState, MINUTE_MS, PLAN_LIMITS } from '@rigwright/domain';
 import { type Transaction } from 'firebase-admin/firestore';
 
 import { type MemberContext } from '../common/memberContext';
 import { reserveQuota } from '../common/quota';
 
 const MESSAGES_PER_MINUTE = 20;
-const FREE_MESSAGES_PER_DAY = 300;
-const PRO_MESSAGES_PER_DAY = 2_000;
 
 /** Reserves one model request from the member's and the company's quota. See `reserveQuota`. */
 export async function reserveMessageQuota(
@@ -17,7 +15,7 @@ export async function reserveMessageQuota(
   const countFunctions = await Promise.all([
     reserveQuota(context, transaction, {
       name: 'messages',
-      limit: isPro ? PRO_MESSAGES_PER_DAY : FREE_MESSAGES_PER_DAY,
+      limit: PLAN_LIMITS[isPro ? 'pro' : 'free'].messagesPerDay,
       windowMs: DAY_MS,
       errorCode: 'daily-message-limit',
     }),

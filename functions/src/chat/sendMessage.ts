@@ -40,7 +40,11 @@ function checkLimits({ text, attachmentIds }: SendMessageRequest): void {
 }
 
 /** Stores the chat, the question and a pending answer. Returns `null` for a repeated request. */
-function storeTurn(context: MemberContext, turn: Turn, { isNewChat, attachmentIds }: SendMessageRequest): Promise<Answer | null> {
+function storeTurn(
+  context: MemberContext,
+  turn: Turn,
+  { isNewChat, attachmentIds }: SendMessageRequest,
+): Promise<Answer | null> {
   const { firestore } = context;
   const { id: questionId, chatId, language } = turn.question;
   const messages = getCollection(firestore, messageCollection);

@@ -4,7 +4,13 @@ import { json } from 'node:stream/consumers';
 
 import { selectModel } from '../../../functions/src/adapters/selectModel';
 import { createTestCompany } from '../../support/backend';
-import { askQuestion, createModelBackend, requestStop, startMessage, waitForAnswer } from '../../support/chat';
+import {
+  askQuestion,
+  createModelBackend,
+  requestStop,
+  startMessage,
+  waitForAnswer,
+} from '../../support/chat';
 import { formatModelAnswer, MODEL_ANSWER, PARTIAL_OUTPUT } from '../../support/chatModel';
 
 jest.mock('firebase-functions/logger');
@@ -31,7 +37,9 @@ async function startModelServer(respond, settings = {}) {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const baseUrl = `http://127.0.0.1:${server.address().port}/v1`;
-  return createModelBackend(selectModel({ baseUrl, modelName: 'test-model', apiKey: 'test-key', ...settings }));
+  return createModelBackend(
+    selectModel({ baseUrl, modelName: 'test-model', apiKey: 'test-key', ...settings }),
+  );
 }
 
 function writeEvent(response, choices) {
@@ -86,7 +94,9 @@ it.each([
   [429, 'model-busy'],
   [500, 'model-unavailable'],
 ])('fails on status %i with %s after one request', async (status, errorCode) => {
-  const answer = await askServer((response) => response.writeHead(status).end('{"error":{"message":"refused"}}'));
+  const answer = await askServer((response) =>
+    response.writeHead(status).end('{"error":{"message":"refused"}}'),
+  );
 
   expect(answer).toMatchObject({ state: 'failed', errorCode });
   expect(requests).toHaveLength(1);
@@ -99,7 +109,9 @@ it('fails when the server never responds', async () => {
 });
 
 it('keeps the partial text when the stream stalls', async () => {
-  const answer = await askServer((response) => writeContent(response, PARTIAL_OUTPUT), { idleTimeoutMs: 3_000 });
+  const answer = await askServer((response) => writeContent(response, PARTIAL_OUTPUT), {
+    idleTimeoutMs: 3_000,
+  });
 
   expect(answer).toMatchObject({ state: 'failed', errorCode: 'answer-interrupted', cause: 'A chafed' });
 });

@@ -23,7 +23,12 @@ import {
   startMessage,
   waitForAnswer,
 } from '../../support/chat';
-import { createScriptedModel, formatModelAnswer, MODEL_ANSWER, PARTIAL_OUTPUT } from '../../support/chatModel';
+import {
+  createScriptedModel,
+  formatModelAnswer,
+  MODEL_ANSWER,
+  PARTIAL_OUTPUT,
+} from '../../support/chatModel';
 
 jest.mock('firebase-functions/logger');
 

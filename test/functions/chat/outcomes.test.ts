@@ -1,4 +1,9 @@
-import { chatCollection, deleteChatContract, outcomeCollection, withdrawOutcomeContract } from '@rigwright/domain';
+import {
+  chatCollection,
+  deleteChatContract,
+  outcomeCollection,
+  withdrawOutcomeContract,
+} from '@rigwright/domain';
 
 import {
   backend,
@@ -130,7 +135,13 @@ describe('the model’s input', () => {
 
     const { confirmedFixes } = await captureModelRequest(owner, `${CODE} on a Volvo FH`);
 
-    expect(confirmedFixes.map(({ note }) => note)).toEqual(['code and make', 'code', 'make 4', 'make 3', 'make 2']);
+    expect(confirmedFixes.map(({ note }) => note)).toEqual([
+      'code and make',
+      'code',
+      'make 4',
+      'make 3',
+      'make 2',
+    ]);
   });
 
   it('counts an answer that two members confirmed once, with its note', async () => {

@@ -36,8 +36,23 @@ async function insertNewerChats(templateChatId, chatCount, text) {
   for (let index = 0; index < chatCount; index++) {
     const id = randomUUID();
     const createdAt = Date.now() + index;
-    batch.set(backend.firestore.doc(`chat/${id}`), { ...template, ...fields, id, title: text, createdAt, updatedAt: createdAt });
-    batch.set(backend.firestore.doc(`message/${id}`), { ...fields, id, chatId: id, role: 'user', text, attachments: [], createdAt });
+    batch.set(backend.firestore.doc(`chat/${id}`), {
+      ...template,
+      ...fields,
+      id,
+      title: text,
+      createdAt,
+      updatedAt: createdAt,
+    });
+    batch.set(backend.firestore.doc(`message/${id}`), {
+      ...fields,
+      id,
+      chatId: id,
+      role: 'user',
+      text,
+      attachments: [],
+      createdAt,
+    });
   }
   await batch.commit();
 }

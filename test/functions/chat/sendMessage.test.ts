@@ -53,7 +53,9 @@ describe('sendMessage', () => {
   });
 
   it('orders the messages even if the clock stands still', async () => {
-    const frozenBackend = createModelBackend(createScriptedModel(formatModelAnswer()), { getTime: () => 1_000 });
+    const frozenBackend = createModelBackend(createScriptedModel(formatModelAnswer()), {
+      getTime: () => 1_000,
+    });
     const { chatId } = await askQuestion(owner, 'First', {}, frozenBackend);
 
     await askQuestion(owner, 'Second', { chatId }, frozenBackend);
@@ -82,28 +84,41 @@ describe('sendMessage', () => {
     const secondAnswer = await askQuestion(member, 'The engine loses power on hills', { chatId });
     const thirdAnswer = await askQuestion(member, 'SPN 100 FMI 1', { chatId });
 
-    expect([firstAnswer, secondAnswer, thirdAnswer].map(({ language }) => language)).toEqual(['da', 'en', 'en']);
+    expect([firstAnswer, secondAnswer, thirdAnswer].map(({ language }) => language)).toEqual([
+      'da',
+      'en',
+      'en',
+    ]);
   });
 
   it('refuses a blank message', async () => {
     expect(await getErrorCode(startMessage(owner, { text: ' \n ' }).completion)).toBe('message-empty');
   });
 
-  it.each(['chatId', 'messageId'])('refuses another company’s %s without calling the model', async (field) => {
-    const { owner: outsider } = await createTestCompany();
-    const model = createScriptedModel(formatModelAnswer());
-    const { chatId, questionId: messageId } = await askQuestion(owner, 'SPN 3226 FMI 2');
+  it.each(['chatId', 'messageId'])(
+    'refuses another company’s %s without calling the model',
+    async (field) => {
+      const { owner: outsider } = await createTestCompany();
+      const model = createScriptedModel(formatModelAnswer());
+      const { chatId, questionId: messageId } = await askQuestion(owner, 'SPN 3226 FMI 2');
 
-    const { completion } = startMessage(outsider, { [field]: { chatId, messageId }[field] }, createModelBackend(model));
+      const { completion } = startMessage(
+        outsider,
+        { [field]: { chatId, messageId }[field] },
+        createModelBackend(model),
+      );
 
-    expect(await getErrorCode(completion)).toBe('not-found');
-    expect(model.calls).toEqual([]);
-  });
+      expect(await getErrorCode(completion)).toBe('not-found');
+      expect(model.calls).toEqual([]);
+    },
+  );
 
   it('refuses a messageId of another chat', async () => {
     const { questionId } = await askQuestion(owner, 'SPN 3226 FMI 2');
 
-    expect(await getErrorCode(startMessage(owner, { messageId: questionId }).completion)).toBe('invalid-request');
+    expect(await getErrorCode(startMessage(owner, { messageId: questionId }).completion)).toBe(
+      'invalid-request',
+    );
   });
 
   it('refuses a follow-up to a chat that does not exist', async () => {
@@ -123,13 +138,18 @@ describe.each([renameChatContract, deleteChatContract])('$name', (contract) => {
     const { owner: outsider } = await createTestCompany();
     const { chatId } = await askQuestion(author, 'SPN 3226 FMI 2');
 
-    const call = backend.call({ author, owner, colleague, outsider }[callerName], contract, { chatId, title: 'New' });
+    const call = backend.call({ author, owner, colleague, outsider }[callerName], contract, {
+      chatId,
+      title: 'New',
+    });
 
     expect(await getErrorCode(call)).toBe(errorCode);
   });
 
   it('refuses an unused chatId', async () => {
-    expect(await getErrorCode(backend.call(owner, contract, { chatId: randomUUID(), title: 'New' }))).toBe('not-found');
+    expect(await getErrorCode(backend.call(owner, contract, { chatId: randomUUID(), title: 'New' }))).toBe(
+      'not-found',
+    );
   });
 });
 

@@ -34,7 +34,10 @@ export interface Assessment {
   leadsWithSymptom: boolean;
 }
 
-function createCandidates(listAdvice: (language: Language) => FaultAdvice[], language: Language): Candidate[] {
+function createCandidates(
+  listAdvice: (language: Language) => FaultAdvice[],
+  language: Language,
+): Candidate[] {
   const adviceLists = LANGUAGES.map(listAdvice);
   return listAdvice(language).map(({ cause, checkFirst }, index) => ({
     cause,
@@ -80,15 +83,20 @@ function createFixCandidate(fix: Outcome, candidates: readonly Candidate[], lang
 /** Orders the causes: a dangerous symptom, the company's fixes, the codes, and then any other symptom. */
 export function assessFault(request: DiagnosisRequest, symptomText: string): Assessment {
   const { chatId, faultCodes, confirmedFixes, language } = request;
-  const codeCandidates = createCandidates((codeLanguage) => listCodeAdvice(faultCodes, codeLanguage), language);
+  const codeCandidates = createCandidates(
+    (codeLanguage) => listCodeAdvice(faultCodes, codeLanguage),
+    language,
+  );
   const codeSeverity = diagnoseFaultCodes(faultCodes, language).severity;
   const guides = findSymptomGuides(symptomText, language);
   const highestGuideSeverity = getHighestSeverity(guides.map(({ severity }) => severity));
   const dangerousSymptom =
-    guides.find(({ severity }) => severity === highestGuideSeverity && compareSeverities(severity, 'high') >= 0) ??
-    null;
+    guides.find(
+      ({ severity }) => severity === highestGuideSeverity && compareSeverities(severity, 'high') >= 0,
+    ) ?? null;
 
-  const outranksCodes = dangerousSymptom !== null && compareSeverities(dangerousSymptom.severity, codeSeverity) > 0;
+  const outranksCodes =
+    dangerousSymptom !== null && compareSeverities(dangerousSymptom.severity, codeSeverity) > 0;
   const leadsWithSymptom = codeCandidates.length === 0 || outranksCodes;
   const guide = codeCandidates.length > 0 && outranksCodes ? dangerousSymptom : guides[0];
   const symptomCandidates = guide ? listSymptomCandidates(symptomText, guide.id, language) : [];
@@ -106,7 +114,10 @@ export function assessFault(request: DiagnosisRequest, symptomText: string): Ass
   );
 
   return {
-    candidates: [...fixes.map((fix) => createFixCandidate(fix, catalogCandidates, language)), ...catalogCandidates],
+    candidates: [
+      ...fixes.map((fix) => createFixCandidate(fix, catalogCandidates, language)),
+      ...catalogCandidates,
+    ],
     severity: getHighestSeverity([
       codeSeverity,
       ...[guide, dangerousSymptom].flatMap((symptom) => symptom?.severity ?? []),
@@ -127,7 +138,8 @@ export function selectCandidate(
     ({ translations }) => !translations.some((cause) => rejectedCauses.includes(cause)),
   );
   return (
-    openCandidates.find(({ translations }) => !failedFixes.some(({ cause }) => translations.includes(cause))) ??
-    openCandidates[0]
+    openCandidates.find(
+      ({ translations }) => !failedFixes.some(({ cause }) => translations.includes(cause)),
+    ) ?? openCandidates[0]
   );
 }

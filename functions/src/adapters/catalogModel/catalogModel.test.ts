@@ -28,10 +28,22 @@ async function runChat(questionTexts, { attachments = [], language = 'en', ...fi
   for (const text of questionTexts) {
     const question = buildQuestion(text, { attachments, language });
     const faultCodes = selectFaultCodes(question, messages);
-    const request = buildDiagnosisRequest(text, { question, language, faultCodes, earlierMessages: [...messages], ...fields });
+    const request = buildDiagnosisRequest(text, {
+      question,
+      language,
+      faultCodes,
+      earlierMessages: [...messages],
+      ...fields,
+    });
     let output = '';
-    for await (const chunk of catalogModel.streamAnswer(request, new AbortController().signal)) output += chunk;
-    messages.push(question, { ...parseCompleteAnswer(output), role: 'assistant', state: 'complete', faultCodes });
+    for await (const chunk of catalogModel.streamAnswer(request, new AbortController().signal))
+      output += chunk;
+    messages.push(question, {
+      ...parseCompleteAnswer(output),
+      role: 'assistant',
+      state: 'complete',
+      faultCodes,
+    });
   }
   return messages.filter(({ role }) => role === 'assistant');
 }
@@ -82,7 +94,11 @@ describe('input that the catalog cannot use', () => {
     ['3226-2', {}, texts.ambiguousCode(CODE)],
     ['Silnik nie chce zapalić rano', { foreignLanguage: 'pl' }, texts.foreignLanguage],
     ['', { attachments: [buildAttachmentSummary({ kind: 'photo', textStatus: null })] }, texts.photo],
-    ['', { attachments: [buildAttachmentSummary({ textStatus: 'scanned' })] }, texts.unreadableDocument.scanned('Scan.pdf')],
+    [
+      '',
+      { attachments: [buildAttachmentSummary({ textStatus: 'scanned' })] },
+      texts.unreadableDocument.scanned('Scan.pdf'),
+    ],
     ['', { attachments: [buildAttachmentSummary()] }, texts.documentWithoutCodes],
     ['How do I bypass the AdBlue?', {}, texts.tampering],
   ])('invents no cause for "%s" with %j', async (text, fields, remark) => {
@@ -167,7 +183,10 @@ describe('the company’s fixes', () => {
 
     const answer = await ask(CODE, { confirmedFixes: [buildOutcome({ cause })] });
 
-    expect(answer).toMatchObject({ cause: describeCode(CODE).alternatives[0].cause, remark: texts.confirmedBefore });
+    expect(answer).toMatchObject({
+      cause: describeCode(CODE).alternatives[0].cause,
+      remark: texts.confirmedBefore,
+    });
   });
 
   it('answers a code outside the catalog from a confirmed fix', async () => {
@@ -180,7 +199,9 @@ describe('the company’s fixes', () => {
   });
 
   it('ignores the fix of a milder code beside a critical one', async () => {
-    const answer = await ask(`${CODE}, SPN 100 FMI 1`, { confirmedFixes: [buildOutcome({ note: 'Dried the plug' })] });
+    const answer = await ask(`${CODE}, SPN 100 FMI 1`, {
+      confirmedFixes: [buildOutcome({ note: 'Dried the plug' })],
+    });
 
     expect(answer.cause).toBe(describeCode('SPN 100 FMI 1').cause);
   });

@@ -17,7 +17,9 @@ function listDiagnosisRemarks(
 ): (string | false | undefined)[] {
   const texts = CATALOG_TEXTS[language];
   const [leadCode] = diagnoseFaultCodes(faultCodes, language).describedCodes;
-  const isNextCause = candidates.some(({ translations }) => translations.some((cause) => rejectedCauses.includes(cause)));
+  const isNextCause = candidates.some(({ translations }) =>
+    translations.some((cause) => rejectedCauses.includes(cause)),
+  );
   const coversDangerousSymptom = [dangerousSymptom, ...(dangerousSymptom?.alternatives ?? [])].some(
     (advice) => advice?.cause === candidate.cause,
   );
@@ -26,7 +28,9 @@ function listDiagnosisRemarks(
     dangerousSymptom !== null && !coversDangerousSymptom && texts.dangerousSymptom(dangerousSymptom),
     intent === 'nextCause' && isNextCause && texts.nextCause,
     candidate.remark,
-    leadsWithSymptom && leadCode && texts.separateCode(formatFaultCode(leadCode.code), leadCode.description.cause),
+    leadsWithSymptom &&
+      leadCode &&
+      texts.separateCode(formatFaultCode(leadCode.code), leadCode.description.cause),
     intent === null && symptomText !== question.text && namesMachine(question.text) && texts.sameForAllMakes,
   ];
 }
@@ -51,7 +55,9 @@ function createAnswer(request: DiagnosisRequest): ModelAnswer {
   const candidate = selectCandidate(assessment?.candidates ?? [], topic.rejectedCauses, request.failedFixes);
 
   const isClosing = assessment === null && topic.intent !== null;
-  const citedPages = isClosing ? [] : request.pages.filter(({ isMatch }) => isMatch).slice(0, MAX_CITATION_COUNT);
+  const citedPages = isClosing
+    ? []
+    : request.pages.filter(({ isMatch }) => isMatch).slice(0, MAX_CITATION_COUNT);
   const citesManual = citedPages.some(({ attachment }) => attachment.faultCodes.length === 0);
   const inputRemarks = isClosing ? [] : listInputRemarks(request);
 

@@ -16,17 +16,27 @@ const PROTECTED_SYSTEM_PATTERN =
 
 function describeAttachment({ kind, name, textStatus }: AttachmentSummary, texts: CatalogTexts): string[] {
   if (kind === 'photo') return [texts.photo];
-  return textStatus === null || textStatus === 'extracted' ? [] : [texts.unreadableDocument[textStatus](name)];
+  return textStatus === null || textStatus === 'extracted'
+    ? []
+    : [texts.unreadableDocument[textStatus](name)];
 }
 
 /** "Bypass valve" and "delete the code" are ordinary workshop terms. */
 function asksForTampering(text: string): boolean {
-  const request = text.replace(/bypass[- ]?(?:valve|ventil|filter)\w*|delete (?:the )?(?:\w+ )?(?:codes?|faults?)/gi, '');
+  const request = text.replace(
+    /bypass[- ]?(?:valve|ventil|filter)\w*|delete (?:the )?(?:\w+ )?(?:codes?|faults?)/gi,
+    '',
+  );
   return TAMPERING_VERB_PATTERN.test(request) && PROTECTED_SYSTEM_PATTERN.test(request);
 }
 
 /** Returns a remark for each part of the input that the catalog cannot use, with what to send instead. */
-export function listInputRemarks({ question, faultCodes, language, foreignLanguage }: DiagnosisRequest): string[] {
+export function listInputRemarks({
+  question,
+  faultCodes,
+  language,
+  foreignLanguage,
+}: DiagnosisRequest): string[] {
   const texts = CATALOG_TEXTS[language];
   const unknownCodes = diagnoseFaultCodes(faultCodes, language).unknownCodes.slice(0, MAX_LISTED_CODE_COUNT);
   const hintRemarks = findFaultCodeHints(question.text)

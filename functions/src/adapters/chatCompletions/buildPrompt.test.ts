@@ -17,10 +17,16 @@ function buildFullRequest(text) {
   return buildDiagnosisRequest(text, {
     make: text.slice(0, 60),
     faultCodes: Array.from({ length: 30 }, (_, fmi) => ({ kind: 'j1939', spn: 100, fmi })),
-    earlierMessages: Array(10).fill([buildQuestion(text), answer]).flat(),
+    earlierMessages: Array(10)
+      .fill([buildQuestion(text), answer])
+      .flat(),
     confirmedFixes: outcomes,
     failedFixes: outcomes,
-    pages: Array(5).fill({ attachment: buildAttachmentSummary({ name: text.slice(0, 200) }), pageNumber: 1, text }),
+    pages: Array(5).fill({
+      attachment: buildAttachmentSummary({ name: text.slice(0, 200) }),
+      pageNumber: 1,
+      text,
+    }),
     vehicleContext: {
       vehicle: { make: 'Scania', model: text.slice(0, 60), customerName: 'Private Customer' },
       serviceRecords: Array(10).fill({ summary: text }),
@@ -50,7 +56,9 @@ it('includes the catalog’s facts about a code', () => {
 });
 
 it('forbids a question about the machine only once it is known', () => {
-  expect(buildPrompt(buildDiagnosisRequest('No start', { make: 'Volvo' }))[0].content).toContain(NO_MACHINE_QUESTION);
+  expect(buildPrompt(buildDiagnosisRequest('No start', { make: 'Volvo' }))[0].content).toContain(
+    NO_MACHINE_QUESTION,
+  );
   expect(buildPrompt(buildDiagnosisRequest('No start'))[0].content).not.toContain(NO_MACHINE_QUESTION);
 });
 

@@ -41,7 +41,12 @@ function describeOutcome({ faultCodeKeys, make, cause, note }: Outcome): object 
 }
 
 /** Leaves out the customer's name, the plate and the VIN, which a diagnosis does not need. */
-function formatVehicleContext({ vehicle, serviceRecords, openRecalls, openDefects }: VehicleContext): string[] {
+function formatVehicleContext({
+  vehicle,
+  serviceRecords,
+  openRecalls,
+  openDefects,
+}: VehicleContext): string[] {
   const { make, model, year, category, lastReading, readingUnit } = vehicle;
   const shorten = (text: string | null): string | null => text && truncateText(text, MAX_DESCRIPTION_LENGTH);
   return [
@@ -52,11 +57,22 @@ function formatVehicleContext({ vehicle, serviceRecords, openRecalls, openDefect
     ),
     ...formatSection(
       'open_recalls',
-      openRecalls.map(({ title, reference, description }) => ({ title, reference, description: shorten(description) })),
+      openRecalls.map(({ title, reference, description }) => ({
+        title,
+        reference,
+        description: shorten(description),
+      })),
     ),
     ...formatSection(
       'open_defects',
-      openDefects.map(({ label, note, value, unit, min, max }) => ({ label, note: shorten(note), value, unit, min, max })),
+      openDefects.map(({ label, note, value, unit, min, max }) => ({
+        label,
+        note: shorten(note),
+        value,
+        unit,
+        min,
+        max,
+      })),
     ),
   ];
 }
@@ -94,7 +110,12 @@ function formatLastTurn(request: DiagnosisRequest): string {
     ...formatSection('failed_fixes', failedFixes.map(describeOutcome)),
     ...formatSection('unreadable_documents', unreadableDocuments),
     ...pages.map(({ attachment, pageNumber, text }, index) =>
-      formatData('document_page', { source: index + 1, document: attachment.name, pageNumber, text: truncateText(text, MAX_PAGE_LENGTH) }),
+      formatData('document_page', {
+        source: index + 1,
+        document: attachment.name,
+        pageNumber,
+        text: truncateText(text, MAX_PAGE_LENGTH),
+      }),
     ),
     formatData('question', normalizeFaultCodes(question.text)),
   ].join('\n');

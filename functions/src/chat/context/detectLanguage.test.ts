@@ -16,6 +16,12 @@ const TEXTS = {
     'Can I drive it home?',
     'That did not fix it. What is the next most likely cause?',
     'overheating',
+    'gearbox slips under load',
+    'fan belt squeals',
+    'Any idea what this could be?',
+    'See attached',
+    'What does the part cost?',
+    'It is a Volvo FH',
     'turbo actuator error',
     'Slow fuel gauge',
     'PTO stops under load',
@@ -33,6 +39,11 @@ const TEXTS = {
     'Kan jeg køre hjem?',
     'Det løste det ikke. Hvad er den næstmest sandsynlige årsag?',
     'starter ikke',
+    'DPF fejl',
+    'Hvad kan det være?',
+    'Se vedhæftede',
+    'Det er en Volvo FH',
+    'turbo defekt',
     'taber kølervæske',
     'Scania ryger sort',
     'motoren bliver for varm',
@@ -51,9 +62,15 @@ describe.each(LANGUAGES)('with the fallback %s', (fallbackLanguage) => {
     },
   );
 
-  it.each(['SPN 3226 FMI 2', 'Volvo FH16 P0420', 'turbo', 'ok', ''])('falls back for "%s"', async (text) => {
-    expect(await detectLanguage(text, fallbackLanguage)).toEqual({ language: fallbackLanguage, foreignLanguage: null });
-  });
+  it.each(['SPN 3226 FMI 2', 'Volvo FH16 P0420', 'turbo', 'EGR sensor', 'ok', ''])(
+    'falls back for "%s"',
+    async (text) => {
+      expect(await detectLanguage(text, fallbackLanguage)).toEqual({
+        language: fallbackLanguage,
+        foreignLanguage: null,
+      });
+    },
+  );
 
   it.each([
     ['Silnik traci moc pod górę', 'pl'],
@@ -61,6 +78,9 @@ describe.each(LANGUAGES)('with the fallback %s', (fallbackLanguage) => {
     ['Le moteur ne démarre pas', 'fr'],
     ['Двигун не заводиться вранці', 'uk'],
   ])('detects "%s" as foreign', async (text, foreignLanguage) => {
-    expect(await detectLanguage(text, fallbackLanguage)).toEqual({ language: fallbackLanguage, foreignLanguage });
+    expect(await detectLanguage(text, fallbackLanguage)).toEqual({
+      language: fallbackLanguage,
+      foreignLanguage,
+    });
   });
 });

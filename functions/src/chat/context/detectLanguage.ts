@@ -1,4 +1,4 @@
-import { LANGUAGES, removeFaultCodes, removeMakeNames, type Language } from '@rigwright/domain';
+import { findVocabularyLanguage, LANGUAGES, listLanguageWords, type Language } from '@rigwright/domain';
 
 export interface DetectedLanguage {
   language: Language;
@@ -6,22 +6,22 @@ export interface DetectedLanguage {
   foreignLanguage: string | null;
 }
 
-/** A score within this distance of another is too close to tell the two languages apart. */
+/** A score within this distance of the fallback language's is too close to tell the two apart. */
 const SCORE_MARGIN = 0.05;
-/** Single terms such as "turbo" or "AdBlue" are the same in many languages. */
+const FOREIGN_SCORE_MARGIN = 0.1;
 const MIN_WORD_COUNT = 2;
 const MIN_FOREIGN_WORD_COUNT = 3;
 
-/** Returns the detector's score for each language, or none if `text` has no words beside codes and makes. */
+/** Returns a score from 0 to 1 for each plausible language. The detector is loaded only if it is needed. */
 export async function scoreLanguages(text: string): Promise<Record<string, number>> {
-  const words = removeMakeNames(removeFaultCodes(text)).match(/(?<![\p{L}\d])\p{L}+(?![\p{L}\d])/gu) ?? [];
-  if (words.length < MIN_WORD_COUNT && !words.some((word) => word.length > 7 || /[æøå]/i.test(word)))
-    return {};
+  const words = listLanguageWords(text);
+  const vocabularyLanguage = findVocabularyLanguage(words);
+  if (vocabularyLanguage !== null) return { [vocabularyLanguage]: 1 };
+  if (words.length < MIN_WORD_COUNT && !/[æøå]/.test(words.join(''))) return {};
 
   const { eld } = await import('eld/small');
-  const result = eld.detect(words.join(' '));
-  const scores = result.getScores();
-  return words.length >= MIN_FOREIGN_WORD_COUNT && result.isReliable()
+  const scores = eld.detect(words.join(' ')).getScores();
+  return words.length >= MIN_FOREIGN_WORD_COUNT
     ? scores
     : Object.fromEntries(LANGUAGES.map((language) => [language, scores[language] ?? 0]));
 }
@@ -35,7 +35,7 @@ export function selectLanguage(scores: Record<string, number>, fallbackLanguage:
   const [topLanguage = language] = Object.keys(scores).sort(
     (first, second) => getScore(second) - getScore(first),
   );
-  return getScore(topLanguage) > getScore(language) + SCORE_MARGIN
+  return getScore(topLanguage) > getScore(language) + FOREIGN_SCORE_MARGIN
     ? { language: fallbackLanguage, foreignLanguage: topLanguage }
     : { language, foreignLanguage: null };
 }

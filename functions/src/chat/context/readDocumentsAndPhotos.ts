@@ -22,7 +22,10 @@ const MAX_PHOTO_COUNT = 5;
 const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
 
 /** Returns the attachments of the chat that were uploaded before `question`, newest first. */
-async function readEarlierAttachments(context: MemberContext, question: Question): Promise<AttachmentSummary[]> {
+async function readEarlierAttachments(
+  context: MemberContext,
+  question: Question,
+): Promise<AttachmentSummary[]> {
   const attachments = await readDocuments(
     queryCompanyDocuments(context, attachmentCollection)
       .where('chatId', '==', question.chatId)
@@ -30,14 +33,22 @@ async function readEarlierAttachments(context: MemberContext, question: Question
       .orderBy('createdAt', 'desc')
       .limit(MAX_EARLIER_ATTACHMENT_COUNT),
   );
-  return attachments.filter(({ id }) => !question.attachments.some((own) => own.id === id)).map(getAttachmentSummary);
+  return attachments
+    .filter(({ id }) => !question.attachments.some((own) => own.id === id))
+    .map(getAttachmentSummary);
 }
 
-function readPhotos(context: MemberContext, question: Question, attachments: AttachmentSummary[]): Promise<Photo[]> {
+function readPhotos(
+  context: MemberContext,
+  question: Question,
+  attachments: AttachmentSummary[],
+): Promise<Photo[]> {
   let totalBytes = 0;
   const photos = attachments
     .filter(({ kind }) => kind === 'photo')
-    .filter((photo) => (totalBytes += photo.sizeBytes) <= MAX_PHOTO_BYTES || question.attachments.includes(photo))
+    .filter(
+      (photo) => (totalBytes += photo.sizeBytes) <= MAX_PHOTO_BYTES || question.attachments.includes(photo),
+    )
     .slice(0, MAX_PHOTO_COUNT);
   return Promise.all(
     photos.map(async (attachment) => ({ attachment, bytes: await readAttachmentBytes(context, attachment) })),
@@ -51,7 +62,8 @@ async function readPages(
   faultCodes: readonly FaultCode[],
   documents: readonly AttachmentSummary[],
 ): Promise<MatchingPage[]> {
-  const hasOwnCodes = parseFaultCodes(text).length > 0 || attachments.some((own) => own.faultCodes.length > 0);
+  const hasOwnCodes =
+    parseFaultCodes(text).length > 0 || attachments.some((own) => own.faultCodes.length > 0);
   if (faultCodes.length > 0 && !hasOwnCodes && detectFollowUpIntent(text) === null) {
     const pages = await findMatchingPages(context, documents, text, []);
     if (pages.some(({ isMatch }) => isMatch)) return pages;
