@@ -1,1 +1,1 @@
-export type ServiceJobErrorCode = never;
+export type ServiceJobErrorCode = 'job-finished' | 'job-not-finished' | 'job-photo-limit';

@@ -1,1 +1,5 @@
-export type ServiceJobParamList = Record<never, never>;
+export type ServiceJobParamList = {
+  Service: undefined;
+  ServiceJob: { jobId: string };
+  Report: { jobId: string };
+};
