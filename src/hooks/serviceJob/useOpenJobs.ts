@@ -23,7 +23,7 @@ function summarizeJob({
 }
 
 /** Returns the open jobs of `vehicleId`, or of the whole fleet, newest first. */
-export function useOpenJobs(vehicleId?: string): LiveQueryResult<OpenJobSummary[]> {
+export function useOpenJobs(vehicleId?: string): Omit<LiveQueryResult<OpenJobSummary[]>, 'isConfirmed'> {
   const { restartListener } = useJobQueue();
   const error = useJobStoreValue((store) => store.getListenerError());
   const data = useJobStoreValue((store) =>

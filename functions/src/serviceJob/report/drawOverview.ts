@@ -40,7 +40,7 @@ function drawTitle({ pdf, job, text }: Report): void {
 function getDetails({ job, language, text }: Report): { label: string; value: string }[] {
   const { vehicle, date, mechanicNames } = job.completion;
   const { readingUnit, year } = vehicle;
-  const hasReading = readingUnit !== null && job.reading !== null;
+  const { reading } = job;
   return [
     { label: text.vehicle, value: getVehicleName(vehicle) + (year === null ? '' : ` (${year})`) },
     { label: text.plate, value: vehicle.plate },
@@ -49,7 +49,7 @@ function getDetails({ job, language, text }: Report): { label: string; value: st
     { label: text.date, value: formatDate(date, language) },
     {
       label: text.readingLabels[readingUnit ?? 'km'],
-      value: hasReading ? formatReading(job.reading, readingUnit, language) : null,
+      value: readingUnit !== null && reading !== null ? formatReading(reading, readingUnit, language) : null,
     },
     { label: text.mechanics, value: mechanicNames.join(', ') },
   ].flatMap(({ label, value }) => (value === null ? [] : [{ label, value }]));
