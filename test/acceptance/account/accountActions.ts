@@ -1,0 +1,37 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { TEST_PASSWORD } from '../../support/backend';
+import { createDevice } from '../../support/device';
+import { pressButton, typeText } from '../../support/screenActions';
+
+export const EMPTY_CHATS_TITLE = 'Start your first diagnosis';
+
+/** Starts the app on a new device, signed in as `member` or signed out for `null`. */
+export async function launchDevice(member, overrides = {}) {
+  const device = await createDevice(overrides);
+  await (member === null ? device.launch() : device.launchAs(member));
+  return device;
+}
+
+export async function submitSignIn(email, password = TEST_PASSWORD) {
+  await typeText('Email', email);
+  await typeText('Password', password);
+  await pressButton('Sign in');
+}
+
+export async function openSetting(name) {
+  await pressButton('Settings');
+  await pressButton(name);
+}
+
+export async function signOut() {
+  await openSetting('Sign out');
+  fireEvent.press(
+    within(await screen.findByTestId('sign-out-sheet')).getByRole('button', { name: 'Sign out' }),
+  );
+  await screen.findByText('Forgot password?');
+}
+
+export function readStoredText(device) {
+  return [...device.storage.entries].flat().join('\n');
+}
