@@ -1,5 +1,6 @@
 import { type ReactElement } from 'react';
 
+import { JobQueueProvider } from '../context/JobQueueContext';
 import { usePendingInvite } from '../context/PendingInviteContext';
 import { SessionContext } from '../context/SessionContext';
 import { useSessionState, type SessionState } from '../hooks/account/useSessionState';
@@ -37,16 +38,18 @@ function SessionNavigator({ state }: { state: SessionState }): ReactElement {
     case 'active':
       return (
         <SessionContext value={state.session}>
-          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-            {chatScreens}
-            {accountScreens}
-            {billingScreens}
-            {fleetScreens}
-            {mediaScreens}
-            {serviceJobScreens}
-            {teamScreens}
-            {joinScreens}
-          </Stack.Navigator>
+          <JobQueueProvider>
+            <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+              {chatScreens}
+              {accountScreens}
+              {billingScreens}
+              {fleetScreens}
+              {mediaScreens}
+              {serviceJobScreens}
+              {teamScreens}
+              {joinScreens}
+            </Stack.Navigator>
+          </JobQueueProvider>
         </SessionContext>
       );
   }

@@ -63,6 +63,8 @@ export const account: typeof english.account = {
     account: 'Konto',
     teamSubtitle: 'Kolleger og invitationer',
     version: 'Rigwright {{version}}',
+    unsyncedEdits:
+      'Ændringer i serviceopgaver, som ikke er sendt: {{editCount}}. De bliver på telefonen og sendes, når du logger ind her igen.',
     signOutTitle: 'Vil du logge ud?',
     signOutMessage: 'Chats og køretøjer fjernes fra telefonen. Det hele er der igen, når du logger ind.',
   },

@@ -68,6 +68,8 @@ export const account = {
     account: 'Account',
     teamSubtitle: 'Members and invites',
     version: 'Rigwright {{version}}',
+    unsyncedEdits:
+      'Service job changes not sent yet: {{editCount}}. They stay on this phone, and are sent when you sign in here again.',
     signOutTitle: 'Sign out?',
     signOutMessage:
       'Chats and vehicles are removed from this phone. They are all back when you sign in again.',
