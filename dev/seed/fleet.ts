@@ -14,7 +14,10 @@ import {
   type Member,
 } from '@rigwright/domain';
 
+import { loadMemberContext } from '../../functions/src/common/memberContext';
+import { storeAttachment } from '../../functions/src/media/storeAttachment';
 import { type InProcessBackend } from '../functions/inProcessBackend';
+import { createManualPdf } from '../media/samplePdfs';
 import {
   DANISH_VEHICLES,
   EXPIRED_VEHICLES,
@@ -54,10 +57,24 @@ async function addVehicle(backend: InProcessBackend, member: Member, vehicle: De
 }
 
 async function fillVehicle(backend: InProcessBackend, member: Member, vehicle: DemoVehicle): Promise<void> {
-  const { id: vehicleId, status = 'active', lastReading, plans = [], services = [], recall } = vehicle;
+  const {
+    id: vehicleId,
+    status = 'active',
+    lastReading,
+    plans = [],
+    services = [],
+    recall,
+    manual,
+  } = vehicle;
   if (status !== 'active') await backend.call(member, setVehicleStatusContract, { vehicleId, status });
   if (recall)
     await backend.call(member, saveRecallContract, { recallId: randomUUID(), vehicleId, ...recall });
+
+  if (manual) {
+    const bytes = await createManualPdf(manual.pageCount, manual.pages);
+    const context = await loadMemberContext(backend, member.id);
+    await storeAttachment(context, { kind: 'manual', name: manual.name, bytes, vehicleId });
+  }
 
   for (const [planIndex, { name, days, reading }] of plans.entries()) {
     await backend.call(member, saveServicePlanContract, {

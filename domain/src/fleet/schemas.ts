@@ -12,6 +12,8 @@ const MAX_INTERVAL_DAYS = 3_660;
 
 export const readingSchema = number().integer().min(0).max(MAX_NUMBER);
 
+export const intervalDaysSchema = number().integer().min(1).max(MAX_INTERVAL_DAYS);
+
 export const isoDateSchema = string().test('iso-date', (date) => !date || isIsoDate(date));
 
 function createIdentifierSchema(maxLength: number): StringSchema<string | null, object, null, 'd'> {
@@ -50,10 +52,7 @@ export const vehicleDetailsSchema: ObjectSchema<VehicleDetails> = object({
 });
 
 export const serviceScheduleSchema: ObjectSchema<ServiceSchedule> = object({
-  intervalDays: number()
-    .integer()
-    .min(1)
-    .max(MAX_INTERVAL_DAYS)
+  intervalDays: intervalDaysSchema
     .nullable()
     .default(null)
     .test(

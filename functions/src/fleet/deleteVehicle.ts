@@ -13,6 +13,7 @@ import {
 
 import { defineCallable } from '../common/defineCallable';
 import { deleteDocuments, findCompanyDocument, getCollection } from '../common/documents';
+import { deleteAttachments } from '../media/deleteAttachments';
 import { queryVehicleDocuments } from './vehicleState';
 
 type VehicleDocumentCollection = Collection<CompanyDocument & { vehicleId: string }>;
@@ -54,10 +55,11 @@ export const deleteVehicle = defineCallable(
       transaction.delete(getCollection(context.firestore, vehicleCollection).doc(vehicleId));
     });
 
-    await Promise.all(
-      DEPENDENT_COLLECTIONS.map((collection) =>
+    await Promise.all([
+      deleteAttachments(context, { vehicleId }),
+      ...DEPENDENT_COLLECTIONS.map((collection) =>
         deleteDocuments(queryVehicleDocuments(context, collection, vehicleId)),
       ),
-    );
+    ]);
   },
 );

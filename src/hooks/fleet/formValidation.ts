@@ -1,4 +1,9 @@
-import { type NumberParseResult, type ValidationMessage } from '@rigwright/domain';
+import {
+  parseMeasurement,
+  type Language,
+  type NumberParseResult,
+  type ValidationMessage,
+} from '@rigwright/domain';
 import { yupToFormErrors, type FormikErrors } from 'formik';
 import { ValidationError, type AnySchema } from 'yup';
 
@@ -42,4 +47,9 @@ export function getParsedNumbers<Name extends string>(
   return Object.fromEntries(
     Object.entries<NumberParseResult>(numbers).map(([name, result]) => [name, getParsedNumber(result)]),
   ) as Record<Name, number | null>;
+}
+
+/** Parses a year or a number of days. A unit is refused, so that "6 months" is never 6 days. */
+export function parseCount(text: string, language: Language): NumberParseResult {
+  return /[a-zæøå]/i.test(text) ? { error: 'notANumber' } : parseMeasurement(text, language);
 }

@@ -1,9 +1,11 @@
 import { rankServicePlans, type PlanWithStatus, type ServicePlan } from '@rigwright/domain';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
+import { useIsOnline } from '../../context/ConnectivityContext';
 import { useSession } from '../../context/SessionContext';
 import { createServicePlanQuery, createServicePlansQuery } from '../../services/fleet/fleetQueries';
 import { useLiveQuery, type LiveQueryResult } from '../common/useLiveQuery';
+import { combineResults } from './combineResults';
 import { useToday } from './useToday';
 import { useVehicles } from './useVehicles';
 
@@ -20,21 +22,19 @@ export function useServicePlans(vehicleId?: string): LiveQueryResult<PlanWithSta
     return rankServicePlans(plans.data, selectedVehicles, today);
   }, [plans.data, today, vehicleId, vehicles.data]);
 
-  return {
-    data,
-    error: plans.error ?? vehicles.error,
-    retry() {
-      plans.retry();
-      vehicles.retry();
-    },
-  };
+  return combineResults(data, [plans, vehicles]);
 }
 
-/** Returns one plan with its checklist. `data` is `null` if `planId` is `null` or the plan has been deleted. */
-export function useServicePlan(planId: string | null): LiveQueryResult<ServicePlan | null> {
+/**
+ * Returns a plan with its checklist as the server first confirmed it, so that a form neither starts from an
+ * outdated copy nor changes while it is edited. Offline, it returns the cached copy.
+ */
+export function useServicePlanSnapshot(planId: string): LiveQueryResult<ServicePlan | null> {
   const { scope } = useSession();
-  const result = useLiveQuery(
-    useMemo(() => (planId === null ? null : createServicePlanQuery(scope, planId)), [planId, scope]),
-  );
-  return planId === null ? { ...result, data: null } : result;
+  const isOnline = useIsOnline();
+  const result = useLiveQuery(useMemo(() => createServicePlanQuery(scope, planId), [planId, scope]));
+  const [snapshot, setSnapshot] = useState<ServicePlan | null>();
+  const isUsable = result.isConfirmed || !isOnline;
+  if (snapshot === undefined && result.data !== undefined && isUsable) setSnapshot(result.data);
+  return { ...result, data: snapshot };
 }

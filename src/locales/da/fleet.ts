@@ -6,6 +6,7 @@ export const fleet: typeof english.fleet = {
   needsConnection: 'Ingen forbindelse. Det indtastede bliver stående; gem det, når du er online igen.',
   showMore: 'Vis flere',
   moreActions: 'Flere handlinger',
+  actionsFor: 'Handlinger for {{name}}',
   byMember: '{{date}} · {{name}}',
   tile: { pro: 'Pro', due_one: '{{count}} forfalder', due_other: '{{count}} forfalder' },
   category: {
@@ -28,7 +29,7 @@ export const fleet: typeof english.fleet = {
     year: 'Skriv årgangen med fire cifre, fx 2021.',
     limitOrder: 'Maksimum må ikke være under minimum.',
     intervalRequired: 'Udfyld mindst ét interval.',
-    futureDate: 'Vælg i dag eller en tidligere dag.',
+    checkFields: 'Ret de felter, der er markeret med rødt.',
     unchangedReading: 'Det er den aflæsning, der står nu.',
   },
   numberErrors: {
@@ -46,7 +47,6 @@ export const fleet: typeof english.fleet = {
     filterLabel: 'Vis',
     filter: { all: 'Alle', due: 'Forfalder', own: 'Egne', customer: 'Kunder' },
     add: 'Tilføj køretøj',
-    noPlan: 'Ingen serviceplan',
     emptyTitle: 'Tilføj dit første køretøj',
     emptyMessage: 'Jeres eget eller en kundes. Service, manualer og reparationer samles ét sted.',
     emptyFilter: {
@@ -73,7 +73,7 @@ export const fleet: typeof english.fleet = {
     action: 'Forny Pro',
   },
   due: {
-    state: { overdue: 'Overskredet', dueSoon: 'Snart', scheduled: 'Planlagt' },
+    state: { overdue: 'Overskredet', dueSoon: 'Snart' },
     in: 'om {{amount}}',
     overdue: '{{amount}} over',
     today: 'I dag',
@@ -129,6 +129,7 @@ export const fleet: typeof english.fleet = {
     title: 'Slet {{vehicleName}}?',
     message:
       'Servicehistorik, planer, tilbagekaldelser, mangler og fotos fra service slettes for altid. Chats bevares. Vil du beholde det hele, så sæt status til Udgået i stedet.',
+    files: 'Servicerapporter og manualer slettes også',
     reports_one: '{{count}} servicerapport slettes også',
     reports_other: '{{count}} servicerapporter slettes også',
     manuals_one: '{{count}} manual slettes også',
@@ -230,8 +231,7 @@ export const fleet: typeof english.fleet = {
     deleteSection_one: 'Fjern afsnittet og dets punkt',
     deleteSection_other: 'Fjern afsnittet og dets {{count}} punkter',
     clear: 'Fjern alle punkter',
-    removed: 'Fjernet fra tjeklisten.',
-    undo: 'Fortryd',
+    clearMessage: 'Alle afsnit og punkter forsvinder fra tjeklisten, når du gemmer planen.',
   },
   history: {
     emptyTitle: 'Ingen historik endnu',
@@ -240,7 +240,6 @@ export const fleet: typeof english.fleet = {
     service: 'Service',
     report: 'Rapport',
     openReport: 'Åbn rapport',
-    actionsFor: 'Handlinger for {{name}}',
     add: 'Tilføj tidligere service',
     summary: 'Hvad blev der lavet',
     date: 'Dato',
@@ -300,14 +299,9 @@ export const fleet: typeof english.fleet = {
   finding: { closedSection: 'Lukkede', closedBy: 'Lukket {{date}} · {{name}}' },
   manual: {
     upload: 'Upload manual',
-    uploading: 'Uploader {{name}}',
-    uploaded: 'Manualen er uploadet',
     emptyTitle: 'Ingen manualer endnu',
     emptyMessage: 'Upload en PDF på op til 25 MB. Så henviser svar om køretøjet til dens sider.',
     offlineHint: 'En manual, du har åbnet, bliver på telefonen, så den kan bruges uden net.',
-    pages_one: '{{count}} side',
-    pages_other: '{{count}} sider',
-    noText: 'Svar kan ikke søge i den',
     rename: 'Omdøb',
     name: 'Navn',
     delete: 'Slet manual',

@@ -8,6 +8,7 @@ export const fleet = {
   needsConnection: 'No connection. What you entered is kept; save it when you are back online.',
   showMore: 'Show more',
   moreActions: 'More actions',
+  actionsFor: 'Actions for {{name}}',
   byMember: '{{date}} · {{name}}',
   tile: { pro: 'Pro', due_one: '{{count}} due', due_other: '{{count}} due' },
   category: {
@@ -30,7 +31,7 @@ export const fleet = {
     year: 'Enter the year with four digits, such as 2021.',
     limitOrder: 'The maximum must not be below the minimum.',
     intervalRequired: 'Enter at least one interval.',
-    futureDate: 'Choose today or an earlier day.',
+    checkFields: 'Check the fields that are marked in red.',
     unchangedReading: 'That is the reading as it stands now.',
   },
   numberErrors: {
@@ -47,7 +48,6 @@ export const fleet = {
     filterLabel: 'Show',
     filter: { all: 'All', due: 'Due', own: 'Own', customer: 'Customers' },
     add: 'Add vehicle',
-    noPlan: 'No service plan',
     emptyTitle: 'Add your first vehicle',
     emptyMessage: "Your own or a customer's. Its services, manuals and fixes are kept in one place.",
     emptyFilter: {
@@ -74,7 +74,7 @@ export const fleet = {
     action: 'Renew Pro',
   },
   due: {
-    state: { overdue: 'Overdue', dueSoon: 'Due soon', scheduled: 'On schedule' },
+    state: { overdue: 'Overdue', dueSoon: 'Due soon' },
     in: 'in {{amount}}',
     overdue: '{{amount}} overdue',
     today: 'Due today',
@@ -130,6 +130,7 @@ export const fleet = {
     title: 'Delete {{vehicleName}}?',
     message:
       'Its service history, plans, recalls, defects and job photos are deleted for good. Its chats are kept. To keep everything, set its status to Retired instead.',
+    files: 'Its service reports and manuals are deleted too',
     reports_one: '{{count}} service report is deleted too',
     reports_other: '{{count}} service reports are deleted too',
     manuals_one: '{{count}} manual is deleted too',
@@ -231,8 +232,7 @@ export const fleet = {
     deleteSection_one: 'Remove section and its item',
     deleteSection_other: 'Remove section and its {{count}} items',
     clear: 'Remove all items',
-    removed: 'Removed from the checklist.',
-    undo: 'Undo',
+    clearMessage: 'Every section and item leaves this checklist when you save the plan.',
   },
   history: {
     emptyTitle: 'No history yet',
@@ -241,7 +241,6 @@ export const fleet = {
     service: 'Service',
     report: 'Report',
     openReport: 'Open report',
-    actionsFor: 'Actions for {{name}}',
     add: 'Add past service',
     summary: 'What was done',
     date: 'Date',
@@ -302,14 +301,9 @@ export const fleet = {
   finding: { closedSection: 'Closed', closedBy: 'Closed {{date}} · {{name}}' },
   manual: {
     upload: 'Upload manual',
-    uploading: 'Uploading {{name}}',
-    uploaded: 'Manual uploaded',
     emptyTitle: 'No manuals yet',
     emptyMessage: 'Upload a PDF of up to 25 MB. Answers about this vehicle then cite its pages.',
     offlineHint: 'A manual that you have opened stays on this phone for use offline.',
-    pages_one: '{{count}} page',
-    pages_other: '{{count}} pages',
-    noText: 'Answers cannot search it',
     rename: 'Rename',
     name: 'Name',
     delete: 'Delete manual',
