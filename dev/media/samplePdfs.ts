@@ -65,13 +65,14 @@ export function createManualPdf(
   });
 }
 
-/** Returns a PDF whose page has only graphics, like a scan without text recognition. */
-export function createScannedPdf(): Promise<Buffer> {
+/** Returns a PDF without text, like a scan. Its first page has graphics and the others are blank. */
+export function createScannedPdf(pageCount = 1): Promise<Buffer> {
   return renderPdf((document) => {
     document.addPage();
     for (let lineIndex = 0; lineIndex < 24; lineIndex++) {
       document.rect(PAGE_MARGIN, 80 + lineIndex * 26, 480 - (lineIndex % 4) * 45, 9).fill('#9CA3AF');
     }
+    for (let pageNumber = 2; pageNumber <= pageCount; pageNumber++) document.addPage();
   });
 }
 

@@ -28,8 +28,6 @@ interface ScoredPage {
 
 const MAX_PAGE_COUNT = 5;
 const MAX_ATTACHMENT_COUNT = 12;
-/** A page is left out if its score is below this fraction of the best score in its document. */
-const MIN_RELATIVE_SCORE = 0.25;
 /** The question is about a PDF this short, even if it only asks "what does this say?". */
 const SHORT_PDF_PAGE_COUNT = 3;
 
@@ -67,10 +65,7 @@ function rankPages(
   const pageNumbers = isShortPdf
     ? Array.from({ length: pageCount }, (_, pageIndex) => pageIndex + 1)
     : [...scores.keys()];
-  const minScore = isShortPdf ? 0 : Math.max(...scores.values()) * MIN_RELATIVE_SCORE;
-  return pageNumbers
-    .map((pageNumber) => ({ attachment, pageNumber, score: scores.get(pageNumber) ?? 0 }))
-    .filter(({ score }) => score >= minScore);
+  return pageNumbers.map((pageNumber) => ({ attachment, pageNumber, score: scores.get(pageNumber) ?? 0 }));
 }
 
 /**
@@ -88,7 +83,7 @@ export async function findMatchingPages(
   if (pdfs.length === 0) return [];
 
   const query = createPageQuery(question, faultCodes);
-  const terms = [...query.codeTerms, ...query.componentTerms, ...query.wordTerms];
+  const terms = [...query.termsByCode.flat(), ...query.wordTerms];
   const shardIds = pdfs.flatMap((pdf) => terms.map((term) => getShardId(pdf, term)));
   const shards = await readParts(scope, indexShardCollection, shardIds);
   const bestPages = pdfs

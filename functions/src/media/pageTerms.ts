@@ -31,13 +31,19 @@ export function getWordTerms(text: string): string[] {
   return [...new Set(words.filter((word) => !STOP_WORDS.has(word) && !/^\d{3}$/.test(word)).map(getStem))];
 }
 
-export function getCodeTerm(code: FaultCode): string {
+function getCodeTerm(code: FaultCode): string {
   return CODE_PREFIX + getFaultCodeKey(code).slice(0, MAX_TERM_LENGTH);
 }
 
 /** Returns the term of the code's component, which matches it under any failure mode. */
-export function getComponentTerm(code: FaultCode): string {
+function getComponentTerm(code: FaultCode): string {
   return getCodeTerm(code.kind === 'manufacturer' ? code : { ...code, fmi: null });
+}
+
+/** The last term finds the row of a code table whose column headings are on an earlier page. */
+export function getCodeSearchTerms(code: FaultCode): string[] {
+  const numberTerms = code.kind === 'j1939' ? [CODE_PREFIX + code.spn] : [];
+  return [...new Set([getCodeTerm(code), getComponentTerm(code), ...numberTerms])];
 }
 
 /** A manual prints a manufacturer's code, such as "E361" or "1239-04", without announcing it as one. */

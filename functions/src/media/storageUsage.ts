@@ -1,4 +1,4 @@
-import { AppError, getPlanState, MEBIBYTE } from '@rigwright/domain';
+import { AppError, getPlanState, MEBIBYTE, PLAN_LIMITS } from '@rigwright/domain';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { findCompanyDocument, getCollection, type CompanyScope } from '../common/documents';
@@ -6,8 +6,6 @@ import { type MemberContext } from '../common/memberContext';
 import { storageUsageCollection } from './collections';
 
 const GIBIBYTE = 1024 * MEBIBYTE;
-const FREE_LIMIT_GIBIBYTES = 1;
-const PRO_LIMIT_GIBIBYTES = 20;
 
 /** Throws `storage-full` unless the company's plan has room for `sizeBytes` more. */
 export async function requireFreeStorage(
@@ -20,7 +18,7 @@ export async function requireFreeStorage(
     findCompanyDocument(context, storageUsageCollection, context.companyId, transaction),
   ]);
   const isPro = getPlanState(company, context.getTime()) === 'pro';
-  const limit = isPro ? PRO_LIMIT_GIBIBYTES : FREE_LIMIT_GIBIBYTES;
+  const limit = PLAN_LIMITS[isPro ? 'pro' : 'free'].storageGigabytes;
   const usedBytes = usage?.usedBytes ?? 0;
   if (usedBytes + sizeBytes > limit * GIBIBYTE) {
     const message = `usedBytes ${usedBytes} plus sizeBytes ${sizeBytes} exceeds ${limit} GiB`;

@@ -1,3 +1,6 @@
+/** Holds picked and exported files until they are moved or the user signs out. */
+export const TEMPORARY_DIRECTORY = 'cache/temporary';
+
 export interface FileEntry {
   path: string;
   sizeBytes: number;

@@ -1,7 +1,8 @@
-import { AppError, JPEG_MIME, LEADING_BYTE_COUNT, PDF_MIME } from '@rigwright/domain';
+import { JPEG_MIME, LEADING_BYTE_COUNT, PDF_MIME } from '@rigwright/domain';
 import { randomUUID } from 'expo-crypto';
 
-import { type FileSystem } from './FileSystem';
+import { TEMPORARY_DIRECTORY, type FileSystem } from './FileSystem';
+import { guardStorageWrite } from './guardStorageWrite';
 
 /** A file on the device. It is plain data that stays valid in storage across restarts and app updates. */
 export interface LocalFile {
@@ -28,7 +29,6 @@ export interface DeviceFiles {
   deleteDocuments(uid: string): void;
 }
 
-export const TEMPORARY_DIRECTORY = 'cache/temporary';
 const EXPORT_DIRECTORY = `${TEMPORARY_DIRECTORY}/export`;
 /** At three UTF-8 bytes a character, this stays under the 255 bytes that Android allows. */
 const MAX_BASE_NAME_LENGTH = 80;
@@ -37,14 +37,6 @@ const EXTENSION_BY_MIME: Partial<Record<string, string>> = {
   [JPEG_MIME]: '.jpg',
   'text/csv': '.csv',
 };
-
-export async function guardStorageWrite<Result>(write: () => Promise<Result> | Result): Promise<Result> {
-  try {
-    return await write();
-  } catch (error) {
-    throw new AppError('device-storage-failed', String(error));
-  }
-}
 
 /** iOS takes the type of a shared file from its extension, and a renamed manual may have none. */
 function getExportName({ name, mime }: LocalFile): string {

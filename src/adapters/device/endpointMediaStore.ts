@@ -12,8 +12,9 @@ import {
 
 import { callFunction } from '../../services/common/callFunction';
 import { type FirebaseClient } from '../firebaseClient';
-import { guardStorageWrite, type LocalFile } from './deviceFiles';
+import { type LocalFile } from './deviceFiles';
 import { type FileSystem } from './FileSystem';
+import { guardStorageWrite } from './guardStorageWrite';
 import { createMediaCache, type CacheKey } from './mediaCache';
 import { getCurrentUser, retryRequest, throwIfCancelled, transferChunk } from './mediaRequests';
 import { type DownloadOptions, type MediaStore, type TransferOptions } from './MediaStore';

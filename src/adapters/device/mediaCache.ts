@@ -1,7 +1,6 @@
 import { MEBIBYTE } from '@rigwright/domain';
 
-import { TEMPORARY_DIRECTORY } from './deviceFiles';
-import { type FileSystem } from './FileSystem';
+import { TEMPORARY_DIRECTORY, type FileSystem } from './FileSystem';
 
 export interface MediaCacheLimits {
   maxBytes: number;

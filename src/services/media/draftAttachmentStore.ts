@@ -9,7 +9,8 @@ import { randomUUID } from 'expo-crypto';
 import { array, number, object, string } from 'yup';
 
 import { type AppDependencies } from '../../adapters/AppDependencies';
-import { guardStorageWrite, type LocalFile } from '../../adapters/device/deviceFiles';
+import { type LocalFile } from '../../adapters/device/deviceFiles';
+import { guardStorageWrite } from '../../adapters/device/guardStorageWrite';
 
 export type UploadState =
   | { status: 'waiting' }
