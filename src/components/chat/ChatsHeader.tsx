@@ -7,6 +7,7 @@ import { useSession } from '../../context/SessionContext';
 import { spacing } from '../../theme';
 import { AppText, Avatar, GradientHeader, HeaderTileRow, Touchable } from '../common';
 import { VehiclesTile } from '../fleet/VehiclesTile';
+import { ServiceTile } from '../serviceJob/ServiceTile';
 import { TeamTile } from '../team/TeamTile';
 
 export function ChatsHeader(): ReactElement {
@@ -31,6 +32,7 @@ export function ChatsHeader(): ReactElement {
       </View>
       <HeaderTileRow>
         <VehiclesTile />
+        <ServiceTile />
         {isOwner && <TeamTile />}
       </HeaderTileRow>
     </GradientHeader>

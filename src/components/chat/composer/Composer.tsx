@@ -1,12 +1,15 @@
 import { MAX_MESSAGE_LENGTH } from '@rigwright/domain';
-import { type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useIsOnline } from '../../../context/ConnectivityContext';
 import { useDraft } from '../../../hooks/chat/useDraft';
 import { type MessageSender } from '../../../hooks/chat/useMessageSender';
+import { useComposerAttachments } from '../../../hooks/media/useComposerAttachments';
 import { Banner, IconButton } from '../../common';
+import { AttachmentSourceSheet } from '../../media/AttachmentSourceSheet';
+import { ComposerAttachments } from '../../media/ComposerAttachments';
 import { ErrorBanner } from '../../shell/ErrorBanner';
 import { OfflineBanner } from '../../shell/OfflineBanner';
 import { ComposerInput } from './ComposerInput';
@@ -25,16 +28,25 @@ export function Composer({ draftKey, initialText, sender, onStop }: ComposerProp
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const draft = useDraft(draftKey, initialText);
+  const attachments = useComposerAttachments(draftKey);
+  const [isChoosingSource, setIsChoosingSource] = useState(false);
 
   // The draft stays stored until the server has the message, but the thread shows it meanwhile.
   const text = sender.isSending ? '' : draft.text;
   const messageText = text.trim();
   const excessLength = messageText.length - MAX_MESSAGE_LENGTH;
-  const canSend = isOnline && excessLength <= 0 && messageText !== '';
+  const canSend = isOnline && excessLength <= 0 && (messageText !== '' || attachments.items.length > 0);
 
   function sendDraft(): void {
     Keyboard.dismiss();
-    sender.send({ text: messageText, onDelivered: () => draft.setText('') });
+    sender.send({
+      text: messageText,
+      uploadAttachments: attachments.uploadAll,
+      onDelivered() {
+        draft.setText('');
+        attachments.clear();
+      },
+    });
   }
 
   return (
@@ -51,12 +63,13 @@ export function Composer({ draftKey, initialText, sender, onStop }: ComposerProp
       ) : (
         <ComposerSuggestions text={text} onChangeText={draft.setText} />
       )}
+      <ComposerAttachments attachments={attachments} isErrorHidden={Boolean(sender.error)} />
       <ComposerInput
         text={text}
         onChangeText={draft.setText}
         isEditable={!sender.isSending}
-        onTakePhoto={() => undefined}
-        onAttach={() => undefined}
+        onTakePhoto={attachments.photoPicker.takePhoto}
+        onAttach={() => setIsChoosingSource(true)}
       >
         {onStop ? (
           <IconButton
@@ -77,6 +90,12 @@ export function Composer({ draftKey, initialText, sender, onStop }: ComposerProp
           />
         )}
       </ComposerInput>
+      <AttachmentSourceSheet
+        visible={isChoosingSource}
+        onClose={() => setIsChoosingSource(false)}
+        photoPicker={attachments.photoPicker}
+        pdfPicker={attachments.pdfPicker}
+      />
     </>
   );
 }

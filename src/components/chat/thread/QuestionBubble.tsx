@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { AppText, SelectableText } from '../../common';
+import { AttachmentPreview } from '../../media/AttachmentPreview';
 
 interface QuestionBubbleProps {
   text: string;
@@ -23,9 +24,7 @@ export const QuestionBubble = memo(function QuestionBubble({
       {(text !== '' || attachments.length > 0) && (
         <View style={[styles.bubble, attachments.length > 0 && styles.bubbleWithAttachments]}>
           {attachments.map((attachment) => (
-            <AppText key={attachment.id} color="onPrimary">
-              {attachment.name}
-            </AppText>
+            <AttachmentPreview key={attachment.id} attachment={attachment} />
           ))}
           {text !== '' && (
             <SelectableText color="onPrimary" style={styles.text}>
