@@ -6,6 +6,7 @@ import { useAuth } from '../../context/AuthContext';
 import { useDependencies } from '../../context/DependenciesContext';
 import { type Session } from '../../context/SessionContext';
 import { createCompanyQuery, createMemberQuery } from '../../services/account/sessionQueries';
+import { restartNetwork } from '../../services/common/restartNetwork';
 import { useHasPassed } from '../common/useHasPassed';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useMembershipEnd } from './useMembershipEnd';
@@ -17,7 +18,7 @@ export type SessionState =
 
 /** Follows the user's member and company, and signs out when an active membership ends. */
 export function useSessionState(): SessionState {
-  const { firebase, deviceLocale } = useDependencies();
+  const { firebase, deviceLocale, crashReporter } = useDependencies();
   const { user } = useAuth();
   const { i18n } = useTranslation();
 
@@ -33,6 +34,12 @@ export function useSessionState(): SessionState {
 
   const language = member?.language ?? deviceLocale.language;
   useEffect(() => void i18n.changeLanguage(language), [i18n, language]);
+
+  // The snapshot of a deleted member can be held back when the same commit denies other listeners.
+  const isCompanyDenied = companyResult.error?.errorCode === 'not-a-member';
+  useEffect(() => {
+    if (isCompanyDenied) restartNetwork(firebase).catch(crashReporter.reportError);
+  }, [crashReporter, firebase, isCompanyDenied]);
 
   const isWithoutCompany = useMembershipEnd(member);
 

@@ -28,8 +28,8 @@ function setInitialUrl(url) {
 }
 
 function openLinkInRunningApp(token) {
-  const [, listener] = Linking.addEventListener.mock.calls.at(-1);
-  act(() => listener({ url: getInviteDeepLink(token) }));
+  const event = { url: getInviteDeepLink(token) };
+  act(() => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener(event)));
 }
 
 async function submitJoin(passwordLabel) {
