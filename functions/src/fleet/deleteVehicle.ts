@@ -4,6 +4,8 @@ import {
   deleteVehicleContract,
   readingLogCollection,
   recallCollection,
+  OPEN_JOB_STATES,
+  serviceJobCollection,
   servicePlanCollection,
   serviceRecordCollection,
   vehicleCollection,
@@ -14,11 +16,10 @@ import {
 import { defineCallable } from '../common/defineCallable';
 import { deleteDocuments, findCompanyDocument, getCollection } from '../common/documents';
 import { deleteAttachments } from '../media/deleteAttachments';
+import { editReceiptCollection } from '../serviceJob/editReceipts';
 import { queryVehicleDocuments } from './vehicleState';
 
 type VehicleDocumentCollection = Collection<CompanyDocument & { vehicleId: string }>;
-
-const serviceJobCollection: VehicleDocumentCollection = { name: 'serviceJob' };
 
 /** Chats and outcomes are not listed: they outlive the vehicle. */
 const DEPENDENT_COLLECTIONS: VehicleDocumentCollection[] = [
@@ -28,6 +29,7 @@ const DEPENDENT_COLLECTIONS: VehicleDocumentCollection[] = [
   readingLogCollection,
   recallCollection,
   defectCollection,
+  editReceiptCollection,
 ];
 
 /** The vehicle goes first, so that nothing new can refer to it. A repeated request deletes what is left. */
@@ -40,7 +42,7 @@ export const deleteVehicle = defineCallable(
         findCompanyDocument(context, vehicleCollection, vehicleId, transaction),
         transaction.get(
           queryVehicleDocuments(context, serviceJobCollection, vehicleId)
-            .where('state', 'in', ['draft', 'in_progress'])
+            .where('state', 'in', OPEN_JOB_STATES)
             .select()
             .limit(1),
         ),

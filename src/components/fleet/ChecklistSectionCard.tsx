@@ -1,4 +1,5 @@
 import {
+  formatLimits,
   type ChecklistItemType,
   type ChecklistSection,
   type ChecklistTemplateItem,
@@ -8,7 +9,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLimitsText } from '../../hooks/fleet/useLimitsText';
+import { useLanguage } from '../../hooks/common/useLanguage';
 import { spacing } from '../../theme';
 import { AppText, Button, Icon, IconButton, ListGroup, ListRow, type IconName } from '../common';
 
@@ -68,7 +69,7 @@ const ItemRow = memo(function ItemRow({
   onMoveItem,
 }: ItemRowProps): ReactElement {
   const { t } = useTranslation();
-  const limitsText = useLimitsText()(item);
+  const limitsText = formatLimits(item, useLanguage());
   const typeText = [t(`fleet.checklist.type.${item.type}`), limitsText ?? item.unit]
     .filter(Boolean)
     .join(' · ');

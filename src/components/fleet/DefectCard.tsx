@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { closeDefectContract, formatNumber, type Defect } from '@rigwright/domain';
+import { closeDefectContract, formatLimits, formatMeasurement, type Defect } from '@rigwright/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../hooks/common/useLanguage';
 import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
-import { useLimitsText } from '../../hooks/fleet/useLimitsText';
 import { sizes, spacing } from '../../theme';
 import { AppText, Button, useToast } from '../common';
 import { PhotoThumbnail } from '../media/PhotoThumbnail';
@@ -19,12 +18,11 @@ export function DefectCard({ defect }: { defect: Defect }): ReactElement {
   const navigation = useNavigation();
   const { showToast } = useToast();
   const disabled = !useCanEditFleet();
-  const limitsText = useLimitsText()(defect);
+  const limitsText = formatLimits(defect, language);
   const [isConfirming, setIsConfirming] = useState(false);
   const { id: defectId, vehicleId, label, note, value, unit, photos } = defect;
   const valueText =
-    value !== null &&
-    t('fleet.defect.measured', { value: `${formatNumber(value, language)} ${unit ?? ''}`.trim() });
+    value !== null && t('fleet.defect.measured', { value: formatMeasurement(value, unit, language) });
   const measurementText = valueText && [valueText, limitsText].filter(Boolean).join(' · ');
 
   function startDiagnosis(): void {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
 import { useManuals } from '../../hooks/fleet/useVehicleLists';
 import { usePdfPicker } from '../../hooks/media/usePdfPicker';
-import { type useUpload } from '../../hooks/media/useUpload';
+import { type UploadControls } from '../../hooks/media/useUpload';
 import { AppText, Button, EmptyState, ListGroup } from '../common';
 import { UploadProgress } from '../media/UploadProgress';
 import { ManualRow } from './ManualRow';
@@ -13,7 +13,7 @@ import { PagedList } from './PagedList';
 interface ManualsTabProps {
   vehicleId: string;
   /** Belongs to the screen, so that an upload continues while another tab is shown. */
-  uploader: ReturnType<typeof useUpload>;
+  uploader: UploadControls;
 }
 
 export function ManualsTab({ vehicleId, uploader }: ManualsTabProps): ReactElement {

@@ -12,6 +12,7 @@ import { ReadOnlyBanner } from '../../components/fleet/ReadOnlyBanner';
 import { VehicleGate } from '../../components/fleet/VehicleGate';
 import { VehicleHeader } from '../../components/fleet/VehicleHeader';
 import { VehicleSheets, type VehicleSheetName } from '../../components/fleet/VehicleSheets';
+import { StartServiceButton } from '../../components/serviceJob/StartServiceButton';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { useSession } from '../../context/SessionContext';
 import { useVehicleHistory } from '../../hooks/fleet/useVehicleLists';
@@ -42,6 +43,7 @@ function VehiclePage({ vehicle }: { vehicle: Vehicle }): ReactElement {
               label={t('fleet.vehicle.diagnose')}
               onPress={() => navigation.navigate('Chat', { vehicleId: vehicle.id })}
             />
+            <StartServiceButton vehicleId={vehicle.id} />
           </ButtonRow>
         )
       }
