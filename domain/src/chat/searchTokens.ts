@@ -15,6 +15,9 @@ const MAX_TOKEN_COUNT = 4_000;
 
 const TRANSLITERATIONS: Record<string, string> = { æ: 'ae', ø: 'oe', å: 'aa', ß: 'ss', ł: 'l' };
 
+/** Words that are part of how a code is spelled, as in "ECU 003226.02" or "fejlkode 3226-2". */
+const CODE_LABEL_PATTERN = /^(?:ec[um]|dtcs?|codes?|faults?|error|(?:fejl)?koder?|fejl)$/;
+
 /** A part of a query. A word also matches as a prefix; a number or a code key matches only in full. */
 export interface SearchTerm {
   token: string;
@@ -76,9 +79,12 @@ export function createSearchTokens(texts: readonly string[]): string[] {
 
 /** Returns the distinct terms of `query`, codes first. */
 export function parseSearchTerms(query: string): SearchTerm[] {
-  const words = [...new Set(splitSearchWords(removeFaultCodes(query)))];
+  const codes = parseFaultCodes(query);
+  const words = [...new Set(splitSearchWords(removeFaultCodes(query)))].filter(
+    (word) => codes.length === 0 || !CODE_LABEL_PATTERN.test(word),
+  );
   return [
-    ...parseFaultCodes(query).map((code) => ({ token: getFaultCodeKey(code), isPrefix: false })),
+    ...codes.map((code) => ({ token: getFaultCodeKey(code), isPrefix: false })),
     ...words.map((word) => ({ token: word, isPrefix: !isNumber(word) })),
   ];
 }

@@ -10,6 +10,7 @@ const MATCHING_PAIRS = [
   ['SPN 3226 FMI 2', 'ECU 003226.02'],
   ['SPN 3226 FMI 2', 'the display shows 3226-2'],
   ['3226-2', 'spn3226fmi2'],
+  ['fejlkode 3226-2', 'SPN 3226 FMI 2'],
   ['spn 3226', 'SPN 3226 FMI 2'],
   ['3226', 'spn3226fmi2'],
   ['p0420', 'stored: P0420'],
