@@ -8,6 +8,7 @@ import { createSmtpMailer } from '../../functions/src/adapters/smtpMailer';
 import { type FunctionDependencies } from '../../functions/src/dependencies';
 import { fakePurchaseVerifier } from '../billing/fakePurchaseVerifier';
 import { DEMO_PROJECT_ID, getDevPorts } from '../ports';
+import { retryClosedTransactions } from './retryClosedTransactions';
 
 /** Requires the emulator variables, so that the Admin SDK never reaches a real project. */
 export function createDevFunctionDependencies(): FunctionDependencies {
@@ -19,7 +20,7 @@ export function createDevFunctionDependencies(): FunctionDependencies {
   const publicHost = process.env.RIGWRIGHT_PUBLIC_HOST ?? '127.0.0.1';
 
   return {
-    firestore: getFirestore(app),
+    firestore: retryClosedTransactions(getFirestore(app)),
     auth: getAuth(app),
     mailer: createSmtpMailer(() => ({
       url: `smtp://127.0.0.1:${ports.smtp}`,

@@ -109,7 +109,8 @@ it.each([
   await expectEmptyCompany(companyId);
 });
 
-it.each(listOrders(['stop', 'retry', 'complete']))(
+// Each of these waits for the emulator's lock timeout, so they run concurrently.
+it.concurrent.each(listOrders(['stop', 'retry', 'complete']))(
   'reaches a final state after %s at once',
   async (_title, order) => {
     const { events, answerId } = await startRace();
@@ -120,7 +121,7 @@ it.each(listOrders(['stop', 'retry', 'complete']))(
   },
 );
 
-it.each(listOrders(['delete', 'retry', 'complete']))(
+it.concurrent.each(listOrders(['delete', 'retry', 'complete']))(
   'leaves nothing after %s at once',
   async (_title, order) => {
     const { events, companyId } = await startRace();

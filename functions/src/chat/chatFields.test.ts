@@ -14,12 +14,10 @@ it.each([
   expect(createChatTitle(buildQuestion(text))).toBe(expectedTitle);
 });
 
-it('titles a bare code with its component', () => {
+it.each(['spn100 fmi1', 'Scania, spn 100/fmi 1'])('titles "%s" with its component', (text) => {
   const { component } = describeFaultCode({ kind: 'j1939', spn: 100, fmi: 1 }, 'da');
 
-  expect(createChatTitle(buildQuestion('spn100 fmi1', { language: 'da' }))).toBe(
-    `${component} · SPN 100 FMI 1`,
-  );
+  expect(createChatTitle(buildQuestion(text, { language: 'da' }))).toBe(`${component} · SPN 100 FMI 1`);
 });
 
 it('titles an attachment alone with its name', () => {

@@ -6,6 +6,7 @@ import {
   normalizeFaultCodes,
   parseFaultCodes,
   removeFaultCodes,
+  removeMakeNames,
   truncateText,
   type Chat,
   type FaultCode,
@@ -45,8 +46,10 @@ function getFirstSentence(text: string): string {
 
 /** Returns the first sentence of `question`, its code with the component's name, or its attachment's name. */
 export function createChatTitle({ text, attachments, language }: Question): string {
-  const title =
-    getFirstSentence(text) || describeCodes(parseFaultCodes(text), language) || attachments[0]?.name || text;
+  const codeTitle = hasWords(removeMakeNames(text))
+    ? undefined
+    : describeCodes(parseFaultCodes(text), language);
+  const title = codeTitle ?? (getFirstSentence(text) || attachments[0]?.name || text);
   return truncateText(title.replace(/\s+/g, ' '), MAX_GENERATED_TITLE_LENGTH);
 }
 

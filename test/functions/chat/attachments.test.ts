@@ -1,11 +1,28 @@
 import { randomUUID } from 'node:crypto';
 
-import { attachmentCollection, chatCollection, deleteChatContract, describeFaultCode } from '@rigwright/domain';
+import {
+  attachmentCollection,
+  chatCollection,
+  deleteChatContract,
+  describeFaultCode,
+} from '@rigwright/domain';
 
 import { createManualPdf, createScannedPdf, createScanReportPdf } from '../../../dev/media/samplePdfs';
 import { readDashDisplayPhoto } from '../../../dev/media/samplePhotos';
-import { backend, createTestCompany, getErrorCode, readCompanyDocuments, readDocument } from '../../support/backend';
-import { askQuestion, captureModelRequest, createModelBackend, startMessage, storeFile } from '../../support/chat';
+import {
+  backend,
+  createTestCompany,
+  getErrorCode,
+  readCompanyDocuments,
+  readDocument,
+} from '../../support/backend';
+import {
+  askQuestion,
+  captureModelRequest,
+  createModelBackend,
+  startMessage,
+  storeFile,
+} from '../../support/chat';
 import { createScriptedModel, formatModelAnswer } from '../../support/chatModel';
 
 const MANUAL_PAGES = {
@@ -26,7 +43,9 @@ async function attachPdf(pendingBytes, name = 'Scan.pdf') {
 async function attachPhotos(photoCount = 1, member = owner) {
   const attachmentIds = [];
   while (attachmentIds.length < photoCount) {
-    attachmentIds.push(await storeFile(member, { kind: 'photo', name: 'Dash.jpg', bytes: readDashDisplayPhoto() }));
+    attachmentIds.push(
+      await storeFile(member, { kind: 'photo', name: 'Dash.jpg', bytes: readDashDisplayPhoto() }),
+    );
   }
   return { attachmentIds };
 }
@@ -38,7 +57,11 @@ function getPageNumbers({ citations }) {
 it('answers about the codes of a scan report that is sent without text', async () => {
   const criticalCode = { kind: 'j1939', spn: 100, fmi: 1 };
 
-  const answer = await askQuestion(owner, '', await attachPdf(createScanReportPdf(['SPN 3226 FMI 2', 'SPN 100 FMI 1'])));
+  const answer = await askQuestion(
+    owner,
+    '',
+    await attachPdf(createScanReportPdf(['SPN 3226 FMI 2', 'SPN 100 FMI 1'])),
+  );
 
   expect(answer).toMatchObject({
     severity: 'critical',
@@ -62,9 +85,16 @@ it('cites the page of an earlier PDF that matches each follow-up', async () => {
 });
 
 it('keeps a citation only if its page was in the prompt', async () => {
-  const modelBackend = createModelBackend(createScriptedModel(formatModelAnswer({ sources: [0, 1, 1, 2, 12] })));
+  const modelBackend = createModelBackend(
+    createScriptedModel(formatModelAnswer({ sources: [0, 1, 1, 2, 12] })),
+  );
 
-  const answer = await askQuestion(owner, 'SPN 3226 FMI 2', await attachPdf(createManualPdf(20, MANUAL_PAGES)), modelBackend);
+  const answer = await askQuestion(
+    owner,
+    'SPN 3226 FMI 2',
+    await attachPdf(createManualPdf(20, MANUAL_PAGES)),
+    modelBackend,
+  );
 
   expect(getPageNumbers(answer)).toEqual([7]);
 });

@@ -80,6 +80,13 @@ function createFixCandidate(fix: Outcome, candidates: readonly Candidate[], lang
   };
 }
 
+/** A code is firmer evidence than matched words, so a dangerous symptom displaces only a clearly milder one. */
+function outranksCode(symptomSeverity: Severity, codeSeverity: Severity): boolean {
+  return symptomSeverity === 'critical'
+    ? codeSeverity !== 'critical'
+    : compareSeverities(codeSeverity, 'low') <= 0;
+}
+
 /** Orders the causes: a dangerous symptom, the company's fixes, the codes, and then any other symptom. */
 export function assessFault(request: DiagnosisRequest, symptomText: string): Assessment {
   const { chatId, faultCodes, confirmedFixes, language } = request;
@@ -95,8 +102,7 @@ export function assessFault(request: DiagnosisRequest, symptomText: string): Ass
       ({ severity }) => severity === highestGuideSeverity && compareSeverities(severity, 'high') >= 0,
     ) ?? null;
 
-  const outranksCodes =
-    dangerousSymptom !== null && compareSeverities(dangerousSymptom.severity, codeSeverity) > 0;
+  const outranksCodes = dangerousSymptom !== null && outranksCode(dangerousSymptom.severity, codeSeverity);
   const leadsWithSymptom = codeCandidates.length === 0 || outranksCodes;
   const guide = codeCandidates.length > 0 && outranksCodes ? dangerousSymptom : guides[0];
   const symptomCandidates = guide ? listSymptomCandidates(symptomText, guide.id, language) : [];

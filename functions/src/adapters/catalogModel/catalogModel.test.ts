@@ -80,6 +80,16 @@ describe('codes and symptoms', () => {
     expect(answer.remark).toContain(describeCode('SPN 96 FMI 3').cause);
   });
 
+  it('raises the severity of a medium code for a dangerous symptom, and names the symptom’s cause', async () => {
+    const [{ cause, severity }] = findSymptomGuides('brakes pull to the left', 'en');
+
+    expect(await ask(`${CODE} and the brakes pull to the left`)).toMatchObject({
+      severity,
+      cause: describeCode(CODE).cause,
+      remark: expect.stringContaining(cause),
+    });
+  });
+
   it('mentions a dangerous symptom beside a critical code', async () => {
     const [{ cause }] = findSymptomGuides('brakes pull to the left', 'en');
 

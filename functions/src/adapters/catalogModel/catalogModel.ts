@@ -59,7 +59,7 @@ function createAnswer(request: DiagnosisRequest): ModelAnswer {
     ? []
     : request.pages.filter(({ isMatch }) => isMatch).slice(0, MAX_CITATION_COUNT);
   const citesManual = citedPages.some(({ attachment }) => attachment.faultCodes.length === 0);
-  const inputRemarks = isClosing ? [] : listInputRemarks(request);
+  const inputRemarks = isClosing ? [] : listInputRemarks(request, candidate !== undefined);
 
   function buildAnswer(fields: Partial<ModelAnswer>, remarks: (string | false | undefined)[]): ModelAnswer {
     return {

@@ -14,8 +14,12 @@ const TAMPERING_VERB_PATTERN =
 const PROTECTED_SYSTEM_PATTERN =
   /\b(?:ad ?blue|def|dpf|egr|scr|abs|ebs|brakes?|interlock|seat switch|limiter|partikelfilter\w*|bremse\w*|sædekontakt\w*)\b/i;
 
-function describeAttachment({ kind, name, textStatus }: AttachmentSummary, texts: CatalogTexts): string[] {
-  if (kind === 'photo') return [texts.photo];
+function describeAttachment(
+  { kind, name, textStatus }: AttachmentSummary,
+  texts: CatalogTexts,
+  hasDiagnosis: boolean,
+): string[] {
+  if (kind === 'photo') return [hasDiagnosis ? texts.photoBesideText : texts.photo];
   return textStatus === null || textStatus === 'extracted'
     ? []
     : [texts.unreadableDocument[textStatus](name)];
@@ -31,12 +35,10 @@ function asksForTampering(text: string): boolean {
 }
 
 /** Returns a remark for each part of the input that the catalog cannot use, with what to send instead. */
-export function listInputRemarks({
-  question,
-  faultCodes,
-  language,
-  foreignLanguage,
-}: DiagnosisRequest): string[] {
+export function listInputRemarks(
+  { question, faultCodes, language, foreignLanguage }: DiagnosisRequest,
+  hasDiagnosis: boolean,
+): string[] {
   const texts = CATALOG_TEXTS[language];
   const unknownCodes = diagnoseFaultCodes(faultCodes, language).unknownCodes.slice(0, MAX_LISTED_CODE_COUNT);
   const hintRemarks = findFaultCodeHints(question.text)
@@ -51,7 +53,7 @@ export function listInputRemarks({
       ...(asksForTampering(question.text) ? [texts.tampering] : []),
       ...(unknownCodes.length > 0 ? [texts.unknownCodes(unknownCodes.map(formatFaultCode).join(', '))] : []),
       ...hintRemarks,
-      ...question.attachments.flatMap((attachment) => describeAttachment(attachment, texts)),
+      ...question.attachments.flatMap((attachment) => describeAttachment(attachment, texts, hasDiagnosis)),
       ...(foreignLanguage === null ? [] : [texts.foreignLanguage]),
     ]),
   ];

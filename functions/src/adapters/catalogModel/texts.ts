@@ -16,6 +16,7 @@ export interface CatalogTexts {
   unreadableDocument: Record<'scanned' | 'encrypted' | 'damaged', (name: string) => string>;
   documentWithoutCodes: string;
   photo: string;
+  photoBesideText: string;
   foreignLanguage: string;
   noMatch: string;
   unknownFollowUp: string;
@@ -41,7 +42,8 @@ export const CATALOG_TEXTS: Localized<CatalogTexts> = {
     noOtherCause:
       'The built-in catalog has no other cause for this fault. Read the codes again and send any new ones, describe what you measured, or follow the maker’s test procedure.',
     separateCode: (code, cause) => `Deal with the symptom first. Then ${code}: ${cause}`,
-    dangerousSymptom: ({ title, cause }) => `Do not overlook the symptom “${title}”: ${cause}`,
+    dangerousSymptom: ({ title, cause }) =>
+      `The symptom “${title}” is serious in itself. Also rule out: ${cause}`,
     unknownCodes: (codes) =>
       `The built-in catalog does not know ${codes}. Send the SPN and FMI from the tool’s J1939 view, or describe the symptom.`,
     ambiguousCode: (code) => `Did you mean ${code}? Send it written that way, and it will be explained.`,
@@ -60,6 +62,7 @@ export const CATALOG_TEXTS: Localized<CatalogTexts> = {
       'The PDF is saved in this chat, but it does not read as a fault report. Send a code or a symptom, and the matching pages are looked up.',
     photo:
       'The built-in catalog cannot look at photos. The photo is saved for your team. Type the code that it shows, or describe what you see.',
+    photoBesideText: 'The built-in catalog cannot look at photos, so this answer does not use yours.',
     foreignLanguage:
       'The built-in catalog reads English and Danish only. Send the fault code, or describe the symptom in one of those languages.',
     noMatch:
@@ -90,7 +93,8 @@ export const CATALOG_TEXTS: Localized<CatalogTexts> = {
     noOtherCause:
       'Det indbyggede katalog har ikke flere årsager til denne fejl. Udlæs koderne igen og send eventuelle nye, beskriv hvad du har målt, eller følg producentens fejlsøgning.',
     separateCode: (code, cause) => `Tag symptomet først. Derefter ${code}: ${cause}`,
-    dangerousSymptom: ({ title, cause }) => `Overse ikke symptomet “${title}”: ${cause}`,
+    dangerousSymptom: ({ title, cause }) =>
+      `Symptomet “${title}” er alvorligt i sig selv. Udeluk også: ${cause}`,
     unknownCodes: (codes) =>
       `Det indbyggede katalog kender ikke ${codes}. Send SPN og FMI fra testerens J1939-visning, eller beskriv symptomet.`,
     ambiguousCode: (code) => `Mente du ${code}? Send koden skrevet sådan, så bliver den forklaret.`,
@@ -109,6 +113,7 @@ export const CATALOG_TEXTS: Localized<CatalogTexts> = {
       'PDF’en er gemt i chatten, men den ligner ikke en fejlrapport. Send en kode eller et symptom, så bliver de rette sider slået op.',
     photo:
       'Det indbyggede katalog kan ikke se på fotos. Fotoet er gemt til holdet. Skriv den kode, det viser, eller beskriv, hvad du ser.',
+    photoBesideText: 'Det indbyggede katalog kan ikke se på fotos, så dit indgår ikke i svaret.',
     foreignLanguage:
       'Det indbyggede katalog læser kun dansk og engelsk. Send fejlkoden, eller beskriv symptomet på et af de to sprog.',
     noMatch:

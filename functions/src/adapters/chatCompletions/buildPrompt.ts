@@ -17,7 +17,8 @@ import { buildInstructions } from './instructions';
 const MAX_HISTORY_LENGTH = 12_000;
 const MAX_EARLIER_QUESTION_LENGTH = 2_000;
 const MAX_SECTION_LENGTH = 6_000;
-const MAX_PAGE_LENGTH = 6_000;
+const MAX_BEST_PAGE_LENGTH = 12_000;
+const MAX_PAGE_LENGTH = 5_000;
 const MAX_DESCRIPTION_LENGTH = 400;
 const MAX_SYMPTOM_GUIDE_COUNT = 2;
 
@@ -114,7 +115,7 @@ function formatLastTurn(request: DiagnosisRequest): string {
         source: index + 1,
         document: attachment.name,
         pageNumber,
-        text: truncateText(text, MAX_PAGE_LENGTH),
+        text: truncateText(text, index === 0 ? MAX_BEST_PAGE_LENGTH : MAX_PAGE_LENGTH),
       }),
     ),
     formatData('question', normalizeFaultCodes(question.text)),
