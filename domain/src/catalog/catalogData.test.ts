@@ -1,10 +1,10 @@
 import { LANGUAGES } from '../common/language';
 import { describeFaultCode } from './describeFaultCode';
+import { ALL_FMIS } from './failureModes';
 import { getEquivalentSpn } from './j1587';
 import { SHARED_CAUSES } from './sharedCauses';
 import { COMPONENTS } from './systems';
 
-const FMIS = Array.from({ length: 32 }, (_, fmi) => fmi);
 const SPNS = COMPONENTS.flatMap(({ names }) => names.map(([spn]) => spn));
 const FIRST_MANUFACTURER_SPN = 516_096;
 const MAX_CAUSE_LENGTH = 110;
@@ -19,7 +19,7 @@ const descriptions = COMPONENTS.flatMap(({ names }) =>
   names
     .slice(0, 1)
     .flatMap(([spn]) =>
-      [...FMIS, null].flatMap((fmi) =>
+      [...ALL_FMIS, null].flatMap((fmi) =>
         LANGUAGES.flatMap((language) => describeFaultCode({ kind: 'j1939', spn, fmi }, language) ?? []),
       ),
     ),
@@ -42,7 +42,7 @@ describe('catalog data', () => {
   });
 
   it('describes each component for each FMI in each language', () => {
-    expect(descriptions).toHaveLength(COMPONENTS.length * (FMIS.length + 1) * LANGUAGES.length);
+    expect(descriptions).toHaveLength(COMPONENTS.length * (ALL_FMIS.length + 1) * LANGUAGES.length);
   });
 
   it('has equally many checks in English and Danish', () => {
@@ -59,6 +59,28 @@ describe('catalog data', () => {
 
   it('has one to four checks per template, which leaves room for one appended check', () => {
     expect(templates.filter(({ en: [, ...texts] }) => texts.length < 1 || texts.length > 4)).toEqual([]);
+  });
+
+  it('composes at most five checks', () => {
+    expect(advice.filter(({ checkFirst }) => checkFirst.length > 5)).toEqual([]);
+  });
+
+  it('has at most three checks per standard test, which leaves room for a precaution', () => {
+    const standardTests = COMPONENTS.flatMap(({ type }) => [...type.faults, ...type.alternatives]);
+
+    expect(standardTests.filter(({ en: [, ...texts] }) => texts.length > 3)).toEqual([]);
+  });
+
+  it.each([
+    ['a compound without its linking s', /[a-zæøå]trykføler/],
+    ['a person’s adjective for a signal', /\b(u?enige|tavs)\b/],
+    ['“mod” for a comparison', /mod (producentens|den anden|de andres)/],
+    ['“bekræft, at” for a check', /bekræft, at/i],
+    ['the word for another part', /viskerarm|glødelampe|tankmåleren/i],
+  ])('does not use %s in Danish', (_flaw, pattern) => {
+    const names = COMPONENTS.flatMap((component) => component.names.map(([, , da]) => da));
+
+    expect([...names, ...causes, ...checks].filter((text) => pattern.test(text))).toEqual([]);
   });
 
   it('assigns each FMI of a component at most one severity', () => {

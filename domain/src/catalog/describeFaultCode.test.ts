@@ -129,7 +129,18 @@ describe('describeFaultCode', () => {
 
   describe('J1587', () => {
     it('describes a PID as the SPN of the same part', () => {
-      expect(describeFaultCode(buildJ1587Code(128, 'pid', 100, 1), 'en')).toEqual(describeSpn(100, 1));
+      expect(describeFaultCode(buildJ1587Code(128, 'pid', 100, 3), 'en')).toEqual(describeSpn(100, 3));
+    });
+
+    it('keeps the severity of FMI 1 but not its J1939 grading', () => {
+      expect(describeFaultCode(buildJ1587Code(128, 'pid', 100, 1), 'en')).toMatchObject({
+        failureMode: 'below normal',
+        minimumSeverity: 'critical',
+      });
+    });
+
+    it('mentions the J1708 link for missing network data', () => {
+      expect(describeFaultCode(buildJ1587Code(128, 'pid', 84, 9), 'en')?.checkFirst.at(-1)).toMatch(/J1708/);
     });
 
     it.each([

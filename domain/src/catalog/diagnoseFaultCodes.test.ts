@@ -81,6 +81,36 @@ describe('diagnoseFaultCodes', () => {
       expect(diagnosePairs([1110, 31], [100, 1]).sharedCause?.cause).toMatch(/oil.*shutdown follows/);
     });
 
+    it('is the injector harness for circuit codes on several cylinders', () => {
+      expect(diagnosePairs([651, 5], [652, 5], [653, 5]).sharedCause?.cause).toMatch(
+        /injector harness.*several cylinders$/,
+      );
+    });
+
+    it('does not attribute a shorted wheel sensor to low supply voltage', () => {
+      expect(diagnosePairs([168, 18], [789, 4]).sharedCause).toBeNull();
+    });
+
+    it('does not attribute a two-wire sensor to the 5 V supply', () => {
+      expect(diagnosePairs([3509, 4], [110, 3]).sharedCause).toBeNull();
+    });
+
+    it('does not attribute a derate to the starter relay', () => {
+      expect(diagnosePairs([1569, 31], [677, 5]).sharedCause).toBeNull();
+    });
+
+    it('does not attribute an SCR derate to the particulate filter', () => {
+      expect(diagnosePairs([5246, 0], [3251, 16]).sharedCause).toBeNull();
+    });
+
+    it('does not attribute a derate to an undefined pair', () => {
+      expect(diagnosePairs([1569, 31], [4364, 3]).sharedCause).toBeNull();
+    });
+
+    it('does not attribute a shutdown to the accelerator', () => {
+      expect(diagnosePairs([1110, 31], [91, 3]).sharedCause).toBeNull();
+    });
+
     it('is null for unrelated codes', () => {
       expect(diagnosePairs([96, 3], [789, 1]).sharedCause).toBeNull();
     });

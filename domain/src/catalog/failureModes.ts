@@ -8,10 +8,19 @@ export const ERRATIC = [2, 8, 10];
 export const CIRCUIT = [3, 4, 5, 6];
 export const NETWORK = [9, 19];
 export const DRIFTED = [13, 20, 21];
+export const UNKNOWN_CAUSE = 11;
+export const CONDITION_PRESENT = 31;
+/** The FMIs that report a fault without naming the failure. */
+export const UNSPECIFIC = [UNKNOWN_CAUSE, 14, CONDITION_PRESENT];
 
 const MAX_J1939_FMI = 31;
 const MAX_J1587_FMI = 14;
 const RESERVED_FMI = 22;
+
+export const ALL_FMIS = Array.from({ length: MAX_J1939_FMI + 1 }, (_, fmi) => fmi);
+
+/** J1587 has one level in each direction, so its FMI 0 and 1 take the ungraded labels. */
+const LABEL_FMIS_BY_J1587_FMI: Partial<Record<number, number>> = { 0: 16, 1: 18 };
 
 const RESERVED_LABEL: Localized<string> = {
   en: 'failure mode not defined by the standard',
@@ -39,8 +48,8 @@ const LABELS: Partial<Record<number, Localized<string>>> = {
   17: { en: 'slightly below normal', da: 'lidt under normalen' },
   18: { en: 'below normal', da: 'under normalen' },
   19: { en: 'faulty data received over the network', da: 'fejl i data modtaget over netværket' },
-  20: { en: 'reading drifted high', da: 'målingen er skredet opad' },
-  21: { en: 'reading drifted low', da: 'målingen er skredet nedad' },
+  20: { en: 'reading drifted high', da: 'måler for højt' },
+  21: { en: 'reading drifted low', da: 'måler for lavt' },
   31: { en: 'condition present', da: 'tilstanden er aktiv' },
 };
 
@@ -54,5 +63,7 @@ export function getJ1939Fmi(code: FaultCode): number | null {
 /** Returns the meaning of the FMI of `code`, whether or not the catalog knows the component. */
 export function describeFailureMode(code: FaultCode, language: Language): string | null {
   const fmi = getJ1939Fmi(code);
-  return fmi === null ? null : (LABELS[fmi] ?? RESERVED_LABEL)[language];
+  if (fmi === null) return null;
+  const labelFmi = code.kind === 'j1587' ? (LABEL_FMIS_BY_J1587_FMI[fmi] ?? fmi) : fmi;
+  return (LABELS[labelFmi] ?? RESERVED_LABEL)[language];
 }

@@ -1,5 +1,6 @@
 import { compareSeverities, getHighestSeverity, SEVERITIES, type Severity } from '../common/severity';
-import { findMatchingFaults } from './selectTemplates';
+import { UNKNOWN_CAUSE } from './failureModes';
+import { assumesTypicalFault } from './selectTemplates';
 import type { Component, ResolvedFaultCode } from './types';
 
 function findListedSeverity({ fmisBySeverity }: Component, fmi: number | null): Severity | undefined {
@@ -15,7 +16,7 @@ export function getFaultSeverity(code: ResolvedFaultCode): Severity {
   const { component, fmi } = code;
   const listedSeverity = findListedSeverity(component, fmi);
   if (listedSeverity !== undefined) return listedSeverity;
-  if (findMatchingFaults(code).length > 0) return component.severity;
+  if (!assumesTypicalFault(code) || fmi === UNKNOWN_CAUSE) return component.severity;
 
   // The code gets the advice of the typical fault, so it must not be rated as a sensor fault if that fault can be
   // critical or, without an FMI to rule it out, high.

@@ -3,8 +3,8 @@ import { compareSeverities } from '../common/severity';
 import { DERATE } from './componentTypes/electronics';
 import { getFaultSeverity, isSevere } from './faultSeverity';
 import { renderAdvice } from './renderAdvice';
-import { selectTemplates } from './selectTemplates';
-import { EMISSION_COMPONENTS, ENGINE_COMPONENTS } from './systems';
+import { selectTemplates, UNDEFINED_PAIR } from './selectTemplates';
+import { EMISSION_COMPONENTS, ENGINE_COMPONENTS, NOX_COMPONENTS, PROTECTED_COMPONENTS } from './systems';
 import type { FaultAdvice, ResolvedFaultCode } from './types';
 
 const TORQUE_DERATE_SPN = 1569;
@@ -28,15 +28,18 @@ function isShutdown({ spn, component }: ResolvedFaultCode): boolean {
   return spn !== TORQUE_DERATE_SPN && ENGINE_COMPONENTS.includes(component);
 }
 
-/** A shutdown follows only from a severe engine fault, and an emission derate only from an emission fault. */
+/** A shutdown follows only from a severe engine fault, and an emission derate only from a NOx fault. */
 export function canTriggerDerate(source: ResolvedFaultCode, derate: ResolvedFaultCode): boolean {
   if (source.component.type === DERATE || derate.component.type !== DERATE) return false;
   const severity = getFaultSeverity(source);
-  const isEngineFault = ENGINE_COMPONENTS.includes(source.component);
-  if (isShutdown(derate)) return isEngineFault && isSevere(severity);
+  const { component } = source;
+  const isSevereEngineFault =
+    isSevere(severity) && ENGINE_COMPONENTS.includes(component) && component.location !== 'cab';
+  if (isShutdown(derate)) return isSevereEngineFault;
   if (compareSeverities(severity, 'medium') < 0) return false;
+  if (derate.spn !== TORQUE_DERATE_SPN) return NOX_COMPONENTS.includes(component);
   return (
-    EMISSION_COMPONENTS.includes(source.component) || (isEngineFault && derate.spn === TORQUE_DERATE_SPN)
+    isSevereEngineFault || PROTECTED_COMPONENTS.includes(component) || EMISSION_COMPONENTS.includes(component)
   );
 }
 
@@ -53,10 +56,11 @@ function outranksTrigger(code: ResolvedFaultCode, trigger: ResolvedFaultCode): b
 export function findDerateCause(codes: readonly ResolvedFaultCode[], language: Language): FaultAdvice | null {
   for (const trigger of codes) {
     const derate = codes.find((code) => canTriggerDerate(trigger, code));
-    if (derate === undefined) continue;
+    const [template] = selectTemplates(trigger);
+    if (derate === undefined || template === UNDEFINED_PAIR) continue;
     if (codes.some((code) => outranksTrigger(code, trigger))) return null;
 
-    const { cause, checkFirst } = renderAdvice(selectTemplates(trigger)[0], trigger, language);
+    const { cause, checkFirst } = renderAdvice(template, trigger, language);
     const suffix = isShutdown(derate) ? SHUTDOWN_SUFFIX : DERATE_SUFFIX;
     return { cause: `${cause}${suffix[language]}`, checkFirst: [...checkFirst, FOLLOW_UP_CHECK[language]] };
   }

@@ -1,17 +1,11 @@
 import type { Language } from '../common/language';
 import type { FaultCode } from '../faultCode/types';
-import { CAN_NETWORK } from './componentTypes/electronics';
-import {
-  ANALOG_SENSOR,
-  LEVEL_SENSOR,
-  POSITION_SENSOR,
-  PRESSURE_SENSOR,
-  TEMPERATURE_SENSOR,
-} from './componentTypes/sensors';
+import { BUS_DEVICE, CAN_NETWORK, CONTROLLER, POWER_SUPPLY } from './componentTypes/electronics';
+import { INJECTOR } from './componentTypes/outputs';
+import { ANALOG_SENSOR, POSITION_SENSOR, PRESSURE_SENSOR } from './componentTypes/sensors';
 import { ABOVE_NORMAL, BELOW_NORMAL, CIRCUIT, ERRATIC, NETWORK } from './failureModes';
 import { getFaultSeverity, isSevere } from './faultSeverity';
 import { canTriggerDerate, findDerateCause } from './findDerateCause';
-import { renderAdvice } from './renderAdvice';
 import { resolveFaultCode } from './resolveFaultCode';
 import { SHARED_CAUSES } from './sharedCauses';
 import type { AdviceTemplate, FaultAdvice, ResolvedFaultCode } from './types';
@@ -27,13 +21,9 @@ interface SharedCauseRule {
 
 const SUPPLY_VOLTAGE_SPNS = [158, 167, 168, 444, 627, 3597];
 const SENSOR_SUPPLY_SPNS = [620, 1043, 3509, 3510, 3511, 3512, 3513, 3514, 5125];
-const ANALOG_SENSOR_TYPES = [
-  ANALOG_SENSOR,
-  PRESSURE_SENSOR,
-  TEMPERATURE_SENSOR,
-  POSITION_SENSOR,
-  LEVEL_SENSOR,
-];
+/** The types that draw on a shared 5 V supply. A two-wire sensor does not. */
+const THREE_WIRE_SENSOR_TYPES = [ANALOG_SENSOR, PRESSURE_SENSOR, POSITION_SENSOR];
+const BATTERY_POWERED_TYPES = [BUS_DEVICE, CONTROLLER, POWER_SUPPLY];
 const DEF_TANK_SPNS = [1761, 3031, 3364, 3515, 3516, 3521];
 /** Tyre sensors transmit by radio, so their FMI 9 says nothing about a CAN bus. */
 const TYRE_SENSOR_SPNS = [241, 242, 929];
@@ -56,6 +46,10 @@ function isAftertreatmentNetworkFault(code: ResolvedFaultCode): boolean {
   return hasFmi(code, NETWORK) && ['exhaust', 'def'].includes(code.component.location);
 }
 
+function isInjectorCircuitFault(code: ResolvedFaultCode): boolean {
+  return code.component.type === INJECTOR && hasFmi(code, CIRCUIT);
+}
+
 /** Of two rules that explain equally many codes, the earlier one applies. */
 const RULES: readonly SharedCauseRule[] = [
   {
@@ -70,14 +64,21 @@ const RULES: readonly SharedCauseRule[] = [
   },
   {
     isSource: matchCodes(SUPPLY_VOLTAGE_SPNS, [...BELOW_NORMAL, 4]),
-    isEffect: (code) => isNetworkFault(code) || hasFmi(code, [2, 4, 12]),
+    isEffect: (code) =>
+      isNetworkFault(code) ||
+      (BATTERY_POWERED_TYPES.includes(code.component.type) && hasFmi(code, [2, 4, 12, ...BELOW_NORMAL])),
     advice: SHARED_CAUSES.lowSupplyVoltage,
   },
   {
     isSource: ({ spn }) => SENSOR_SUPPLY_SPNS.includes(spn),
     isEffect: (code) =>
-      ANALOG_SENSOR_TYPES.includes(code.component.type) && hasFmi(code, [...CIRCUIT, ...ERRATIC]),
+      THREE_WIRE_SENSOR_TYPES.includes(code.component.type) && hasFmi(code, [...CIRCUIT, ...ERRATIC]),
     advice: SHARED_CAUSES.sensorSupply,
+  },
+  {
+    isSource: isInjectorCircuitFault,
+    isEffect: isInjectorCircuitFault,
+    advice: SHARED_CAUSES.injectorHarness,
   },
   {
     isSource: matchCodes(DEF_TANK_SPNS, NETWORK),
@@ -120,7 +121,8 @@ export function findSharedCause(codes: readonly FaultCode[], language: Language)
     rule,
     explainedCodes: getExplainedCodes(rule, resolvedCodes),
   })).sort((first, second) => second.explainedCodes.length - first.explainedCodes.length);
-  const firstCode = bestMatch?.explainedCodes[0];
-  if (bestMatch === undefined || firstCode === undefined) return findDerateCause(resolvedCodes, language);
-  return renderAdvice(bestMatch.rule.advice, firstCode, language);
+  if (bestMatch === undefined || bestMatch.explainedCodes.length === 0)
+    return findDerateCause(resolvedCodes, language);
+  const [cause, ...checkFirst] = bestMatch.rule.advice[language];
+  return { cause, checkFirst };
 }

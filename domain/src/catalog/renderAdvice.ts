@@ -1,4 +1,5 @@
 import type { Language, Localized } from '../common/language';
+import { needsPrecaution } from './selectTemplates';
 import type { AdviceTemplate, FaultAdvice, HarnessLocation, ResolvedFaultCode } from './types';
 
 const INSPECTIONS: Record<HarnessLocation, Localized<string>> = {
@@ -47,5 +48,10 @@ export function renderAdvice(
   };
   const [cause, ...checks] = template[language];
   const positionSuffix = position === undefined ? '' : ` (${position[language]})`;
-  return { cause: renderSentence(cause) + positionSuffix, checkFirst: checks.map(renderSentence) };
+  const precautions =
+    component.precaution && needsPrecaution(template, code) ? [component.precaution[language]] : [];
+  return {
+    cause: renderSentence(cause) + positionSuffix,
+    checkFirst: [...precautions, ...checks.map(renderSentence)],
+  };
 }

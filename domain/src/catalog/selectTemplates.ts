@@ -1,18 +1,53 @@
+import { MISREAD_CODE, NETWORK_FAULTS } from './componentTypes/common';
+import { UNSPECIFIC } from './failureModes';
 import type { AdviceTemplate, Fault, ResolvedFaultCode } from './types';
 
-/** Returns the faults that list the FMI of `code`: the component's own, then those of its type. */
-export function findMatchingFaults({ component, fmi }: ResolvedFaultCode): Fault[] {
+/** The advice for an SPN/FMI pair from which no cause can be inferred. */
+export const UNDEFINED_PAIR: AdviceTemplate = {
+  en: [
+    'This FMI has no standard meaning for this part, so only the maker’s text can give the cause',
+    'Check the SPN and FMI on the tool, and note which control unit reports them.',
+    'Read the code’s text and freeze-frame data with the maker’s tool.',
+    'Start with any other active code in that unit. If the red lamp is on, do not drive.',
+  ],
+  da: [
+    'Denne FMI har ingen fast betydning for delen, så kun producentens tekst kan give årsagen',
+    'Kontrollér SPN og FMI på testeren, og notér, hvilken styreenhed der melder koden.',
+    'Udlæs kodens tekst og freeze frame-data med producentens tester.',
+    'Begynd med eventuelle andre aktive koder i enheden. Kør ikke, hvis den røde lampe lyser.',
+  ],
+};
+
+/** Returns the faults that apply to the FMI of `code`: the component's own, then those of its type. */
+function findMatchingFaults({ component: { faults, type }, fmi }: ResolvedFaultCode): Fault[] {
   if (fmi === null) return [];
-  return [...component.faults, ...component.type.faults].filter(({ fmis }) => fmis?.includes(fmi));
+  return [
+    ...faults.filter(({ fmis }) => fmis?.includes(fmi)),
+    ...faults.filter(({ fmis }) => fmis === undefined && type.defaultFmis.includes(fmi)),
+    ...type.faults.filter(({ fmis }) => fmis?.includes(fmi)),
+  ];
 }
 
-/** Returns the advice for `code`, most likely first. Without a matching fault, the typical one leads. */
+/** Returns whether `code` names no failure, so that the component's first fault is assumed. */
+export function assumesTypicalFault(code: ResolvedFaultCode): boolean {
+  return code.fmi === null || (UNSPECIFIC.includes(code.fmi) && findMatchingFaults(code).length === 0);
+}
+
+/** Returns the advice for `code`, most likely first. */
 export function selectTemplates(code: ResolvedFaultCode): [AdviceTemplate, ...AdviceTemplate[]] {
   const { faults, type } = code.component;
-  const matchingFaults = findMatchingFaults(code);
-  const [firstFault = faults[0], ...otherFaults] =
-    matchingFaults.length > 0 ? matchingFaults : faults.slice(0, 2);
+  const [firstFault, ...otherFaults] = assumesTypicalFault(code)
+    ? faults.slice(0, 2)
+    : findMatchingFaults(code);
+  if (firstFault === undefined) return [UNDEFINED_PAIR, MISREAD_CODE];
+
   const alternatives = new Set<AdviceTemplate>([...otherFaults, ...type.alternatives]);
   alternatives.delete(firstFault);
   return [firstFault, ...alternatives];
+}
+
+/** Returns whether `template` is a hands-on test that was written without knowing the component's hazards. */
+export function needsPrecaution(template: AdviceTemplate, { component }: ResolvedFaultCode): boolean {
+  const { faults, alternatives } = component.type;
+  return [...faults, ...alternatives].includes(template) && !NETWORK_FAULTS.includes(template);
 }

@@ -54,7 +54,21 @@ export const SHARED_CAUSES = {
       'Én føler eller ledning forstyrrer en fælles 5 V-forsyning',
       'Mål 5 V-forsyningen ved en af de følere, der har en kode.',
       'Træk stikkene til følerne på den forsyning ét ad gangen, til de 5 V er tilbage.',
-      'Kommer de ikke tilbage, så led efter en gennemgnavet forsyningsledning.',
+      'Kommer de ikke tilbage, så led efter en gennemslidt forsyningsledning.',
+    ],
+  },
+  injectorHarness: {
+    en: [
+      'One fault in the injector harness, or one shorted injector, is affecting several cylinders',
+      'Switch off the ignition first: injectors run on dangerous voltage.',
+      'Check the valve cover pass-through plug for oil, and the wires under the cover for chafing.',
+      'Measure each injector to ground: one short can shut down its whole group.',
+    ],
+    da: [
+      'Én fejl i injektorledningsnettet eller én kortsluttet injektor rammer flere cylindre',
+      'Slå først tændingen fra: injektorer arbejder med farlig spænding.',
+      'Se efter olie i ventildækslets gennemføringsstik og gennemslidte ledninger under dækslet.',
+      'Mål hver injektor til stel: én kortslutning kan lukke hele gruppen ned.',
     ],
   },
   defTankUnit: {

@@ -37,10 +37,13 @@ export interface FaultCodeDiagnosis {
 export type AdviceTemplate = Localized<readonly [cause: string, ...checks: string[]]>;
 
 export interface Fault extends AdviceTemplate {
+  /** Defaults to the `defaultFmis` of the component's type. */
   fmis?: readonly number[];
 }
 
 export interface ComponentType {
+  /** The FMIs of a component's fault that lists none. */
+  defaultFmis: readonly number[];
   /** The standard test for each failure mode that has one on this type of component. */
   faults: readonly Fault[];
   /** Causes that remain after those of `faults` have been ruled out. */
@@ -63,7 +66,9 @@ export interface Component {
   /** Applies to each FMI that `fmisBySeverity` does not list. */
   severity: Severity;
   fmisBySeverity?: Partial<Record<Severity, readonly number[]>>;
-  /** Most likely first. The first also applies to each FMI that neither the component nor its type lists. */
+  /** Precedes the checks of each hands-on test of `type`. */
+  precaution?: Localized<string>;
+  /** Most likely first. The first is the typical fault, which is assumed if the code names no failure. */
   faults: readonly [Fault, ...Fault[]];
 }
 

@@ -4,13 +4,13 @@ import type { AdviceTemplate, Fault } from '../types';
 const MISSING_NETWORK_DATA: Fault = {
   fmis: NETWORK,
   en: [
-    'Valid data for {part} is not arriving over the CAN bus',
+    'Data for {part} is missing on the CAN bus or marked invalid',
     'Scan all control units and start with the one that sends this value: read its own codes.',
     'If it does not answer, check its fuse, ground and plug.',
     'With power off, measure CAN-H to CAN-L: about 60 Ω.',
   ],
   da: [
-    'Der kommer ikke gyldige data for {part} over CAN-bussen',
+    'Data for {part} mangler på CAN-bussen eller er meldt ugyldige',
     'Scan alle styreenheder, og begynd med den, der sender værdien: udlæs dens egne koder.',
     'Svarer den ikke, så kontrollér dens sikring, stel og stik.',
     'Mål mellem CAN-H og CAN-L med strømmen afbrudt: ca. 60 Ω.',
@@ -41,8 +41,21 @@ export const HIDDEN_WIRE_BREAK: AdviceTemplate = {
   da: [
     'Skjult brud eller løst ben mellem {part} og styreenheden',
     'Følg værdien i livedata, mens ledningsnettet bøjes stykke for stykke.',
-    'Prøv med en passende testpind, om hvert ben griber.',
+    'Kontrollér med en passende testpind, at hver terminal klemmer.',
     'Frakobl begge ender, og belast hver ledning med en pære: et ohmmeter overser en næsten knækket ledning.',
+  ],
+};
+
+export const MISREAD_CODE: AdviceTemplate = {
+  en: [
+    'A stored old code, or one that a generic tool has misread',
+    'See whether the code is active, and note its count and when it last set.',
+    'Read it again with the maker’s tool before replacing anything.',
+  ],
+  da: [
+    'En gammel, gemt kode eller en kode, som en universaltester har læst forkert',
+    'Se, om koden er aktiv, og notér, hvor ofte og hvornår den sidst er sat.',
+    'Udlæs den igen med producentens tester, før noget skiftes.',
   ],
 };
 

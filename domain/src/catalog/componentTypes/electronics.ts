@@ -1,6 +1,14 @@
-import { CIRCUIT, NETWORK } from '../failureModes';
+import {
+  ALL_FMIS,
+  CIRCUIT,
+  CONDITION_PRESENT,
+  ERRATIC,
+  NETWORK,
+  OUT_OF_RANGE,
+  UNSPECIFIC,
+} from '../failureModes';
 import type { ComponentType, Fault } from '../types';
-import { HIDDEN_WIRE_BREAK, NETWORK_FAULTS, OUTDATED_SOFTWARE } from './common';
+import { HIDDEN_WIRE_BREAK, MISREAD_CODE, NETWORK_FAULTS, OUTDATED_SOFTWARE } from './common';
 
 const FAILED_ELECTRONICS: Fault = {
   fmis: [12],
@@ -13,7 +21,7 @@ const FAILED_ELECTRONICS: Fault = {
   da: [
     'Elektronikken i {part} er defekt',
     'Afbryd hovedstrømmen i fem minutter, og se, om koden straks kommer igen.',
-    'Bekræft forsyning og stel under belastning, og se efter vand i huset.',
+    'Mål forsyning og stel under belastning, og se efter vand i huset.',
     'Er alt i orden, så skift delen, og kør indlæringen med testeren.',
   ],
 };
@@ -67,16 +75,19 @@ const MISSING_CALIBRATION: Fault = {
 
 /** A sensor, actuator or module with its own electronics and bus connection. */
 export const BUS_DEVICE: ComponentType = {
+  defaultFmis: [...ERRATIC, 7, CONDITION_PRESENT],
   faults: [...BUS_DEVICE_FAULTS, MISSING_CALIBRATION, FAILED_ELECTRONICS],
   alternatives: [FAILED_ELECTRONICS, HIDDEN_WIRE_BREAK],
 };
 
 export const CONTROLLER: ComponentType = {
+  defaultFmis: [2, 12, CONDITION_PRESENT],
   faults: [...BUS_DEVICE_FAULTS, MISSING_CALIBRATION, FAILED_ELECTRONICS],
   alternatives: [OUTDATED_SOFTWARE, FAILED_ELECTRONICS],
 };
 
 export const CAN_NETWORK: ComponentType = {
+  defaultFmis: [],
   faults: [
     {
       fmis: [3, 4, 6],
@@ -109,6 +120,7 @@ export const CAN_NETWORK: ComponentType = {
 };
 
 export const POWER_SUPPLY: ComponentType = {
+  defaultFmis: [2, 7, ...CIRCUIT, ...OUT_OF_RANGE, CONDITION_PRESENT],
   faults: NETWORK_FAULTS,
   alternatives: [
     {
@@ -130,7 +142,7 @@ export const POWER_SUPPLY: ComponentType = {
         'Look for heat marks in fuse holders, relays and the main switch.',
       ],
       da: [
-        'En brændt kontakt eller gennemgnavet ledning forstyrrer {part}',
+        'En brændt kontakt eller gennemslidt ledning forstyrrer {part}',
         'Log laveste og højeste spænding, mens ledningsnettet bevæges, og forbrugere tændes.',
         'Se efter varmemærker i sikringsholdere, relæer og hovedafbryder.',
       ],
@@ -140,6 +152,7 @@ export const POWER_SUPPLY: ComponentType = {
 
 /** A result that a control unit computes from several inputs. It has no circuit of its own. */
 export const MONITOR: ComponentType = {
+  defaultFmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
   faults: NETWORK_FAULTS,
   alternatives: [
     {
@@ -149,7 +162,7 @@ export const MONITOR: ComponentType = {
         'With the machine cold and stopped, compare related temperatures and pressures: they should agree.',
       ],
       da: [
-        'En føler, der måler forkert, vildleder overvågningen af {part}',
+        'En føler, der måler forkert, giver falsk alarm i overvågningen af {part}',
         'Åbn kodens freeze frame-data, og led efter en værdi, der ikke passer til resten.',
         'Sammenlign beslægtede temperaturer og tryk med kold, standset maskine: de skal stemme overens.',
       ],
@@ -160,12 +173,14 @@ export const MONITOR: ComponentType = {
 
 /** A stored value, a setting or a state that one control unit reports to another. */
 export const DATA_VALUE: ComponentType = {
+  defaultFmis: [2, 7, 10, 12, 13, CONDITION_PRESENT],
   faults: NETWORK_FAULTS,
   alternatives: [OUTDATED_SOFTWARE],
 };
 
 /** A torque limit or shutdown that the control unit imposes because of another fault. */
 export const DERATE: ComponentType = {
+  defaultFmis: [...OUT_OF_RANGE, ...UNSPECIFIC],
   faults: [],
   alternatives: [
     {
@@ -175,10 +190,17 @@ export const DERATE: ComponentType = {
         'Run the maker’s verification test or reset with the diagnostic tool, then drive until warm.',
       ],
       da: [
-        '{part} hænger ved efter reparationen',
-        'Bekræft, at den udløsende kode er inaktiv og ikke blot slettet.',
+        '{part} er ikke blevet ophævet efter reparationen',
+        'Kontrollér, at den udløsende kode er inaktiv og ikke blot slettet.',
         'Kør producentens kontroltest eller nulstilling med testeren, og kør derefter motoren varm.',
       ],
     },
   ],
+};
+
+/** A code whose own advice holds for each FMI, because the maker defines it or a standard test would be unsafe. */
+export const FMI_INDEPENDENT: ComponentType = {
+  defaultFmis: ALL_FMIS,
+  faults: [],
+  alternatives: [MISREAD_CODE],
 };

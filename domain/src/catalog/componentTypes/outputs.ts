@@ -1,7 +1,9 @@
+import { CONDITION_PRESENT, OUT_OF_RANGE } from '../failureModes';
 import type { AdviceTemplate, ComponentType, Fault } from '../types';
 import { NETWORK_FAULTS } from './common';
 
-const FAILED_DRIVER: AdviceTemplate = {
+const FAILED_DRIVER: Fault = {
+  fmis: [12],
   en: [
     'The control unit’s output for {part} has failed',
     'Rule out a short in the load and wiring first, or it will damage the next unit too.',
@@ -56,7 +58,7 @@ const COIL_FAULTS: readonly Fault[] = [
     da: [
       'Kortslutning i {part} eller ledningerne dertil',
       '{inspection}',
-      'Mål viklingen mod producentens værdi og til huset, hvor der ikke må være forbindelse.',
+      'Sammenlign viklingens modstand med producentens værdi. Der må ikke være forbindelse til huset.',
       'Mål styreledningen til stel med begge ender frakoblet.',
     ],
   },
@@ -79,20 +81,36 @@ const COIL_FAULTS: readonly Fault[] = [
 
 /** A solenoid or a motor that the control unit drives directly. */
 export const ACTUATOR: ComponentType = {
+  defaultFmis: [2, 7, 10, CONDITION_PRESENT],
   faults: [
     ...COIL_FAULTS,
+    {
+      fmis: [12],
+      en: [
+        'An internal fault in {part} or in the output that drives it',
+        '{inspection}',
+        'Command it with the diagnostic tool and measure supply and ground in the plug.',
+        'If the command arrives but nothing happens, the part has failed. If not, suspect the control unit.',
+      ],
+      da: [
+        'Intern fejl i {part} eller i styreenhedens udgang',
+        '{inspection}',
+        'Aktivér delen med testeren, og mål forsyning og stel i stikket.',
+        'Kommer signalet frem, uden at der sker noget, er delen defekt. Ellers peger det på styreenheden.',
+      ],
+    },
     ...NETWORK_FAULTS,
     {
       fmis: [13],
       en: [
-        'The learned values for {part} are missing or out of range',
+        '{part} does not match the stored set-up or learned values',
         'Find out whether it or the control unit was replaced, and check the part number.',
-        'Run its calibration with the diagnostic tool. If that fails, check it for sticking and wear.',
+        'Run its set-up or calibration with the diagnostic tool. If that fails, check it for sticking and wear.',
       ],
       da: [
-        'De indlærte værdier for {part} mangler eller er uden for området',
+        '{part} passer ikke til den gemte opsætning eller de indlærte værdier',
         'Find ud af, om delen eller styreenheden er skiftet, og kontrollér varenummeret.',
-        'Kør kalibreringen med testeren. Mislykkes den, så se efter slid, og om delen hænger.',
+        'Kør opsætning eller kalibrering med testeren. Mislykkes det, så se efter slid, og om delen hænger.',
       ],
     },
   ],
@@ -114,9 +132,23 @@ export const ACTUATOR: ComponentType = {
 };
 
 export const RELAY: ComponentType = {
+  defaultFmis: [2, 7, CONDITION_PRESENT],
   faults: [
     {
-      fmis: [3, 5],
+      fmis: [3],
+      en: [
+        'The control wire to {part} is shorted to supply or open',
+        'Swap the relay with an identical one, and look for water in the socket.',
+        'With relay and control unit unplugged, measure the control wire: it must be whole and carry no voltage.',
+      ],
+      da: [
+        'Styreledningen til {part} er kortsluttet til plus eller afbrudt',
+        'Byt relæet med et tilsvarende, og se efter vand i soklen.',
+        'Mål styreledningen med relæ og styreenhed frakoblet: den skal være hel og uden spænding.',
+      ],
+    },
+    {
+      fmis: [5],
       en: [
         'Open coil or broken control wire at {part}',
         'Check the fuse and swap the relay with an identical one.',
@@ -145,12 +177,13 @@ export const RELAY: ComponentType = {
         'Mål styreledningen til stel med styreenheden frakoblet.',
       ],
     },
-    ...NETWORK_FAULTS,
+    FAILED_DRIVER,
   ],
   alternatives: OUTPUT_ALTERNATIVES,
 };
 
 export const HEATER: ComponentType = {
+  defaultFmis: [2, 7],
   faults: [
     {
       fmis: [3, 5],
@@ -158,13 +191,13 @@ export const HEATER: ComponentType = {
         'Burnt-out element or broken wire in {part}',
         'Check the heater’s fuse and relay.',
         '{inspection}',
-        'Measure the element: infinite resistance means that it is burnt out.',
+        'Measure the element: infinite resistance means that it is burnt out. If it is whole, check the wire for stray voltage.',
       ],
       da: [
         'Overbrændt varmelegeme eller knækket ledning i {part}',
         'Kontrollér varmerens sikring og relæ.',
         '{inspection}',
-        'Mål varmelegemet: uendelig modstand betyder, at det er brændt over.',
+        'Mål varmelegemet: uendelig modstand betyder, at det er brændt over. Er det helt, så mål ledningen for fremmed spænding.',
       ],
     },
     {
@@ -178,18 +211,20 @@ export const HEATER: ComponentType = {
       da: [
         'Kortslutning i {part} eller ledningerne dertil',
         '{inspection}',
-        'Mål varmelegemet mod producentens værdi.',
+        'Sammenlign varmelegemets modstand med producentens værdi.',
         'Mål forsyningsledningen til stel med varmeren frakoblet, før der sættes en ny sikring i.',
       ],
     },
     ...NETWORK_FAULTS,
+    FAILED_DRIVER,
   ],
   alternatives: OUTPUT_ALTERNATIVES,
 };
 
 export const INJECTOR: ComponentType = {
+  defaultFmis: [2, 7, ...OUT_OF_RANGE, CONDITION_PRESENT],
   faults: [
-    ...NETWORK_FAULTS,
+    FAILED_DRIVER,
     {
       fmis: [3, 4, 6],
       en: [
@@ -201,7 +236,7 @@ export const INJECTOR: ComponentType = {
       da: [
         'Kortslutning i {part} eller injektorledningsnettet',
         'Slå først tændingen fra: injektorer arbejder med farlig spænding.',
-        'Se efter gnavede ledninger under ventildækslet og olie i gennemføringsstikket.',
+        'Se efter gennemslidte ledninger under ventildækslet og olie i gennemføringsstikket.',
         'Mål injektoren til stel, og sammenlign modstanden med de andres.',
       ],
     },
@@ -253,6 +288,7 @@ export const INJECTOR: ComponentType = {
 
 /** A lamp or a configurable output, whose load is not necessarily a coil. */
 export const SWITCHED_OUTPUT: ComponentType = {
+  defaultFmis: [],
   faults: [
     {
       fmis: [4, 6],
@@ -268,6 +304,7 @@ export const SWITCHED_OUTPUT: ComponentType = {
       ],
     },
     ...NETWORK_FAULTS,
+    FAILED_DRIVER,
   ],
   alternatives: OUTPUT_ALTERNATIVES,
 };

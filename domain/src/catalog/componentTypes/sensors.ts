@@ -1,4 +1,4 @@
-import { DRIFTED, ERRATIC, OUT_OF_RANGE } from '../failureModes';
+import { CONDITION_PRESENT, DRIFTED, ERRATIC, OUT_OF_RANGE, UNKNOWN_CAUSE } from '../failureModes';
 import type { ComponentType, Fault } from '../types';
 import { HIDDEN_WIRE_BREAK, NETWORK_FAULTS } from './common';
 
@@ -11,8 +11,24 @@ const FAILED_SENSOR: Fault = {
   ],
   da: [
     '{part} har en intern fejl',
-    'Bekræft, at ledningerne er i orden helt frem til følerens stik.',
+    'Kontrollér, at ledningerne er i orden helt frem til følerens stik.',
     'Tilslut en føler, du ved virker, og se, om koden bliver inaktiv.',
+  ],
+};
+
+const UNIDENTIFIED_FAULT: Fault = {
+  fmis: [UNKNOWN_CAUSE],
+  en: [
+    'The control unit rejects the signal from {part} without saying why',
+    'Read the code’s text and freeze-frame data, and compare the live value with reality.',
+    '{inspection}',
+    'Watch the live value while moving the harness: it must not jump.',
+  ],
+  da: [
+    'Styreenheden afviser signalet fra {part} uden at angive hvorfor',
+    'Udlæs kodens tekst og freeze frame-data, og kontrollér, om værdien i livedata kan passe.',
+    '{inspection}',
+    'Følg livedata, mens ledningerne bevæges: værdien må ikke springe.',
   ],
 };
 
@@ -81,6 +97,7 @@ const SHIFTED_READING: Fault = {
 };
 
 export const PRESSURE_SENSOR: ComponentType = {
+  defaultFmis: [],
   faults: [
     ...THREE_WIRE_FAULTS,
     ...NETWORK_FAULTS,
@@ -110,17 +127,19 @@ export const PRESSURE_SENSOR: ComponentType = {
       da: [
         '{part} viser ikke længere det rigtige tryk',
         'Aflæs livedata med systemet trykløst: værdien skal vise nul eller atmosfæretryk.',
-        'Sammenlign livedata med et manometer beregnet til systemet. Er de enige, er trykket reelt forkert.',
-        'Er de uenige, så mål følerens 5 V og stel, før den skiftes.',
+        'Sammenlign livedata med et manometer beregnet til systemet. Viser de det samme, er trykket reelt forkert.',
+        'Afviger de, så mål følerens 5 V og stel, før den skiftes.',
       ],
     },
     SHIFTED_READING,
+    UNIDENTIFIED_FAULT,
     FAILED_SENSOR,
   ],
   alternatives: SENSOR_ALTERNATIVES,
 };
 
 export const TEMPERATURE_SENSOR: ComponentType = {
+  defaultFmis: [],
   faults: [
     {
       fmis: [3, 5],
@@ -184,18 +203,20 @@ export const TEMPERATURE_SENSOR: ComponentType = {
       ],
     },
     SHIFTED_READING,
+    UNIDENTIFIED_FAULT,
     FAILED_SENSOR,
   ],
   alternatives: SENSOR_ALTERNATIVES,
 };
 
 export const LEVEL_SENSOR: ComponentType = {
+  defaultFmis: [],
   faults: [
     {
       fmis: [3, 5],
       en: [
         'Open circuit in {part} or its wiring',
-        'Check the real level by eye, since the warning cannot be trusted now.',
+        'Check the real level yourself, since the warning cannot be trusted now.',
         '{inspection}',
         'With the ignition on, measure voltage and ground in the plug. If both are there, suspect the sensor.',
       ],
@@ -210,7 +231,7 @@ export const LEVEL_SENSOR: ComponentType = {
       fmis: [4, 6],
       en: [
         'Short to ground in {part} or its wiring',
-        'Check the real level by eye, since the warning cannot be trusted now.',
+        'Check the real level yourself, since the warning cannot be trusted now.',
         '{inspection}',
         'Read the codes with the sensor unplugged: if the FMI changes, the sensor is shorted; if not, the wire.',
       ],
@@ -237,12 +258,14 @@ export const LEVEL_SENSOR: ComponentType = {
         'Afmontér og rens føleren. En svømmer skal gå frit, uden at værdien springer.',
       ],
     },
+    UNIDENTIFIED_FAULT,
     FAILED_SENSOR,
   ],
   alternatives: SENSOR_ALTERNATIVES,
 };
 
 export const POSITION_SENSOR: ComponentType = {
+  defaultFmis: [],
   faults: [
     ...THREE_WIRE_FAULTS,
     ...NETWORK_FAULTS,
@@ -274,12 +297,14 @@ export const POSITION_SENSOR: ComponentType = {
         'Kør kalibreringen med testeren.',
       ],
     },
+    UNIDENTIFIED_FAULT,
     FAILED_SENSOR,
   ],
   alternatives: SENSOR_ALTERNATIVES,
 };
 
 export const SPEED_SENSOR: ComponentType = {
+  defaultFmis: [],
   faults: [
     {
       fmis: [3, 5],
@@ -327,12 +352,28 @@ export const SPEED_SENSOR: ComponentType = {
         'Se signalet på oscilloskop: pulserne skal være ens og uden huller ud over et referencemærke.',
       ],
     },
+    UNIDENTIFIED_FAULT,
     FAILED_SENSOR,
   ],
   alternatives: SENSOR_ALTERNATIVES,
 };
 
+const WORN_CONTACTS: Fault = {
+  fmis: [2, 7, 12],
+  en: [
+    'Worn contacts in {part}',
+    'Measure across the contacts over ten operations: the resistance must be the same each time.',
+    'Try a known good switch.',
+  ],
+  da: [
+    'Slidte kontaktflader i {part}',
+    'Mål over kontakten ved ti aktiveringer: modstanden skal være den samme hver gang.',
+    'Prøv med en kontakt, du ved virker.',
+  ],
+};
+
 export const SWITCH: ComponentType = {
+  defaultFmis: [...ERRATIC, 7, 13, CONDITION_PRESENT],
   faults: [
     {
       fmis: [3, 5],
@@ -365,26 +406,14 @@ export const SWITCH: ComponentType = {
       ],
     },
     ...NETWORK_FAULTS,
+    WORN_CONTACTS,
   ],
-  alternatives: [
-    {
-      en: [
-        'Worn contacts in {part}',
-        'Measure across the contacts over ten operations: the resistance must be the same each time.',
-        'Try a known good switch.',
-      ],
-      da: [
-        'Slidte kontaktflader i {part}',
-        'Mål over kontakten ved ti aktiveringer: modstanden skal være den samme hver gang.',
-        'Prøv med en kontakt, du ved virker.',
-      ],
-    },
-    HIDDEN_WIRE_BREAK,
-  ],
+  alternatives: [WORN_CONTACTS, HIDDEN_WIRE_BREAK],
 };
 
 /** A three-wire sensor for which only the electrical tests are standard. */
 export const ANALOG_SENSOR: ComponentType = {
+  defaultFmis: [2, 7, ...OUT_OF_RANGE, ...DRIFTED],
   faults: [
     ...THREE_WIRE_FAULTS,
     ...NETWORK_FAULTS,
@@ -403,7 +432,15 @@ export const ANALOG_SENSOR: ComponentType = {
         'Mål følerens forsyning og stel med stikket isat.',
       ],
     },
+    UNIDENTIFIED_FAULT,
     FAILED_SENSOR,
   ],
+  alternatives: SENSOR_ALTERNATIVES,
+};
+
+/** A sensor to which none of the standard circuit tests applies. */
+export const SPECIAL_SENSOR: ComponentType = {
+  defaultFmis: [],
+  faults: [...NETWORK_FAULTS, UNIDENTIFIED_FAULT, FAILED_SENSOR],
   alternatives: SENSOR_ALTERNATIVES,
 };

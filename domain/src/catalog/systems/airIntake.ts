@@ -7,8 +7,77 @@ import {
   SPEED_SENSOR,
   TEMPERATURE_SENSOR,
 } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL, OUT_OF_RANGE } from '../failureModes';
-import type { Component } from '../types';
+import {
+  ABOVE_NORMAL,
+  BELOW_NORMAL,
+  CONDITION_PRESENT,
+  DRIFTED,
+  ERRATIC,
+  OUT_OF_RANGE,
+} from '../failureModes';
+import type { Component, Fault } from '../types';
+
+const BLOCKED_AIR_FILTER: Fault = {
+  fmis: [...ABOVE_NORMAL, CONDITION_PRESENT],
+  en: [
+    'A blocked or wet air filter',
+    'Inspect the filter and pre-cleaner for dust, water and snow.',
+    'Check the intake for a collapsed hose.',
+  ],
+  da: [
+    'Tilstoppet eller vådt luftfilter',
+    'Efterse filter og forudskiller for støv, vand og sne.',
+    'Kontrollér indsugningen for en sammenklappet slange.',
+  ],
+};
+
+const JAMMED_VANES: Fault = {
+  fmis: [2, 7, 10],
+  en: [
+    'Soot is jamming the turbo’s vane mechanism',
+    'Run the actuator’s travel test.',
+    'With the engine cold, remove the actuator and move the lever: it must go freely from stop to stop.',
+    'If it binds, the turbo needs repair. If it is free, calibrate or replace the actuator.',
+  ],
+  da: [
+    'Sod blokerer turboens ledeskovle',
+    'Kør aktuatorens vandringstest.',
+    'Afmontér aktuatoren med kold motor, og bevæg armen: den skal gå let fra stop til stop.',
+    'Går den trægt, skal turboen repareres. Går den let, så kalibrér eller skift aktuatoren.',
+  ],
+};
+
+const FAILED_TURBO_ACTUATOR: Fault = {
+  fmis: [9, 11, 12],
+  en: [
+    'The turbo actuator has lost power or its electronics have failed',
+    'Check its fuse, and the plug for coolant and heat damage.',
+    'Measure supply and ground under load, and about 60 Ω across CAN with power off.',
+    'If all are sound, check that the vanes move freely, then replace and calibrate it.',
+  ],
+  da: [
+    'Turboaktuatoren har mistet strøm, eller elektronikken er defekt',
+    'Kontrollér sikringen, og se efter kølervæske og varmeskader i stikket.',
+    'Mål forsyning og stel under belastning og ca. 60 Ω over CAN med strømmen afbrudt.',
+    'Er alt i orden, så kontrollér, at ledeskovlene går let, og skift og kalibrér aktuatoren.',
+  ],
+};
+
+const HOT_EXHAUST: Fault = {
+  fmis: ABOVE_NORMAL,
+  en: [
+    'Too little air for the fuel is overheating the exhaust',
+    'Reduce the load and check the air filter.',
+    'Pressure-test the charge air system and check boost.',
+    'Check exhaust back pressure and the injectors.',
+  ],
+  da: [
+    'For lidt luft til brændstofmængden overopheder udstødningen',
+    'Sænk belastningen, og kontrollér luftfilteret.',
+    'Trykprøv ladeluftsystemet, og kontrollér ladetrykket.',
+    'Kontrollér udstødningsmodtryk og injektorer.',
+  ],
+};
 
 export const AIR_INTAKE: readonly Component[] = [
   {
@@ -21,7 +90,7 @@ export const AIR_INTAKE: readonly Component[] = [
       [3340, 'Charge air cooler inlet pressure', 'Tryk før ladeluftkøler'],
       [5321, 'Boost pressure monitor', 'Overvågning af ladetryk'],
     ],
-    part: { en: 'the boost pressure sensor', da: 'ladetrykføleren' },
+    part: { en: 'the boost pressure sensor', da: 'ladetryksføleren' },
     type: PRESSURE_SENSOR,
     location: 'engine',
     severity: 'medium',
@@ -66,7 +135,7 @@ export const AIR_INTAKE: readonly Component[] = [
           'Blip the throttle: the value should respond at once. If not, test turbo and hoses.',
         ],
         da: [
-          'Sod stopper ladetrykføleren',
+          'Sod har tilstoppet ladetryksføleren',
           'Med standset motor skal den vise barometertrykket, eller nul ved relativ måling.',
           'Afmontér føleren, og rens den og kanalen.',
           'Giv et gasstød: værdien skal reagere straks. Test ellers turbo og slanger.',
@@ -81,7 +150,7 @@ export const AIR_INTAKE: readonly Component[] = [
           'Watch the signal, 0.5 to 4.5 V, while moving the harness.',
         ],
         da: [
-          'Gennemgnavet ledning eller løst stik ved ladetrykføleren på indsugningsmanifolden',
+          'Gennemslidt ledning eller løst stik ved ladetryksføleren på indsugningsmanifolden',
           '{inspection}',
           'Mål 5 V og stel. Er der også en kode for indsugningstemperatur, peger det på fælles stel.',
           'Følg signalet, 0,5 til 4,5 V, mens ledningsnettet bevæges.',
@@ -127,14 +196,15 @@ export const AIR_INTAKE: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [7, ...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'The charge air cooler is clogged outside or oily inside',
-          'Clean the fins and check fan and shroud.',
+          'With the engine off, clean the fins and check fan and shroud.',
           'Compare temperatures before and after the cooler under load, and look for oil in it.',
         ],
         da: [
           'Ladeluftkøleren er stoppet udvendigt eller fyldt med olie',
-          'Rens lamellerne, og kontrollér ventilator og skærm.',
+          'Rens lamellerne med standset motor, og kontrollér ventilator og skærm.',
           'Sammenlign temperaturen før og efter køleren under belastning, og se efter olie i den.',
         ],
       },
@@ -168,30 +238,22 @@ export const AIR_INTAKE: readonly Component[] = [
     ],
   },
   {
-    names: [
-      [107, 'Air filter restriction', 'Undertryk ved luftfilter'],
-      [1176, 'Turbo inlet pressure', 'Tryk før turbo'],
-    ],
+    names: [[107, 'Air filter restriction', 'Undertryk ved luftfilter']],
     part: { en: 'the air filter pressure sensor', da: 'luftfilterets trykføler' },
     type: PRESSURE_SENSOR,
     location: 'engine',
     severity: 'low',
-    fmisBySeverity: { medium: OUT_OF_RANGE },
-    faults: [
-      {
-        fmis: OUT_OF_RANGE,
-        en: [
-          'A blocked or wet air filter',
-          'Inspect the filter and pre-cleaner for dust, water and snow.',
-          'Check the intake for a collapsed hose.',
-        ],
-        da: [
-          'Tilstoppet eller vådt luftfilter',
-          'Efterse filter og forudskiller for støv, vand og sne.',
-          'Kontrollér indsugningen for en sammenklappet slange.',
-        ],
-      },
-    ],
+    fmisBySeverity: { medium: ABOVE_NORMAL },
+    faults: [BLOCKED_AIR_FILTER],
+  },
+  {
+    names: [[1176, 'Turbo inlet pressure', 'Tryk før turbo']],
+    part: { en: 'the turbo inlet pressure sensor', da: 'trykføleren før turboen' },
+    type: PRESSURE_SENSOR,
+    location: 'engine',
+    severity: 'low',
+    fmisBySeverity: { medium: BELOW_NORMAL },
+    faults: [{ ...BLOCKED_AIR_FILTER, fmis: BELOW_NORMAL }],
   },
   {
     names: [[132, 'Intake air mass flow', 'Indsuget luftmasse']],
@@ -224,7 +286,7 @@ export const AIR_INTAKE: readonly Component[] = [
     severity: 'low',
     faults: [
       {
-        fmis: [2],
+        fmis: [2, 10, ...OUT_OF_RANGE, ...DRIFTED],
         en: [
           'The barometric sensor’s vent is blocked, or it has drifted',
           'With the engine off, compare with absolute boost pressure: about 100 kPa at sea level.',
@@ -276,7 +338,7 @@ export const AIR_INTAKE: readonly Component[] = [
         ],
       },
       {
-        fmis: [3],
+        fmis: [3, 5],
         en: [
           'A broken wire to the outside temperature sensor',
           'Find the sensor in the mirror or behind the bumper and look for damage.',
@@ -314,8 +376,31 @@ export const AIR_INTAKE: readonly Component[] = [
     ],
   },
   {
+    names: [[641, 'Variable turbo (VGT) actuator', 'Aktuator til variabel turbo (VGT)']],
+    part: { en: 'the turbo actuator', da: 'turboaktuatoren' },
+    type: BUS_DEVICE,
+    location: 'engine',
+    severity: 'medium',
+    faults: [
+      JAMMED_VANES,
+      FAILED_TURBO_ACTUATOR,
+      {
+        fmis: ABOVE_NORMAL,
+        en: [
+          'The turbo actuator is overheating',
+          'Once cool, check the coolant level and the actuator’s coolant lines.',
+          'Look for exhaust leaks and missing heat shields beside it.',
+        ],
+        da: [
+          'Turboaktuatoren bliver for varm',
+          'Kontrollér kølervæskestanden og aktuatorens kølerør, når motoren er kold.',
+          'Se efter udstødningslækager og manglende varmeskjolde ved den.',
+        ],
+      },
+    ],
+  },
+  {
     names: [
-      [641, 'Variable turbo (VGT) actuator', 'Aktuator til variabel turbo (VGT)'],
       [2795, 'Turbo actuator position', 'Turboaktuatorens position'],
       [2633, 'Turbo vane position', 'Position for turboens ledeskovle'],
     ],
@@ -323,51 +408,7 @@ export const AIR_INTAKE: readonly Component[] = [
     type: BUS_DEVICE,
     location: 'engine',
     severity: 'medium',
-    faults: [
-      {
-        fmis: [7],
-        en: [
-          'Soot is jamming the turbo’s vane mechanism',
-          'Run the actuator’s travel test.',
-          'With the engine cold, remove the actuator and move the lever: it must go freely from stop to stop.',
-          'If it binds, the turbo needs repair. If it is free, calibrate or replace the actuator.',
-        ],
-        da: [
-          'Sod blokerer turboens ledeskovle',
-          'Kør aktuatorens vandringstest.',
-          'Afmontér aktuatoren med kold motor, og bevæg armen: den skal gå let fra stop til stop.',
-          'Går den trægt, skal turboen repareres. Går den let, så kalibrér eller skift aktuatoren.',
-        ],
-      },
-      {
-        fmis: [9, 11, 12],
-        en: [
-          'The turbo actuator has lost power or its electronics have failed',
-          'Check its fuse, and the plug for coolant and heat damage.',
-          'Measure supply and ground under load, and about 60 Ω across CAN with power off.',
-          'If all are sound, check that the vanes move freely, then replace and calibrate it.',
-        ],
-        da: [
-          'Turboaktuatoren har mistet strøm, eller elektronikken er defekt',
-          'Kontrollér sikringen, og se efter kølervæske og varmeskader i stikket.',
-          'Mål forsyning og stel under belastning og ca. 60 Ω over CAN med strømmen afbrudt.',
-          'Er alt i orden, så kontrollér, at ledeskovlene går let, og skift og kalibrér aktuatoren.',
-        ],
-      },
-      {
-        fmis: ABOVE_NORMAL,
-        en: [
-          'The turbo actuator is overheating',
-          'Check the coolant level and the actuator’s coolant lines.',
-          'Look for exhaust leaks and missing heat shields beside it.',
-        ],
-        da: [
-          'Turboaktuatoren bliver for varm',
-          'Kontrollér kølervæskestanden og aktuatorens kølerør.',
-          'Se efter udstødningslækager og manglende varmeskjolde ved den.',
-        ],
-      },
-    ],
+    faults: [{ ...JAMMED_VANES, fmis: [2, 7, 10, ...OUT_OF_RANGE] }, FAILED_TURBO_ACTUATOR],
   },
   {
     names: [
@@ -380,6 +421,7 @@ export const AIR_INTAKE: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'The wastegate is seized or its control hose leaks',
           'Check the hose and linkage.',
@@ -427,6 +469,19 @@ export const AIR_INTAKE: readonly Component[] = [
           'Se efter lækager før turboen, test aktuatoren, og mål derefter omdrejningsføleren.',
         ],
       },
+      {
+        fmis: ERRATIC,
+        en: [
+          'Heat or oil has damaged the turbo speed sensor or its cable',
+          'With the turbo cold, check the cable for melting and the sensor for oil and rub marks.',
+          'Check the turbo shaft for play, then watch the speed rise smoothly under load.',
+        ],
+        da: [
+          'Varme eller olie har skadet turboens omdrejningsføler eller dens kabel',
+          'Se med kold turbo efter smeltet kabel og efter olie og slidmærker på føleren.',
+          'Kontrollér turboakslen for slør, og se, om omdrejningerne stiger jævnt under belastning.',
+        ],
+      },
     ],
   },
   {
@@ -440,7 +495,7 @@ export const AIR_INTAKE: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [7],
+        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'Soot or ice is jamming the intake throttle',
           'With the ignition off, remove the hose and inspect the flap.',
@@ -501,7 +556,7 @@ export const AIR_INTAKE: readonly Component[] = [
       [1209, 'Exhaust manifold pressure', 'Udstødningsmodtryk'],
       [131, 'Exhaust back pressure', 'Udstødningsmodtryk'],
     ],
-    part: { en: 'the exhaust pressure sensor', da: 'udstødningstrykføleren' },
+    part: { en: 'the exhaust pressure sensor', da: 'udstødningstryksføleren' },
     type: PRESSURE_SENSOR,
     location: 'engine',
     severity: 'medium',
@@ -515,7 +570,7 @@ export const AIR_INTAKE: readonly Component[] = [
           'If the offset remains, replace the sensor.',
         ],
         da: [
-          'Koks stopper røret til udstødningstrykføleren',
+          'Koks har tilstoppet røret til udstødningstryksføleren',
           'Sammenlign med barometertryk og ladetryk ved standset motor.',
           'Afmontér røret, rens det og studsen, og se efter revner.',
           'Er afvigelsen der stadig, så skift føleren.',
@@ -530,7 +585,7 @@ export const AIR_INTAKE: readonly Component[] = [
           'Measure the signal wire to ground.',
         ],
         da: [
-          'Varme har kortsluttet udstødningstrykføleren eller dens ledninger',
+          'Varme har kortsluttet udstødningstryksføleren eller dens ledninger',
           'Se efter smeltet isolering ved manifold og EGR-køler.',
           'Mål 5 V med føleren frakoblet og tilsluttet.',
           'Mål signalledningen til stel.',
@@ -563,6 +618,7 @@ export const AIR_INTAKE: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'Rust or soot has seized the exhaust flap',
           'With the exhaust cold, check that flap and linkage move freely.',
@@ -577,32 +633,22 @@ export const AIR_INTAKE: readonly Component[] = [
     ],
   },
   {
-    names: [
-      [173, 'Exhaust gas temperature', 'Udstødningstemperatur'],
-      [2789, 'Calculated turbine inlet temperature', 'Beregnet temperatur før turbine'],
-    ],
+    names: [[173, 'Exhaust gas temperature', 'Udstødningstemperatur']],
     part: { en: 'the exhaust temperature sensor', da: 'udstødningstemperaturføleren' },
     type: TEMPERATURE_SENSOR,
     location: 'exhaust',
     severity: 'medium',
     fmisBySeverity: { high: [0, 16] },
-    faults: [
-      {
-        fmis: ABOVE_NORMAL,
-        en: [
-          'Too little air for the fuel is overheating the exhaust',
-          'Reduce the load and check the air filter.',
-          'Pressure-test the charge air system and check boost.',
-          'Check exhaust back pressure and the injectors.',
-        ],
-        da: [
-          'For lidt luft til brændstofmængden overopheder udstødningen',
-          'Sænk belastningen, og kontrollér luftfilteret.',
-          'Trykprøv ladeluftsystemet, og kontrollér ladetrykket.',
-          'Kontrollér udstødningsmodtryk og injektorer.',
-        ],
-      },
-    ],
+    faults: [HOT_EXHAUST],
+  },
+  {
+    names: [[2789, 'Calculated turbine inlet temperature', 'Beregnet temperatur før turbine']],
+    part: { en: 'the turbine inlet temperature', da: 'temperaturen før turbinen' },
+    type: MONITOR,
+    location: 'exhaust',
+    severity: 'medium',
+    fmisBySeverity: { high: [0, 16] },
+    faults: [HOT_EXHAUST],
   },
   {
     names: [

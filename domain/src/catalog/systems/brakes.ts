@@ -8,9 +8,34 @@ import {
   SPEED_SENSOR,
   SWITCH,
 } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL, CIRCUIT, ERRATIC, NETWORK, OUT_OF_RANGE } from '../failureModes';
+import {
+  ABOVE_NORMAL,
+  BELOW_NORMAL,
+  CIRCUIT,
+  CONDITION_PRESENT,
+  ERRATIC,
+  NETWORK,
+  OUT_OF_RANGE,
+} from '../failureModes';
 import { nameWheels } from '../positionNames';
-import type { Component } from '../types';
+import { PRECAUTIONS } from '../precautions';
+import type { Component, Fault } from '../types';
+
+const WORN_PADS: Fault = {
+  fmis: OUT_OF_RANGE,
+  en: [
+    'The brake pads are near or at their wear limit',
+    'Measure inner and outer pad and the disc on both sides of the axle.',
+    'If the wear is uneven, check caliper guides and adjuster.',
+    'If the pads are good, check the sensor and its cable.',
+  ],
+  da: [
+    'Bremseklodserne er tæt på eller ved slidgrænsen',
+    'Mål inder- og yderklods samt skive i begge sider af akslen.',
+    'Er sliddet ujævnt, så kontrollér kaliberens føringer og justering.',
+    'Er klodserne gode, så kontrollér føleren og dens kabel.',
+  ],
+};
 
 export const BRAKES: readonly Component[] = [
   {
@@ -21,20 +46,20 @@ export const BRAKES: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [1, ...BELOW_NORMAL],
+        fmis: BELOW_NORMAL,
         en: [
           'The wheel speed sensor has been pushed away from its tone ring',
           'Push the sensor fully in, and replace its clamping sleeve if it is loose.',
           'Check the wheel bearing for play, which pushes it back out.',
-          'Spin the wheel at half a turn a second: expect at least about 0.2 V AC.',
-          'Drive to let the lamp go out. Until then, ABS is off on this wheel.',
+          'Raise and spin the wheel at half a turn a second: expect at least about 0.2 V AC.',
+          'After the repair, test-drive until the lamp goes out. Until then, ABS is off on this wheel.',
         ],
         da: [
           'Hjulføleren er skubbet væk fra tandkransen',
           'Skub føleren helt i bund, og skift klembøsningen, hvis den sidder løst.',
           'Kontrollér hjullejet for slør, som skubber den ud igen.',
-          'Drej hjulet en halv omgang i sekundet: forvent mindst ca. 0,2 V AC.',
-          'Kør, til lampen slukker. Indtil da er ABS ude af drift på hjulet.',
+          'Løft hjulet, og drej det en halv omgang i sekundet: forvent mindst ca. 0,2 V AC.',
+          'Prøvekør efter reparationen, til lampen slukker. Indtil da er ABS ude af drift på hjulet.',
         ],
       },
       {
@@ -78,9 +103,9 @@ export const BRAKES: readonly Component[] = [
     location: 'chassis',
     severity: 'medium',
     fmisBySeverity: { high: [7] },
+    precaution: PRECAUTIONS.airBrake,
     faults: [
       {
-        fmis: [7],
         en: [
           'The ABS valve is sticking from dirt, oil or ice',
           'Chock the wheels and run the valve test: it should exhaust sharply at the wheel concerned.',
@@ -91,11 +116,11 @@ export const BRAKES: readonly Component[] = [
           'ABS-ventilen hænger på grund af snavs, olie eller is',
           'Sæt stopklodser ved hjulene, og kør ventiltesten: den skal blæse skarpt af ved det rigtige hjul.',
           'Kontrollér udluftningen, og se efter vand og olie i lufttankene.',
-          'Bekræft bremsekraft og slip på rullefeltet.',
+          'Kontrollér på rullefeltet, at bremsen tager og slipper.',
         ],
       },
       {
-        fmis: [4],
+        fmis: [4, 6],
         en: [
           'Water or chafing is shorting the ABS valve’s cable to ground',
           'Open the valve’s plug and follow the cable along the frame.',
@@ -122,7 +147,7 @@ export const BRAKES: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [4],
+        fmis: [2, 4, 5, 6, ...BELOW_NORMAL],
         en: [
           'The supply to one pair of ABS valves is low or missing',
           'Check the ABS fuses and battery voltage.',
@@ -136,6 +161,19 @@ export const BRAKES: readonly Component[] = [
           'Mål ventilernes fællesledning til stel. Selve relæet sidder ofte inde i enheden.',
         ],
       },
+      {
+        fmis: [3, 7],
+        en: [
+          'The ABS valve supply stays live when the unit switches it off',
+          'With the ABS unit unplugged and the ignition on, measure the valves’ common wire: it must carry no voltage.',
+          'If it does, look for water or chafing in the valve cables. If not, the unit’s internal relay is stuck.',
+        ],
+        da: [
+          'Der er stadig spænding på ABS-ventilerne, når enheden slår forsyningen fra',
+          'Mål ventilernes fællesledning med ABS-enheden frakoblet og tænding på: der må ikke være spænding.',
+          'Er der spænding, så se efter vand og slid i ventilkablerne. Ellers hænger relæet inde i enheden.',
+        ],
+      },
     ],
   },
   {
@@ -147,6 +185,7 @@ export const BRAKES: readonly Component[] = [
     type: ACTUATOR,
     location: 'chassis',
     severity: 'medium',
+    precaution: PRECAUTIONS.airBrake,
     faults: [
       {
         en: [
@@ -236,25 +275,26 @@ export const BRAKES: readonly Component[] = [
       [46, 'Air supply pressure', 'Forsyningstryk i trykluftanlæg'],
       [1086, 'Parking and trailer brake air', 'Lufttryk til parkerings- og trailerbremse'],
     ],
-    part: { en: 'the air pressure sensor', da: 'lufttrykføleren' },
+    part: { en: 'the air pressure sensor', da: 'lufttryksføleren' },
     type: PRESSURE_SENSOR,
     location: 'chassis',
     severity: 'medium',
     fmisBySeverity: { critical: [1], high: [17, 18, 0] },
+    precaution: PRECAUTIONS.airBrake,
     faults: [
       {
         fmis: BELOW_NORMAL,
         en: [
           'An air leak, or the compressor is not keeping up',
-          'Do not drive. Chock the wheels and listen for leaks with the brakes released and applied.',
+          'Do not drive: the spring brakes can apply by themselves. Chock the wheels and listen for leaks with the brakes released and applied.',
           'Disconnect the trailer to see which vehicle leaks.',
           'Time the pressure build-up, and check air dryer, protection valve and compressor.',
         ],
         da: [
           'En luftlækage, eller kompressoren kan ikke følge med',
-          'Kør ikke. Sæt stopklodser ved hjulene, og lyt efter lækager med løsnet og aktiveret bremse.',
+          'Kør ikke: fjederbremserne kan slå til af sig selv. Sæt stopklodser ved hjulene, og lyt efter lækager med løsnet og aktiveret bremse.',
           'Kobl traileren fra for at se, hvilket køretøj der er utæt.',
-          'Tag tid på trykopbygningen, og kontrollér lufttørrer, sikringsventil og kompressor.',
+          'Tag tid på trykopbygningen, og kontrollér lufttørrer, firekredsventil og kompressor.',
         ],
       },
       {
@@ -275,16 +315,17 @@ export const BRAKES: readonly Component[] = [
   {
     names: [
       [116, 'Brake application pressure', 'Udstyret bremsetryk'],
-      [1049, 'Brake pressure sensor, axle 1', 'Bremsetrykføler, aksel 1'],
-      [1052, 'Brake pressure sensor, axle 2', 'Bremsetrykføler, aksel 2'],
-      [1055, 'Brake pressure sensor, axle 3', 'Bremsetrykføler, aksel 3'],
+      [1049, 'Brake pressure sensor, axle 1', 'Bremsetryksføler, aksel 1'],
+      [1052, 'Brake pressure sensor, axle 2', 'Bremsetryksføler, aksel 2'],
+      [1055, 'Brake pressure sensor, axle 3', 'Bremsetryksføler, aksel 3'],
       [1058, 'Trailer control pressure sensor', 'Trykføler i trailerstyring'],
     ],
-    part: { en: 'the brake pressure sensor', da: 'bremsetrykføleren' },
+    part: { en: 'the brake pressure sensor', da: 'bremsetryksføleren' },
     type: PRESSURE_SENSOR,
     location: 'chassis',
     severity: 'medium',
     fmisBySeverity: { high: [...OUT_OF_RANGE, 7] },
+    precaution: PRECAUTIONS.airBrake,
     faults: [
       {
         fmis: [...OUT_OF_RANGE, 7],
@@ -316,6 +357,7 @@ export const BRAKES: readonly Component[] = [
     type: ACTUATOR,
     location: 'chassis',
     severity: 'high',
+    precaution: PRECAUTIONS.airBrake,
     faults: [
       {
         en: [
@@ -342,9 +384,9 @@ export const BRAKES: readonly Component[] = [
     type: ACTUATOR,
     location: 'chassis',
     severity: 'high',
+    precaution: PRECAUTIONS.airBrake,
     faults: [
       {
-        fmis: [2],
         en: [
           'The trailer control valve does not deliver the expected pressure',
           'Check coupling heads, seals and hoses for leaks.',
@@ -372,7 +414,7 @@ export const BRAKES: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [...NETWORK, ...CIRCUIT],
+        fmis: [2, 12, ...NETWORK, ...CIRCUIT, CONDITION_PRESENT],
         en: [
           'A damaged ABS/EBS cable, or a fault in the trailer’s brake unit',
           'Check both ISO 7638 sockets for burnt or green pins, and try another cable.',
@@ -401,51 +443,42 @@ export const BRAKES: readonly Component[] = [
     location: 'axle',
     severity: 'medium',
     fmisBySeverity: { high: [...OUT_OF_RANGE, 7] },
+    precaution: PRECAUTIONS.airBrake,
     faults: [
       {
         fmis: [...OUT_OF_RANGE, 7],
         en: [
           'The brake has too much stroke or is dragging',
           'Chock the wheels and measure the push rod’s stroke against the other side.',
-          'Check linings, cam bushes and return springs.',
+          'Check linings, cam bushes and return springs. Never open a spring brake chamber.',
           'Test the automatic slack adjuster: adjusting it by hand only hides the fault.',
         ],
         da: [
           'Bremsen har for lang slaglængde eller slæber',
-          'Sæt stopklodser ved hjulene, og mål trykstangens slag mod den anden side.',
-          'Kontrollér belægninger, nøglebøsninger og returfjedre.',
+          'Sæt stopklodser ved hjulene, og sammenlign trykstangens vandring med den anden sides.',
+          'Kontrollér belægninger, nøglebøsninger og returfjedre. Åbn aldrig en fjederbremsecylinder.',
           'Test den selvjusterende bremsearm: manuel justering skjuler kun fejlen.',
         ],
       },
     ],
   },
   {
-    names: [
-      ...nameWheels(1060, 'Brake wear sensor', 'Slidføler på bremse'),
-      ...nameWheels(1099, 'Brake lining remaining', 'Resterende bremsebelægning'),
-    ],
+    names: [...nameWheels(1060, 'Brake wear sensor', 'Slidføler på bremse')],
     part: { en: 'the brake wear sensor', da: 'slidføleren' },
     type: ANALOG_SENSOR,
     location: 'axle',
     severity: 'medium',
     fmisBySeverity: { high: [0, 1, 16, 18] },
-    faults: [
-      {
-        fmis: OUT_OF_RANGE,
-        en: [
-          'The brake pads are near or at their wear limit',
-          'Measure inner and outer pad and the disc on both sides of the axle.',
-          'If the wear is uneven, check caliper guides and adjuster.',
-          'If the pads are good, check the sensor and its cable.',
-        ],
-        da: [
-          'Bremseklodserne er tæt på eller ved slidgrænsen',
-          'Mål inder- og yderklods samt skive i begge sider af akslen.',
-          'Er sliddet ujævnt, så kontrollér kaliberens føringer og justering.',
-          'Er klodserne gode, så kontrollér føleren og dens kabel.',
-        ],
-      },
-    ],
+    faults: [WORN_PADS],
+  },
+  {
+    names: [...nameWheels(1099, 'Brake lining remaining', 'Resterende bremsebelægning')],
+    part: { en: 'the brake wear sensor', da: 'slidføleren' },
+    type: ANALOG_SENSOR,
+    location: 'axle',
+    severity: 'medium',
+    fmisBySeverity: { high: [1, 18] },
+    faults: [{ ...WORN_PADS, fmis: BELOW_NORMAL }],
   },
   {
     names: [
@@ -469,7 +502,7 @@ export const BRAKES: readonly Component[] = [
           'Check the plugs at the foot valve for corrosion, and the 5 V supply.',
         ],
         da: [
-          'Bremsesignalerne er uenige eller går ikke tilbage til nul',
+          'Bremsesignalerne stemmer ikke overens eller går ikke tilbage til nul',
           'Kontrollér, at pedalen går helt tilbage.',
           'Følg begge signaler ved langsom nedtrædning: de skal stige sammen fra nul.',
           'Kontrollér stikkene ved fodbremseventilen for ir, og mål 5 V-forsyningen.',
@@ -511,6 +544,7 @@ export const BRAKES: readonly Component[] = [
     type: SWITCH,
     location: 'cab',
     severity: 'medium',
+    precaution: PRECAUTIONS.airBrake,
     faults: [
       {
         en: [
@@ -536,6 +570,7 @@ export const BRAKES: readonly Component[] = [
     location: 'chassis',
     severity: 'high',
     fmisBySeverity: { critical: [1, 18] },
+    precaution: PRECAUTIONS.hydraulicBrake,
     faults: [
       {
         fmis: BELOW_NORMAL,
@@ -546,10 +581,10 @@ export const BRAKES: readonly Component[] = [
           'Measure charge pressure. Discharge the accumulators before opening anything.',
         ],
         da: [
-          'Lækage, flad akkumulator eller svag pumpe i bremsekredsen',
+          'Lækage, akkumulator uden fortryk eller svag pumpe i bremsekredsen',
           'Kør ikke. Kontrollér væskestanden, og se efter lækager ved alle hjul.',
           'Tæl med standset motor, hvor mange bremsninger der går, før advarslen kommer.',
-          'Mål ladetrykket. Tag trykket af akkumulatorerne, før noget åbnes.',
+          'Mål akkumulatorernes tryk. Tag trykket af dem, før noget åbnes.',
         ],
       },
     ],
@@ -583,6 +618,7 @@ export const BRAKES: readonly Component[] = [
     type: ACTUATOR,
     location: 'chassis',
     severity: 'high',
+    precaution: PRECAUTIONS.hydraulicBrake,
     faults: [
       {
         en: [
@@ -616,7 +652,7 @@ export const BRAKES: readonly Component[] = [
           'The wheel speed from the brake controller drops out or differs from the others',
           'Read the brake controller’s own codes: they name the sensor.',
           'Compare all wheel speeds on a slow drive, and check the tyre sizes.',
-          'On the odd wheel, push the sensor fully in and inspect its cable and tone ring.',
+          'On the wheel that differs, push the sensor fully in and inspect its cable and tone ring.',
         ],
         da: [
           'Hjulhastigheden fra bremsestyringen falder ud eller afviger fra de andre',

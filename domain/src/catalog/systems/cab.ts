@@ -1,8 +1,25 @@
 import { DATA_VALUE } from '../componentTypes/electronics';
 import { SWITCHED_OUTPUT } from '../componentTypes/outputs';
-import { PRESSURE_SENSOR, SWITCH } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL, NETWORK } from '../failureModes';
-import type { Component } from '../types';
+import { ANALOG_SENSOR, SWITCH } from '../componentTypes/sensors';
+import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, NETWORK } from '../failureModes';
+import { PRECAUTIONS } from '../precautions';
+import type { Component, Fault } from '../types';
+
+const FAILED_LAMP: Fault = {
+  fmis: [3, 5],
+  en: [
+    'The warning lamp or its wire has failed, so warnings may go unseen',
+    'See whether it lights in the self-test at ignition on.',
+    'Check bulb, fuse and the cluster’s plug. An LED in place of a bulb can set this code.',
+    'Read all codes for a fault that it should have shown.',
+  ],
+  da: [
+    'Advarselslampen eller dens ledning er defekt, så advarsler kan blive overset',
+    'Se, om den lyser under selvtesten, når tændingen slås til.',
+    'Kontrollér pære, sikring og instrumentets stik. En LED i stedet for en pære kan give koden.',
+    'Udlæs alle koder, og se efter en fejl, som lampen skulle have vist.',
+  ],
+};
 
 export const CAB: readonly Component[] = [
   {
@@ -17,18 +34,17 @@ export const CAB: readonly Component[] = [
     severity: 'low',
     faults: [
       {
-        fmis: [31],
         en: [
           'A cruise control button is stuck, or another fault has disabled the function',
           'Look for brake, clutch, speed and radar codes, which switch cruise control off.',
           'Watch each button in live data: none may read pressed at rest.',
-          'If the signal drops out as the wheel is turned, check the clock spring.',
+          'If the signal drops out as the wheel is turned, check the clock spring, following the maker’s airbag procedure.',
         ],
         da: [
           'En fartpilotknap hænger, eller en anden fejl har slået funktionen fra',
           'Se efter koder for bremse, kobling, hastighed og radar, som slår fartpiloten fra.',
           'Følg hver knap i livedata: ingen må stå som trykket i hvile.',
-          'Falder signalet ud, når rattet drejes, så kontrollér spiralkablet.',
+          'Falder signalet ud, når rattet drejes, så kontrollér urfjederen i rattet, og følg producentens anvisning for airbaggen.',
         ],
       },
     ],
@@ -44,7 +60,6 @@ export const CAB: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [2, 7],
         en: [
           'The wiper stalk is worn or stuck between positions',
           'Try every wiper and washer position and compare with live data.',
@@ -52,7 +67,7 @@ export const CAB: readonly Component[] = [
           'Replace the stalk if a position is missing or shows twice.',
         ],
         da: [
-          'Viskerarmen på ratstammen er slidt eller hænger mellem to stillinger',
+          'Viskerkontakten på ratstammen er slidt eller hænger mellem to stillinger',
           'Prøv alle visker- og sprinklerstillinger, og sammenlign med livedata.',
           'Kontrollér kontaktarmens stik på ratstammen.',
           'Skift kontaktarmen, hvis en stilling mangler eller vises dobbelt.',
@@ -93,11 +108,9 @@ export const CAB: readonly Component[] = [
   },
   {
     names: [
-      [623, 'Red stop lamp', 'Rød stoplampe'],
       [624, 'Amber warning lamp', 'Gul advarselslampe'],
       [1213, 'Emission warning lamp (MIL)', 'Emissionslampe (MIL)'],
-      [811, 'ABS warning lamp', 'ABS-lampe'],
-      [1081, 'Wait-to-start lamp', 'Glødelampe'],
+      [1081, 'Wait-to-start lamp', 'Kontrollampe for forglødning'],
       [3697, 'DPF lamp', 'Partikelfilterlampe'],
       [3698, 'High exhaust temperature lamp', 'Lampe for høj udstødningstemperatur'],
       [5097, 'Engine brake lamp', 'Motorbremselampe'],
@@ -107,23 +120,18 @@ export const CAB: readonly Component[] = [
     type: SWITCHED_OUTPUT,
     location: 'cab',
     severity: 'low',
-    faults: [
-      {
-        fmis: [3, 5],
-        en: [
-          'The warning lamp or its wire has failed, so warnings may go unseen',
-          'See whether it lights in the self-test at ignition on.',
-          'Check bulb, fuse and the cluster’s plug. An LED in place of a bulb can set this code.',
-          'Read all codes for a fault that it should have shown.',
-        ],
-        da: [
-          'Advarselslampen eller dens ledning er defekt, så advarsler kan blive overset',
-          'Se, om den lyser under selvtesten, når tændingen slås til.',
-          'Kontrollér pære, sikring og instrumentets stik. En LED i stedet for en pære kan give koden.',
-          'Udlæs alle koder for en fejl, den skulle have vist.',
-        ],
-      },
+    faults: [FAILED_LAMP],
+  },
+  {
+    names: [
+      [623, 'Red stop lamp', 'Rød stoplampe'],
+      [811, 'ABS warning lamp', 'ABS-lampe'],
     ],
+    part: { en: 'the warning lamp circuit', da: 'advarselslampens kredsløb' },
+    type: SWITCHED_OUTPUT,
+    location: 'cab',
+    severity: 'medium',
+    faults: [FAILED_LAMP],
   },
   {
     names: [[1487, 'Instrument brightness', 'Instrumentbelysning']],
@@ -158,6 +166,7 @@ export const CAB: readonly Component[] = [
     fmisBySeverity: { medium: NETWORK },
     faults: [
       {
+        fmis: [2, 12, 13, CONDITION_PRESENT],
         en: [
           'The tachograph is sending invalid data',
           'Read its display, and check the driver card and its fuse.',
@@ -174,9 +183,10 @@ export const CAB: readonly Component[] = [
   {
     names: [[2609, 'A/C refrigerant pressure', 'Kølemiddeltryk i klimaanlæg']],
     part: { en: 'the A/C pressure sensor', da: 'klimaanlæggets trykføler' },
-    type: PRESSURE_SENSOR,
+    type: ANALOG_SENSOR,
     location: 'engine',
     severity: 'low',
+    precaution: PRECAUTIONS.refrigerant,
     faults: [
       {
         fmis: ABOVE_NORMAL,

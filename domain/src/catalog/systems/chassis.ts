@@ -1,7 +1,31 @@
 import { BUS_DEVICE, DATA_VALUE } from '../componentTypes/electronics';
 import { PRESSURE_SENSOR, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, CIRCUIT, ERRATIC, NETWORK, OUT_OF_RANGE } from '../failureModes';
-import type { Component } from '../types';
+import {
+  ABOVE_NORMAL,
+  BELOW_NORMAL,
+  CIRCUIT,
+  CONDITION_PRESENT,
+  DRIFTED,
+  ERRATIC,
+  NETWORK,
+  OUT_OF_RANGE,
+} from '../failureModes';
+import { PRECAUTIONS } from '../precautions';
+import type { Component, Fault } from '../types';
+
+const INVALID_TYRE_READING: Fault = {
+  fmis: [...ERRATIC, ...CIRCUIT, ...NETWORK, 12, 13],
+  en: [
+    'The tyre’s sensor gives no valid reading',
+    'Measure the tyre with a gauge.',
+    'Read the sensor and its battery state with a TPMS tool.',
+  ],
+  da: [
+    'Dækkets føler giver ingen gyldig måling',
+    'Mål dækket med dæktryksmåler.',
+    'Aflæs føleren og dens batteritilstand med et TPMS-værktøj.',
+  ],
+};
 
 export const CHASSIS: readonly Component[] = [
   {
@@ -15,7 +39,7 @@ export const CHASSIS: readonly Component[] = [
     severity: 'high',
     faults: [
       {
-        fmis: [2, 13],
+        fmis: [...ERRATIC, 7, ...DRIFTED],
         en: [
           'The steering angle sensor has lost its centre, often after alignment work',
           'Check the steering linkage for play and damage. Stability control is off meanwhile.',
@@ -43,6 +67,7 @@ export const CHASSIS: readonly Component[] = [
     severity: 'high',
     faults: [
       {
+        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'The steered axle does not follow its commanded angle',
           'Stop and check that the axle is centred and locked before moving on.',
@@ -70,7 +95,7 @@ export const CHASSIS: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [2],
+        fmis: [...ERRATIC, 7, ...DRIFTED],
         en: [
           'The stability sensor is loose, tilted or out of calibration',
           'Check that it is tight, level and facing the right way.',
@@ -78,7 +103,7 @@ export const CHASSIS: readonly Component[] = [
           'Check the steering angle’s zero, then calibrate both.',
         ],
         da: [
-          'Stabilitetsføleren sidder løst, skævt eller er ude af kalibrering',
+          'Stabilitetsføleren sidder løst eller skævt eller er ude af kalibrering',
           'Kontrollér, at den sidder fast, vandret og vender rigtigt.',
           'Ved stilstand på plant underlag skal den vise tæt på nul.',
           'Kontrollér ratvinklens nulpunkt, og kalibrér begge.',
@@ -97,6 +122,7 @@ export const CHASSIS: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 7, 13, CONDITION_PRESENT],
         en: [
           'The radar is covered or knocked out of alignment',
           'Clean off dirt, snow and stickers. Emergency braking may be off meanwhile.',
@@ -105,7 +131,7 @@ export const CHASSIS: readonly Component[] = [
         ],
         da: [
           'Radaren er tildækket eller slået ud af justering',
-          'Fjern snavs, sne og klistermærker. Nødbremsen kan imens være ude af drift.',
+          'Fjern snavs, sne og klistermærker. Den automatiske nødbremse kan imens være ude af drift.',
           'Kontrollér beslag og kofanger for skader.',
           'Udlæs radarens egne koder, og kør justeringen.',
         ],
@@ -121,29 +147,30 @@ export const CHASSIS: readonly Component[] = [
     fmisBySeverity: { high: [1, 0], medium: [16, 18] },
     faults: [
       {
-        fmis: OUT_OF_RANGE,
+        fmis: BELOW_NORMAL,
         en: [
-          'A tyre’s pressure is outside its limit',
+          'A tyre is losing air',
           'Measure all tyres cold with a gauge, inner twins included.',
           'Look for nails and leaking valves or extensions. Do not inflate a tyre that has run flat.',
         ],
         da: [
-          'Trykket i et dæk er uden for grænsen',
+          'Et dæk taber luft',
           'Mål alle dæk kolde med dæktryksmåler, også de inderste tvillingehjul.',
           'Se efter søm og utætte ventiler eller forlængere. Pump ikke et dæk op, der har kørt fladt.',
         ],
       },
+      INVALID_TYRE_READING,
       {
-        fmis: [...ERRATIC, ...CIRCUIT, ...NETWORK, 12, 13],
+        fmis: ABOVE_NORMAL,
         en: [
-          'The tyre’s pressure sensor gives no valid reading',
-          'Measure the tyre with a gauge.',
-          'Read the sensor and its battery state with a TPMS tool.',
+          'A tyre is overinflated or running hot',
+          'Keep clear of a hot tyre, and check for a dragging brake once it has cooled.',
+          'Measure it cold, and compare with the system’s reference pressure.',
         ],
         da: [
-          'Dækkets trykføler giver ingen gyldig måling',
-          'Mål dækket med dæktryksmåler.',
-          'Aflæs føleren og dens batteritilstand med et TPMS-værktøj.',
+          'Et dæk er pumpet for hårdt eller kører varmt',
+          'Hold afstand til et varmt dæk, og se efter en slæbende bremse, når det er kølet af.',
+          'Mål dækket koldt, og sammenlign med systemets referencetryk.',
         ],
       },
     ],
@@ -164,12 +191,13 @@ export const CHASSIS: readonly Component[] = [
           'If all wheels are missing, check the receiver’s fuse and CAN, or whether the system is fitted at all.',
         ],
         da: [
-          'En dækføler er tavs: fladt batteri eller ikke indlært efter hjulskift',
+          'En dækføler sender ikke: batteriet er brugt op, eller den er ikke indlært efter hjulskift',
           'Find hjulet uden visning, og mål trykket manuelt.',
           'Væk føleren med et TPMS-værktøj, og indlær placeringen.',
           'Mangler alle hjul, så kontrollér modtagerens sikring og CAN, eller om systemet overhovedet er monteret.',
         ],
       },
+      INVALID_TYRE_READING,
     ],
   },
   {
@@ -195,6 +223,7 @@ export const CHASSIS: readonly Component[] = [
           'Kontrollér dæktrykket, og at hjulet drejer frit.',
         ],
       },
+      INVALID_TYRE_READING,
     ],
   },
   {
@@ -205,24 +234,25 @@ export const CHASSIS: readonly Component[] = [
       [1727, 'Bellows pressure, rear left', 'Bælgtryk, venstre bag'],
       [1728, 'Bellows pressure, rear right', 'Bælgtryk, højre bag'],
     ],
-    part: { en: 'the bellows pressure sensor', da: 'bælgtrykføleren' },
+    part: { en: 'the bellows pressure sensor', da: 'bælgtryksføleren' },
     type: PRESSURE_SENSOR,
     location: 'chassis',
     severity: 'medium',
+    precaution: PRECAUTIONS.airSuspension,
     faults: [
       {
         fmis: OUT_OF_RANGE,
         en: [
           'The bellows pressure does not fit the load or ride height',
-          'Check load and ride height, and soap-test bellows and lines.',
+          'Support the frame, then check load and ride height, and soap-test bellows and lines.',
           'Compare the live value with a gauge at the bellows.',
-          'Check the height sensor’s link. Support the frame before working under it.',
+          'Check the height sensor’s link.',
         ],
         da: [
           'Bælgtrykket passer ikke til lasten eller kørehøjden',
-          'Kontrollér last og kørehøjde, og lækagesøg bælge og rør med sæbevand.',
+          'Understøt rammen, kontrollér last og kørehøjde, og lækagesøg bælge og rør med sæbevand.',
           'Sammenlign livedata med et manometer ved bælgen.',
-          'Kontrollér niveaufølerens stang. Understøt rammen, før der arbejdes under den.',
+          'Kontrollér niveaufølerens stang.',
         ],
       },
     ],

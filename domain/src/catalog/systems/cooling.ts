@@ -1,7 +1,8 @@
 import { MONITOR } from '../componentTypes/electronics';
 import { ACTUATOR } from '../componentTypes/outputs';
 import { LEVEL_SENSOR, PRESSURE_SENSOR, SPEED_SENSOR, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL, OUT_OF_RANGE } from '../failureModes';
+import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, OUT_OF_RANGE } from '../failureModes';
+import { PRECAUTIONS } from '../precautions';
 import type { Component } from '../types';
 
 export const COOLING: readonly Component[] = [
@@ -12,6 +13,7 @@ export const COOLING: readonly Component[] = [
     location: 'engine',
     severity: 'medium',
     fmisBySeverity: { critical: [0], high: [15, 16], low: BELOW_NORMAL },
+    precaution: PRECAUTIONS.coolant,
     faults: [
       {
         fmis: ABOVE_NORMAL,
@@ -34,12 +36,12 @@ export const COOLING: readonly Component[] = [
         fmis: ABOVE_NORMAL,
         en: [
           'A worn water pump or combustion gas in the coolant',
-          'Look for steady bubbles in the expansion tank and do a CO₂ test.',
+          'Open the cap with the engine cold, then start it, look for steady bubbles and do a CO₂ test.',
           'Check the water pump for play, leaks and a loose impeller.',
         ],
         da: [
           'Slidt vandpumpe eller forbrændingsgas i kølervæsken',
-          'Se efter vedvarende bobler i ekspansionsbeholderen, og lav en CO₂-test.',
+          'Tag dækslet af med kold motor, start, se efter vedvarende bobler, og lav en CO₂-test.',
           'Kontrollér vandpumpen for slør, lækage og løst pumpehjul.',
         ],
       },
@@ -47,13 +49,13 @@ export const COOLING: readonly Component[] = [
         fmis: BELOW_NORMAL,
         en: [
           'The thermostat is stuck open',
-          'From cold, feel the top hose: it should stay cool until about 80 °C.',
+          'From cold, follow the top hose with an infrared thermometer: it should stay cool until the engine nears 80 °C.',
           'Check that the fan does not run all the time.',
           'Compare the live value with a thermometer on the thermostat housing.',
         ],
         da: [
           'Termostaten hænger åben',
-          'Mærk på den øverste slange fra koldstart: den skal være kølig til ca. 80 °C.',
+          'Følg den øverste slange med infrarødt termometer fra koldstart: den skal være kølig, til motoren er ca. 80 °C.',
           'Kontrollér, at ventilatoren ikke trækker hele tiden.',
           'Sammenlign livedata med et termometer på termostathuset.',
         ],
@@ -67,6 +69,7 @@ export const COOLING: readonly Component[] = [
     location: 'engine',
     severity: 'low',
     fmisBySeverity: { critical: [1], high: [17, 18] },
+    precaution: PRECAUTIONS.coolant,
     faults: [
       {
         fmis: BELOW_NORMAL,
@@ -86,16 +89,16 @@ export const COOLING: readonly Component[] = [
         ],
       },
       {
-        fmis: [3],
+        fmis: [3, 5],
         en: [
           'A loose or corroded plug at the expansion tank’s level sensor',
-          'Check the coolant level by eye: the low-level warning is out of action.',
+          'Check the coolant level with the engine cold: the low-level warning is out of action.',
           'Open the plug on the tank and look for coolant and green pins.',
           'Measure voltage and ground in the plug. If both are there, replace the sensor.',
         ],
         da: [
           'Løst eller irret stik ved ekspansionsbeholderens niveauføler',
-          'Kontrollér selv kølervæskestanden: advarslen for lav stand virker ikke.',
+          'Kontrollér kølervæskestanden med kold motor: advarslen for lav stand virker ikke.',
           'Åbn stikket på beholderen, og se efter kølervæske og irrede ben.',
           'Mål spænding og stel i stikket. Er begge der, så skift føleren.',
         ],
@@ -104,11 +107,12 @@ export const COOLING: readonly Component[] = [
   },
   {
     names: [[109, 'Coolant pressure', 'Kølervæsketryk']],
-    part: { en: 'the coolant pressure sensor', da: 'kølervæsketrykføleren' },
+    part: { en: 'the coolant pressure sensor', da: 'kølervæsketryksføleren' },
     type: PRESSURE_SENSOR,
     location: 'engine',
     severity: 'medium',
     fmisBySeverity: { critical: [1], high: [17, 18, 0] },
+    precaution: PRECAUTIONS.coolant,
     faults: [
       {
         fmis: BELOW_NORMAL,
@@ -152,16 +156,16 @@ export const COOLING: readonly Component[] = [
     fmisBySeverity: { high: [0, 16] },
     faults: [
       {
-        fmis: [...BELOW_NORMAL, 7],
+        fmis: [7, ...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'The engine warms up too slowly because the thermostat leaks past',
-          'From cold, feel the top hose: it should stay cool until about 80 °C.',
+          'From cold, follow the top hose with an infrared thermometer: it should stay cool until the engine nears 80 °C.',
           'Check that the fan disengages.',
           'Test the thermostat in hot water and inspect its seal.',
         ],
         da: [
-          'Motoren bliver for langsomt varm, fordi termostaten er utæt',
-          'Mærk på den øverste slange fra koldstart: den skal være kølig til ca. 80 °C.',
+          'Motoren er for længe om at blive varm, fordi termostaten er utæt',
+          'Følg den øverste slange med infrarødt termometer fra koldstart: den skal være kølig, til motoren er ca. 80 °C.',
           'Kontrollér, at ventilatoren kobler fra.',
           'Test termostaten i varmt vand, og efterse pakningen.',
         ],
@@ -176,7 +180,7 @@ export const COOLING: readonly Component[] = [
         da: [
           'Termostaten åbner for sent eller ikke helt',
           'Lad motoren køle af, og kontrollér kølervæskestand og køler.',
-          'Test termostaten i varmt vand mod den påstemplede temperatur.',
+          'Test termostaten i varmt vand: den skal åbne ved den påstemplede temperatur.',
         ],
       },
     ],
@@ -192,8 +196,10 @@ export const COOLING: readonly Component[] = [
     type: ACTUATOR,
     location: 'engine',
     severity: 'medium',
+    precaution: PRECAUTIONS.fan,
     faults: [
       {
+        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'The fan drive does not follow its command',
           'With the engine off, check belt, blades and hub, and look for fluid or air leaks.',
@@ -202,11 +208,11 @@ export const COOLING: readonly Component[] = [
         da: [
           'Ventilatordrevet følger ikke styringen',
           'Kontrollér rem, vinger og nav med standset motor, og se efter væske- eller luftlækage.',
-          'Aktivér fuld ventilator, og sammenlign ønsket og faktisk hastighed.',
+          'Sæt ventilatoren på fuld hastighed med testeren, og sammenlign ønsket og faktisk hastighed.',
         ],
       },
       {
-        fmis: [3],
+        fmis: [3, 5],
         en: [
           'The fan clutch cable is broken or its coil is open',
           'With the engine off, see whether the blades have caught the cable.',
@@ -228,9 +234,10 @@ export const COOLING: readonly Component[] = [
     type: SPEED_SENSOR,
     location: 'engine',
     severity: 'medium',
+    precaution: PRECAUTIONS.fan,
     faults: [
       {
-        fmis: [...OUT_OF_RANGE, 7],
+        fmis: [2, 7, ...OUT_OF_RANGE],
         en: [
           'The fan clutch is slipping or locked',
           'With the engine off, turn the fan by hand and look for leaked silicone oil.',
@@ -239,7 +246,7 @@ export const COOLING: readonly Component[] = [
         da: [
           'Ventilatorkoblingen glider eller sidder fast',
           'Drej ventilatoren med hånden ved standset motor, og se efter udsivet silikoneolie.',
-          'Aktivér ventilatoren fra og helt til, og sammenlign ønsket og faktisk hastighed.',
+          'Slå ventilatoren fra og helt til med testeren, og sammenlign ønsket og faktisk hastighed.',
         ],
       },
     ],
@@ -254,18 +261,19 @@ export const COOLING: readonly Component[] = [
     location: 'engine',
     severity: 'medium',
     fmisBySeverity: { high: [7] },
+    precaution: PRECAUTIONS.coolant,
     faults: [
       {
-        fmis: [7],
+        fmis: [2, 7, ...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'The variable coolant pump does not reach its commanded speed',
-          'Check coolant level, belt and tensioner.',
+          'With the engine stopped and cool, check coolant level, belt and tensioner.',
           'Command full pump speed and compare with the actual speed.',
           'Check the pump for play and leaks.',
         ],
         da: [
           'Den regulerede vandpumpe når ikke den ønskede hastighed',
-          'Kontrollér kølervæskestand, rem og strammer.',
+          'Kontrollér kølervæskestand, rem og strammer med standset, kold motor.',
           'Aktivér fuld pumpehastighed, og sammenlign med den faktiske.',
           'Kontrollér pumpen for slør og lækage.',
         ],

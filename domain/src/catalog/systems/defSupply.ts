@@ -1,8 +1,42 @@
 import { BUS_DEVICE, CONTROLLER, MONITOR } from '../componentTypes/electronics';
 import { ACTUATOR, HEATER, RELAY } from '../componentTypes/outputs';
 import { LEVEL_SENSOR, PRESSURE_SENSOR, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL, NETWORK, OUT_OF_RANGE } from '../failureModes';
-import type { Component } from '../types';
+import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, NETWORK } from '../failureModes';
+import { PRECAUTIONS } from '../precautions';
+import type { Component, Fault } from '../types';
+
+const FROZEN_DEF: Fault = {
+  fmis: [7, ...BELOW_NORMAL, CONDITION_PRESENT],
+  en: [
+    'The DEF system does not thaw because a heater is not working',
+    'Repair any line, tank or pump heater code first, and check their fuses.',
+    'Run the heater test and measure each heater’s current with a clamp meter.',
+    'Thaw the machine indoors, never with a flame, and check for frost cracks.',
+  ],
+  da: [
+    'AdBlue-anlægget tør ikke op, fordi en varmer ikke virker',
+    'Udbedr først koder for slange-, tank- og pumpevarme, og kontrollér sikringerne.',
+    'Kør varmetesten, og mål strømmen til hver varmer med tangamperemeter.',
+    'Tø maskinen op indendørs, aldrig med flamme, og se efter frostsprængninger.',
+  ],
+};
+
+const DEF_SUCTION_FAULT: Fault = {
+  en: [
+    'The DEF pump is drawing air or its filter is blocked',
+    'Check DEF level and the tank’s vent, and look for ice.',
+    'Check the suction line’s couplings and O-rings for white crystals.',
+    'Change the pump filter and clean the inlet strainer.',
+    'Run the priming test and watch the pressure build.',
+  ],
+  da: [
+    'AdBlue-pumpen suger luft, eller filteret er stoppet',
+    'Kontrollér AdBlue-stand og tankudluftning, og se efter is.',
+    'Se efter hvide krystaller ved sugeslangens koblinger og O-ringe.',
+    'Skift pumpefilteret, og rens indløbssien.',
+    'Kør trykopbygningstesten, og følg trykket.',
+  ],
+};
 
 export const DEF_SUPPLY: readonly Component[] = [
   {
@@ -16,20 +50,20 @@ export const DEF_SUPPLY: readonly Component[] = [
       {
         fmis: BELOW_NORMAL,
         en: [
-          'The DEF tank is low and must be filled to avoid a derate',
-          'Fill the tank and leave the ignition on for a minute.',
+          'The DEF tank is low or empty',
+          'Fill the tank and leave the ignition on for a minute. An empty tank causes a derate.',
           'If the gauge does not move, check for ice and a float stuck with crystals.',
           'If it empties unusually fast, look for white leak marks on the lines.',
         ],
         da: [
-          'AdBlue-tanken er ved at være tom og skal fyldes for at undgå begrænsning',
-          'Fyld tanken, og lad tændingen stå på i et minut.',
+          'AdBlue-tanken er tom eller næsten tom',
+          'Fyld tanken, og lad tændingen stå på i et minut. En tom tank giver momentbegrænsning.',
           'Flytter måleren sig ikke, så se efter is og krystaller på svømmeren.',
           'Tømmes tanken usædvanlig hurtigt, så se efter hvide lækagespor på slangerne.',
         ],
       },
       {
-        fmis: [9, 19, 11],
+        fmis: [9, 11, 12, 19],
         en: [
           'The sensor unit in the DEF tank has failed or lost its connection',
           'See whether DEF temperature and quality are missing too: one unit measures all three.',
@@ -58,7 +92,7 @@ export const DEF_SUPPLY: readonly Component[] = [
     fmisBySeverity: { high: [1] },
     faults: [
       {
-        fmis: OUT_OF_RANGE,
+        fmis: [...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'The DEF is diluted, aged or contaminated',
           'Test it with a refractometer, 32.5 % urea, and smell it for diesel.',
@@ -66,7 +100,7 @@ export const DEF_SUPPLY: readonly Component[] = [
           'If it is right, rinse the sensor with demineralised water.',
         ],
         da: [
-          'AdBlue er fortyndet, for gammel eller forurenet',
+          'AdBlue-væsken er fortyndet, for gammel eller forurenet',
           'Mål med refraktometer, 32,5 % urea, og lugt efter diesel.',
           'Er den forkert, så tøm og skyl tanken, og skift filteret.',
           'Er den rigtig, så skyl føleren med demineraliseret vand.',
@@ -88,7 +122,7 @@ export const DEF_SUPPLY: readonly Component[] = [
         ],
       },
       {
-        fmis: [9],
+        fmis: NETWORK,
         en: [
           'The sensor unit in the DEF tank has stopped transmitting',
           'See whether DEF level and temperature are missing too.',
@@ -100,6 +134,19 @@ export const DEF_SUPPLY: readonly Component[] = [
           'Se, om AdBlue-stand og -temperatur også mangler.',
           '{inspection}',
           'Mål forsyning, stel og CAN ved tanken. Er alt i orden, så skift enheden.',
+        ],
+      },
+      {
+        fmis: ABOVE_NORMAL,
+        en: [
+          'The DEF is too strong from evaporation, or the sensor is coated',
+          'Test it with a refractometer: 32.5 % urea.',
+          'If it is too strong, replace it. If it is right, rinse the sensor with demineralised water.',
+        ],
+        da: [
+          'AdBlue-væsken er for stærk efter fordampning, eller føleren har belægninger',
+          'Mål med refraktometer: 32,5 % urea.',
+          'Er væsken for stærk, så skift den. Er den i orden, så skyl føleren med demineraliseret vand.',
         ],
       },
     ],
@@ -144,7 +191,7 @@ export const DEF_SUPPLY: readonly Component[] = [
         ],
       },
       {
-        fmis: [4, 9],
+        fmis: [3, 4, 9, 12],
         en: [
           'DEF has got into the tank unit’s plug or electronics',
           'See whether DEF level and quality have codes too.',
@@ -166,9 +213,10 @@ export const DEF_SUPPLY: readonly Component[] = [
     type: ACTUATOR,
     location: 'def',
     severity: 'medium',
+    precaution: PRECAUTIONS.coolant,
     faults: [
       {
-        fmis: [7, ...BELOW_NORMAL],
+        fmis: [2, 7, ...BELOW_NORMAL],
         en: [
           'No warm coolant is reaching the DEF tank',
           'Check coolant level and look for kinked hoses to the tank.',
@@ -229,7 +277,7 @@ export const DEF_SUPPLY: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [3, 5],
+        fmis: [3, 5, 7, ...BELOW_NORMAL],
         en: [
           'The heating wire in the DEF line is broken',
           'If several lines have codes, check their shared fuse and relay.',
@@ -253,7 +301,7 @@ export const DEF_SUPPLY: readonly Component[] = [
         da: [
           'AdBlue-slangevarmen trækker for meget strøm eller slår ikke fra',
           'Mål strømmen med tangamperemeter, både slået til og fra.',
-          'Slår den ikke fra, så byt relæet. Trækker den for meget, så mål slangen mod producentens værdi.',
+          'Slår den ikke fra, så byt relæet. Trækker den for meget, så sammenlign slangens modstand med producentens værdi.',
         ],
       },
     ],
@@ -286,28 +334,13 @@ export const DEF_SUPPLY: readonly Component[] = [
     names: [
       [5745, 'DEF dosing unit heater', 'Varme i AdBlue-doseringsenhed'],
       [5706, 'DEF pump heater', 'Varme i AdBlue-pumpe'],
-      [6802, 'DEF system frozen', 'AdBlue-anlæg frosset'],
     ],
     part: { en: 'the DEF pump heater', da: 'AdBlue-pumpens varmelegeme' },
     type: HEATER,
     location: 'def',
     severity: 'medium',
     faults: [
-      {
-        fmis: [31, ...BELOW_NORMAL],
-        en: [
-          'The DEF system does not thaw because a heater is not working',
-          'Repair any line, tank or pump heater code first, and check their fuses.',
-          'Run the heater test and measure each heater’s current with a clamp meter.',
-          'Thaw the machine indoors, never with a flame, and check for frost cracks.',
-        ],
-        da: [
-          'AdBlue-anlægget tør ikke op, fordi en varmer ikke virker',
-          'Udbedr først koder for slange-, tank- og pumpevarme, og kontrollér sikringerne.',
-          'Kør varmetesten, og mål strømmen til hver varmer med tangamperemeter.',
-          'Tø maskinen op indendørs, aldrig med flamme, og se efter frostsprængninger.',
-        ],
-      },
+      FROZEN_DEF,
       {
         fmis: ABOVE_NORMAL,
         en: [
@@ -322,6 +355,14 @@ export const DEF_SUPPLY: readonly Component[] = [
         ],
       },
     ],
+  },
+  {
+    names: [[6802, 'DEF system frozen', 'AdBlue-anlæg frosset']],
+    part: { en: 'the DEF heating', da: 'AdBlue-opvarmningen' },
+    type: MONITOR,
+    location: 'def',
+    severity: 'medium',
+    faults: [FROZEN_DEF],
   },
   {
     names: [
@@ -352,32 +393,21 @@ export const DEF_SUPPLY: readonly Component[] = [
     names: [
       [3362, 'DEF supply lines', 'AdBlue-tilførsel'],
       [5392, 'DEF pump loss of prime', 'AdBlue-pumpe suger ikke'],
-      [4375, 'DEF pump drive', 'Udstyring af AdBlue-pumpe'],
       [5485, 'DEF pump orifice flow', 'Flow gennem AdBlue-pumpens drøvling'],
     ],
     part: { en: 'the DEF supply', da: 'AdBlue-forsyningen' },
     type: MONITOR,
     location: 'def',
     severity: 'medium',
-    faults: [
-      {
-        fmis: [7, 31],
-        en: [
-          'The DEF pump is drawing air or its filter is blocked',
-          'Check DEF level and the tank’s vent, and look for ice.',
-          'Check the suction line’s couplings and O-rings for white crystals.',
-          'Change the pump filter and clean the inlet strainer.',
-          'Run the priming test and watch the pressure build.',
-        ],
-        da: [
-          'AdBlue-pumpen suger luft, eller filteret er stoppet',
-          'Kontrollér AdBlue-stand og tankudluftning, og se efter is.',
-          'Se efter hvide krystaller ved sugeslangens koblinger og O-ringe.',
-          'Skift pumpefilteret, og rens indløbssien.',
-          'Kør trykopbygningstesten, og følg trykket.',
-        ],
-      },
-    ],
+    faults: [DEF_SUCTION_FAULT],
+  },
+  {
+    names: [[4375, 'DEF pump drive', 'Styresignal til AdBlue-pumpe']],
+    part: { en: 'the DEF pump', da: 'AdBlue-pumpen' },
+    type: ACTUATOR,
+    location: 'def',
+    severity: 'medium',
+    faults: [{ ...DEF_SUCTION_FAULT, fmis: [2, 7, ...ABOVE_NORMAL, CONDITION_PRESENT] }],
   },
   {
     names: [[4334, 'DEF pressure', 'AdBlue-tryk']],
@@ -444,7 +474,6 @@ export const DEF_SUPPLY: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [7],
         en: [
           'Crystals are blocking or jamming the DEF doser',
           'Remove the doser and dissolve the crystals in warm demineralised water.',
@@ -452,7 +481,7 @@ export const DEF_SUPPLY: readonly Component[] = [
           'Run the dosing test into a measuring cup: check amount, spray and dripping.',
         ],
         da: [
-          'Krystaller stopper eller blokerer AdBlue-dysen',
+          'AdBlue-dysen er tilstoppet af krystaller eller hænger',
           'Afmontér dysen, og opløs krystallerne i varmt demineraliseret vand.',
           'Rens aflejringer ud af åbningen i udstødningen.',
           'Kør doseringstesten i et målebæger: kontrollér mængde, forstøvning og dryp.',
@@ -469,7 +498,7 @@ export const DEF_SUPPLY: readonly Component[] = [
         da: [
           'Varme eller udsivet AdBlue har skadet dysens stik eller spole',
           'Åbn stikket, og se efter krystaller, irrede ben og smeltet isolering.',
-          'Mål spolen mod producentens værdi og til huset.',
+          'Sammenlign spolens modstand med producentens værdi, og mål for afledning til huset.',
           'Mål begge ledninger til styreenheden for brud og kortslutning til stel.',
         ],
       },
@@ -486,6 +515,7 @@ export const DEF_SUPPLY: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 7, ...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'Crystals or ice are jamming the DEF pump unit',
           'Let it thaw and change its filter.',

@@ -1,8 +1,23 @@
 import { MONITOR } from '../componentTypes/electronics';
 import { ACTUATOR } from '../componentTypes/outputs';
 import { POSITION_SENSOR, PRESSURE_SENSOR, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, OUT_OF_RANGE } from '../failureModes';
-import type { Component } from '../types';
+import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, DRIFTED, OUT_OF_RANGE } from '../failureModes';
+import type { Component, Fault } from '../types';
+
+const EGR_FLOW_FAULT: Fault = {
+  en: [
+    'The EGR flow is off target because of soot or another fault',
+    'Repair other EGR, boost and exhaust pressure codes first.',
+    'Clear the ports of the EGR pressure sensor.',
+    'Test that the valve opens and shuts fully, then check the cooler for blockage.',
+  ],
+  da: [
+    'EGR-flowet er forkert på grund af sod eller en anden fejl',
+    'Udbedr først andre koder for EGR, ladetryk og udstødningstryk.',
+    'Rens kanalerne til EGR-trykføleren.',
+    'Test, at ventilen åbner og lukker helt, og kontrollér køleren for tilstopning.',
+  ],
+};
 
 export const EGR: readonly Component[] = [
   {
@@ -17,7 +32,7 @@ export const EGR: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [7],
+        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'Soot is making the EGR valve stick',
           'Command the valve from shut to open and compare requested with actual position.',
@@ -94,7 +109,6 @@ export const EGR: readonly Component[] = [
     names: [
       [411, 'EGR differential pressure', 'EGR-differenstryk'],
       [5019, 'EGR outlet pressure', 'EGR-afgangstryk'],
-      [2659, 'EGR flow', 'EGR-flow'],
     ],
     part: { en: 'the EGR pressure sensor', da: 'EGR-trykføleren' },
     type: PRESSURE_SENSOR,
@@ -102,7 +116,7 @@ export const EGR: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [2, ...OUT_OF_RANGE],
+        fmis: [2, 10, ...OUT_OF_RANGE, ...DRIFTED],
         en: [
           'Soot is blocking the ports of the EGR pressure sensor',
           'With the engine off, the reading should be zero or ambient pressure.',
@@ -110,7 +124,7 @@ export const EGR: readonly Component[] = [
           'Command the EGR valve with the engine running. If the value does not follow, inspect valve and cooler.',
         ],
         da: [
-          'Sod stopper kanalerne til EGR-trykføleren',
+          'Sod har tilstoppet kanalerne til EGR-trykføleren',
           'Med standset motor skal værdien vise nul eller atmosfæretryk.',
           'Afmontér føleren, og rens kanaler og rør.',
           'Aktivér EGR-ventilen med motoren i gang. Følger værdien ikke med, så efterse ventil og køler.',
@@ -119,28 +133,20 @@ export const EGR: readonly Component[] = [
     ],
   },
   {
+    names: [[2659, 'EGR flow', 'EGR-flow']],
+    part: { en: 'the EGR flow sensor', da: 'EGR-flowføleren' },
+    type: PRESSURE_SENSOR,
+    location: 'engine',
+    severity: 'medium',
+    faults: [{ ...EGR_FLOW_FAULT, fmis: [2, 7, 10, ...OUT_OF_RANGE] }],
+  },
+  {
     names: [[3058, 'EGR system', 'EGR-anlæg']],
     part: { en: 'the EGR system', da: 'EGR-anlægget' },
     type: MONITOR,
     location: 'engine',
     severity: 'medium',
-    faults: [
-      {
-        fmis: [16],
-        en: [
-          'The EGR flow is off target because of soot or another fault',
-          'Repair other EGR, boost and exhaust pressure codes first.',
-          'Clear the ports of the EGR pressure sensor.',
-          'Test that the valve opens and shuts fully, then check the cooler for blockage.',
-        ],
-        da: [
-          'EGR-flowet er forkert på grund af sod eller en anden fejl',
-          'Udbedr først andre koder for EGR, ladetryk og udstødningstryk.',
-          'Rens kanalerne til EGR-trykføleren.',
-          'Test, at ventilen åbner og lukker helt, og kontrollér køleren for tilstopning.',
-        ],
-      },
-    ],
+    faults: [EGR_FLOW_FAULT],
   },
   {
     names: [[412, 'EGR temperature', 'EGR-temperatur']],
@@ -154,13 +160,13 @@ export const EGR: readonly Component[] = [
         fmis: ABOVE_NORMAL,
         en: [
           'The EGR cooler is fouled or short of coolant',
-          'Check the coolant level and bleed the system.',
+          'With the engine cold, check the coolant level and bleed the system.',
           'Check that the EGR valve shuts.',
           'Inspect the cooler for soot and pressure-test it.',
         ],
         da: [
           'EGR-køleren er sodet til eller mangler kølervæske',
-          'Kontrollér kølervæskestanden, og udluft systemet.',
+          'Kontrollér kølervæskestanden med kold motor, og udluft systemet.',
           'Kontrollér, at EGR-ventilen lukker.',
           'Efterse køleren for sod, og trykprøv den.',
         ],
@@ -175,6 +181,7 @@ export const EGR: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [7, ...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'Soot is insulating the EGR cooler',
           'Check the coolant level and that the EGR temperature reads right when cold.',

@@ -1,7 +1,21 @@
-import { CAN_NETWORK, CONTROLLER, DATA_VALUE, POWER_SUPPLY } from '../componentTypes/electronics';
-import { ACTUATOR, RELAY, SWITCHED_OUTPUT } from '../componentTypes/outputs';
+import {
+  CAN_NETWORK,
+  CONTROLLER,
+  DATA_VALUE,
+  FMI_INDEPENDENT,
+  POWER_SUPPLY,
+} from '../componentTypes/electronics';
+import { RELAY, SWITCHED_OUTPUT } from '../componentTypes/outputs';
 import { PRESSURE_SENSOR, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL, CIRCUIT, ERRATIC, NETWORK, OUT_OF_RANGE } from '../failureModes';
+import {
+  ABOVE_NORMAL,
+  BELOW_NORMAL,
+  CIRCUIT,
+  CONDITION_PRESENT,
+  ERRATIC,
+  NETWORK,
+  OUT_OF_RANGE,
+} from '../failureModes';
 import type { Component } from '../types';
 
 export const ELECTRICAL: readonly Component[] = [
@@ -83,7 +97,7 @@ export const ELECTRICAL: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [4, 6, ...BELOW_NORMAL],
+        fmis: [2, 4, 6, ...BELOW_NORMAL],
         en: [
           'A shorted sensor or wire is pulling the shared supply down',
           'Note which sensors have codes: they share this supply.',
@@ -107,7 +121,7 @@ export const ELECTRICAL: readonly Component[] = [
         da: [
           'Der kommer batterispænding ind på følerforsyningen',
           'Mål forsyningen ved en føler: normalt 5 V.',
-          'Se efter våde stik og gennemgnavet ledningsnet, og frakobl sektioner, til spændingen falder.',
+          'Se efter våde stik og gennemslidt ledningsnet, og frakobl sektioner, til spændingen falder.',
         ],
       },
     ],
@@ -201,7 +215,7 @@ export const ELECTRICAL: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [2, 8, 16, ...NETWORK],
+        fmis: [...ERRATIC, 5, 7, 12, 14, 16, ...NETWORK, CONDITION_PRESENT],
         en: [
           'A bad connection or missing terminator is corrupting CAN messages',
           'Scan all control units and note which do not answer.',
@@ -213,6 +227,19 @@ export const ELECTRICAL: readonly Component[] = [
           'Scan alle styreenheder, og notér, hvilke der ikke svarer.',
           'Mål mellem CAN-H og CAN-L på bussen med strømmen afbrudt: 60 Ω er rigtigt, 120 Ω er brud, nær 0 Ω er kortslutning.',
           'Frakobl eftermonteret udstyr, og se efter vand i stikkene på rammen.',
+        ],
+      },
+      {
+        fmis: [13],
+        en: [
+          'A control unit expects CAN messages that no unit is set up to send',
+          'Ask which unit was last replaced, removed or programmed.',
+          'Compare its network parameters with the equipment fitted.',
+        ],
+        da: [
+          'En styreenhed venter på CAN-beskeder, som ingen enhed er sat op til at sende',
+          'Spørg, hvilken enhed der sidst er skiftet, fjernet eller programmeret.',
+          'Sammenhold dens netværksparametre med det monterede udstyr.',
         ],
       },
     ],
@@ -238,7 +265,7 @@ export const ELECTRICAL: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [9],
+        fmis: [9, CONDITION_PRESENT],
         en: [
           'The sending control unit has dropped off the CAN bus',
           'See whether it answers the diagnostic tool, and read its own codes.',
@@ -246,9 +273,9 @@ export const ELECTRICAL: readonly Component[] = [
           'With power off, measure CAN-H to CAN-L at its plug: about 60 Ω.',
         ],
         da: [
-          'Den afsendende styreenhed er faldet af CAN-bussen',
+          'Den afsendende styreenhed er forsvundet fra CAN-bussen',
           'Se, om den svarer testeren, og udlæs dens egne koder.',
-          'Er den tavs, så kontrollér dens sikring, stel og stik.',
+          'Svarer den ikke, så kontrollér dens sikring, stel og stik.',
           'Mål mellem CAN-H og CAN-L i dens stik med strømmen afbrudt: ca. 60 Ω.',
         ],
       },
@@ -275,7 +302,7 @@ export const ELECTRICAL: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [...NETWORK, ...ERRATIC, ...CIRCUIT],
+        fmis: [...NETWORK, ...ERRATIC, ...CIRCUIT, 12],
         en: [
           'A wire of the J1708 data link is broken or shorted',
           'Scan all control units and note which MIDs do not answer.',
@@ -311,7 +338,6 @@ export const ELECTRICAL: readonly Component[] = [
     severity: 'high',
     faults: [
       {
-        fmis: [12, 31],
         en: [
           'The control unit failed its self-test, often after a supply interruption',
           'Note which unit reports the code, and save its codes and parameters.',
@@ -320,7 +346,7 @@ export const ELECTRICAL: readonly Component[] = [
           'If the code returns, reprogram before replacing the unit.',
         ],
         da: [
-          'Styreenheden har fejlet sin selvtest, ofte efter en strømafbrydelse',
+          'Styreenhedens selvtest har fundet en fejl, ofte efter en strømafbrydelse',
           'Notér, hvilken enhed der melder koden, og gem dens koder og parametre.',
           'Kontrollér forsyning og stel under belastning og stikkene for vand og olie.',
           'Afbryd hovedstrømmen i fem minutter, når efterløbet er færdigt.',
@@ -341,7 +367,6 @@ export const ELECTRICAL: readonly Component[] = [
     severity: 'high',
     faults: [
       {
-        fmis: [12],
         en: [
           'Power loss or interrupted programming has corrupted the unit’s memory',
           'Ask about recent programming, jump-starts or use of the main switch.',
@@ -359,8 +384,8 @@ export const ELECTRICAL: readonly Component[] = [
   },
   {
     names: [[1136, 'Engine control unit temperature', 'Motorstyreenhedens temperatur']],
-    part: { en: 'the control unit’s temperature sensor', da: 'styreenhedens temperaturføler' },
-    type: TEMPERATURE_SENSOR,
+    part: { en: 'the engine control unit', da: 'motorstyreenheden' },
+    type: CONTROLLER,
     location: 'engine',
     severity: 'low',
     fmisBySeverity: { medium: ABOVE_NORMAL },
@@ -383,7 +408,7 @@ export const ELECTRICAL: readonly Component[] = [
   {
     names: [[612, 'Maker-defined system code 2', 'Producentdefineret systemkode 2']],
     part: { en: 'the maker-defined code', da: 'den producentdefinerede kode' },
-    type: DATA_VALUE,
+    type: FMI_INDEPENDENT,
     location: 'chassis',
     severity: 'medium',
     fmisBySeverity: { high: [2] },
@@ -425,7 +450,7 @@ export const ELECTRICAL: readonly Component[] = [
       [615, 'Maker-defined system code 5', 'Producentdefineret systemkode 5'],
     ],
     part: { en: 'the maker-defined code', da: 'den producentdefinerede kode' },
-    type: DATA_VALUE,
+    type: FMI_INDEPENDENT,
     location: 'chassis',
     severity: 'medium',
     faults: [
@@ -446,12 +471,11 @@ export const ELECTRICAL: readonly Component[] = [
   {
     names: [[1484, 'Fault in another control unit', 'Fejl i en anden styreenhed']],
     part: { en: 'the fault message', da: 'fejlmeldingen' },
-    type: DATA_VALUE,
+    type: FMI_INDEPENDENT,
     location: 'chassis',
     severity: 'high',
     faults: [
       {
-        fmis: [31],
         en: [
           'Another control unit has a fault that affects operation',
           'If the red lamp is on, stop and check oil, coolant and air pressure.',
@@ -513,13 +537,14 @@ export const ELECTRICAL: readonly Component[] = [
     severity: 'low',
     faults: [
       {
+        fmis: [2, 13, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'The programmed speed value is invalid or is not being kept',
           'Compare the parameter with the actual speed in live data.',
           'Check for recent changes to parameters, tyre size or axle ratio.',
         ],
         da: [
-          'Den programmerede hastighedsværdi er ugyldig eller overholdes ikke',
+          'Den programmerede hastighed er ugyldig eller overholdes ikke',
           'Sammenlign parameteren med den faktiske hastighed i livedata.',
           'Se efter nylige ændringer af parametre, dækstørrelse eller udveksling.',
         ],
@@ -545,7 +570,6 @@ export const ELECTRICAL: readonly Component[] = [
     severity: 'low',
     faults: [
       {
-        fmis: [10],
         en: [
           'The stored value has jumped or differs between control units',
           'Compare the value in the display, the engine unit and the other units.',
@@ -708,7 +732,7 @@ export const ELECTRICAL: readonly Component[] = [
       [9295, 'Inverter 4 coolant temperature', 'Kølervæsketemperatur i inverter 4'],
     ],
     part: { en: 'the high-voltage system', da: 'højvoltsanlægget' },
-    type: DATA_VALUE,
+    type: FMI_INDEPENDENT,
     location: 'chassis',
     severity: 'high',
     faults: [
@@ -735,7 +759,7 @@ export const ELECTRICAL: readonly Component[] = [
       [4276, 'Exhaust valve actuator, cylinder 10', 'Aktuator til udstødningsventil, cylinder 10'],
     ],
     part: { en: 'the cylinder’s coil or actuator', da: 'cylinderens spole eller aktuator' },
-    type: ACTUATOR,
+    type: FMI_INDEPENDENT,
     location: 'engine',
     severity: 'medium',
     faults: [
@@ -743,7 +767,7 @@ export const ELECTRICAL: readonly Component[] = [
         en: [
           'A cylinder control fault on a large engine, or a misread code on others',
           'If the engine has no such part, read the code again with the maker’s tool.',
-          'Otherwise compare cylinder exhaust temperatures, and check the coil or actuator and its plug on the odd one.',
+          'Otherwise compare cylinder exhaust temperatures, and check the coil or actuator and its plug on the one that differs.',
         ],
         da: [
           'Fejl i cylinderstyringen på en stor motor eller en fejllæst kode på andre',
@@ -756,7 +780,7 @@ export const ELECTRICAL: readonly Component[] = [
   {
     names: [[3583, 'AC auxiliaries breaker', 'Afbryder til 230/400 V-hjælpeudstyr']],
     part: { en: 'the AC breaker', da: 'vekselstrømsafbryderen' },
-    type: DATA_VALUE,
+    type: FMI_INDEPENDENT,
     location: 'chassis',
     severity: 'medium',
     faults: [

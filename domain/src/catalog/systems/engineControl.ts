@@ -1,7 +1,15 @@
-import { DATA_VALUE, DERATE, MONITOR } from '../componentTypes/electronics';
+import { DATA_VALUE, DERATE, FMI_INDEPENDENT, MONITOR } from '../componentTypes/electronics';
 import { ACTUATOR, RELAY } from '../componentTypes/outputs';
 import { ANALOG_SENSOR, POSITION_SENSOR, SPEED_SENSOR, SWITCH } from '../componentTypes/sensors';
-import { ABOVE_NORMAL } from '../failureModes';
+import {
+  ABOVE_NORMAL,
+  BELOW_NORMAL,
+  CIRCUIT,
+  CONDITION_PRESENT,
+  OUT_OF_RANGE,
+  UNSPECIFIC,
+} from '../failureModes';
+import { PRECAUTIONS } from '../precautions';
 import type { Component } from '../types';
 
 export const ENGINE_CONTROL: readonly Component[] = [
@@ -30,6 +38,19 @@ export const ENGINE_CONTROL: readonly Component[] = [
           'Aflæs højeste omdrejningstal og varighed, og spørg føreren, hvad der skete.',
           'Løb den løbsk af sig selv, så start ikke igen: se efter olie i ladeluftrørene.',
           'Kontrollér ventilspillerum og stødstænger, og lyt efter bankelyde før brug.',
+        ],
+      },
+      {
+        fmis: BELOW_NORMAL,
+        en: [
+          'The engine is being dragged down by load or starved of fuel',
+          'See in the freeze-frame data whether it happened at start or under load.',
+          'Check batteries and cranking speed, the fuel filters, and for a dragging PTO or pump.',
+        ],
+        da: [
+          'Motoren trækkes ned af belastning eller mangler brændstof',
+          'Se i freeze frame-data, om det skete under start eller under belastning.',
+          'Kontrollér batterier, startomdrejninger og brændstoffiltre, og om kraftudtag eller pumpe går tungt.',
         ],
       },
     ],
@@ -86,7 +107,7 @@ export const ENGINE_CONTROL: readonly Component[] = [
           'Replace the assembly if either signal drops out.',
         ],
         da: [
-          'Speederens to signaler er uenige',
+          'Speederens to signaler stemmer ikke overens',
           'Kontrollér, at den går frit tilbage, uden måtte eller snavs i vejen.',
           'Følg begge signaler langsomt gennem hele vandringen: ingen af dem må springe.',
           '{inspection}',
@@ -156,7 +177,6 @@ export const ENGINE_CONTROL: readonly Component[] = [
     severity: 'high',
     faults: [
       {
-        fmis: [31],
         en: [
           'Another active fault has made the engine cut its torque',
           'Check oil, coolant and DEF levels.',
@@ -167,7 +187,7 @@ export const ENGINE_CONTROL: readonly Component[] = [
           'En anden aktiv fejl har fået motoren til at begrænse momentet',
           'Kontrollér olie-, kølervæske- og AdBlue-stand.',
           'Udlæs alle koder: denne er kun en følgefejl. Begynd med den ældste aktive.',
-          'Kør motoren varm efter reparationen, og bekræft, at begrænsningen ophæves.',
+          'Kør motoren varm efter reparationen, og kontrollér, at begrænsningen ophæves.',
         ],
       },
     ],
@@ -187,13 +207,13 @@ export const ENGINE_CONTROL: readonly Component[] = [
         en: [
           'Engine protection has tripped, usually on oil pressure or coolant',
           'Stop safely and do not restart yet.',
-          'Check oil and coolant levels, and look for leaks and a pressed emergency stop.',
+          'Check oil and coolant levels without opening a hot cap, and look for leaks and a pressed emergency stop.',
           'Read the other codes and their freeze-frame data to see which limit was passed.',
         ],
         da: [
           'Motorbeskyttelsen er udløst, oftest af olietryk eller kølervæske',
           'Stands sikkert, og start ikke igen endnu.',
-          'Kontrollér olie- og kølervæskestand, og se efter lækager og et indtrykket nødstop.',
+          'Kontrollér olie- og kølervæskestand uden at åbne et varmt dæksel, og se efter lækager og et indtrykket nødstop.',
           'Udlæs de andre koder og deres freeze frame-data for at se, hvilken grænse der blev overskredet.',
         ],
       },
@@ -202,7 +222,7 @@ export const ENGINE_CONTROL: readonly Component[] = [
   {
     names: [
       [640, 'External engine protection input', 'Ekstern motorbeskyttelse'],
-      [1384, 'Shutdown requested over the data link', 'Motorstop bestilt over databussen'],
+      [1384, 'Shutdown requested over the data link', 'Motorstop udløst via databussen'],
     ],
     part: { en: 'the external protection input', da: 'den eksterne beskyttelsesindgang' },
     type: MONITOR,
@@ -210,6 +230,7 @@ export const ENGINE_CONTROL: readonly Component[] = [
     severity: 'high',
     faults: [
       {
+        fmis: [2, ...CIRCUIT, ...UNSPECIFIC],
         en: [
           'Equipment outside the engine has asked it to stop or derate',
           'Check emergency stops and alarms on the body or driven equipment.',
@@ -226,7 +247,7 @@ export const ENGINE_CONTROL: readonly Component[] = [
   {
     names: [[3584, 'Engine fire detected', 'Brand i motorrum registreret']],
     part: { en: 'the fire detection', da: 'branddetekteringen' },
-    type: MONITOR,
+    type: FMI_INDEPENDENT,
     location: 'engine',
     severity: 'critical',
     faults: [
@@ -247,7 +268,7 @@ export const ENGINE_CONTROL: readonly Component[] = [
     ],
   },
   {
-    names: [[1383, 'Engine shut down hot', 'Motor standset for varm']],
+    names: [[1383, 'Engine shut down hot', 'Motor standset uden nedkøling']],
     part: { en: 'the shutdown log', da: 'loggen over motorstop' },
     type: DATA_VALUE,
     location: 'engine',
@@ -321,23 +342,24 @@ export const ENGINE_CONTROL: readonly Component[] = [
   {
     names: [
       [677, 'Starter relay', 'Startrelæ'],
-      [1321, 'Starter lockout relay', 'Startspærrerelæ'],
+      [1321, 'Starter lockout relay', 'Relæ til startblokering'],
     ],
     part: { en: 'the starter relay', da: 'startrelæet' },
     type: RELAY,
     location: 'engine',
     severity: 'medium',
+    precaution: PRECAUTIONS.starter,
     faults: [
       {
         en: [
           'The starter relay is stuck or gets no command',
           'Check battery voltage and the neutral, clutch and PTO interlocks.',
-          'Swap the relay and measure at the starter solenoid while the key is turned.',
+          'In neutral with the parking brake on, swap the relay and measure at the starter solenoid while the key is turned.',
         ],
         da: [
           'Startrelæet hænger eller får intet styresignal',
-          'Kontrollér batterispændingen og startspærrerne for frigear, kobling og kraftudtag.',
-          'Byt relæet, og mål ved startmagneten, mens nøglen drejes.',
+          'Kontrollér batterispændingen og startblokeringen for frigear, kobling og kraftudtag.',
+          'Sæt i frigear, træk parkeringsbremsen, byt relæet, og mål ved startmagneten, mens nøglen drejes.',
         ],
       },
     ],
@@ -353,7 +375,7 @@ export const ENGINE_CONTROL: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [2],
+        fmis: [2, 7, ...CIRCUIT, CONDITION_PRESENT],
         en: [
           'Starting is blocked by an interlock or by overheating protection',
           'After long cranking, let the starter cool for 15 minutes.',
@@ -409,6 +431,7 @@ export const ENGINE_CONTROL: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 10, 13, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'The engine reports an implausible torque, usually because of another fault',
           'Read the engine’s own codes and repair accelerator, boost and fuel faults first.',
@@ -481,7 +504,8 @@ export const ENGINE_CONTROL: readonly Component[] = [
     part: { en: 'the switch input', da: 'kontaktindgangen' },
     type: SWITCH,
     location: 'cab',
-    severity: 'high',
+    severity: 'low',
+    fmisBySeverity: { high: [4] },
     faults: [
       {
         fmis: [4],

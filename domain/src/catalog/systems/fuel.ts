@@ -5,10 +5,21 @@ import {
   LEVEL_SENSOR,
   POSITION_SENSOR,
   PRESSURE_SENSOR,
+  SPECIAL_SENSOR,
   TEMPERATURE_SENSOR,
 } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL, CIRCUIT, DRIFTED, ERRATIC, OUT_OF_RANGE } from '../failureModes';
+import {
+  ABOVE_NORMAL,
+  BELOW_NORMAL,
+  CIRCUIT,
+  CONDITION_PRESENT,
+  DRIFTED,
+  ERRATIC,
+  NETWORK,
+  OUT_OF_RANGE,
+} from '../failureModes';
 import { nameCylinders } from '../positionNames';
+import { PRECAUTIONS } from '../precautions';
 import type { Component } from '../types';
 
 export const FUEL: readonly Component[] = [
@@ -17,7 +28,7 @@ export const FUEL: readonly Component[] = [
       [94, 'Fuel supply pressure', 'Brændstoffødetryk'],
       [5579, 'Fuel pressure after filter', 'Brændstoftryk efter filter'],
     ],
-    part: { en: 'the fuel supply pressure sensor', da: 'fødetrykføleren' },
+    part: { en: 'the fuel supply pressure sensor', da: 'fødetryksføleren' },
     type: PRESSURE_SENSOR,
     location: 'engine',
     severity: 'medium',
@@ -50,7 +61,7 @@ export const FUEL: readonly Component[] = [
           'Stoppet returledning eller hængende brændstoftrykregulator',
           'Stop motoren, og se efter lækager ved filterhuset.',
           'Kontrollér returledningen for knæk og filteret efter føleren for tilstopning.',
-          'Bekræft med manometer, og efterse derefter overstrømsventilen.',
+          'Kontrolmål med manometer, og efterse derefter overstrømsventilen.',
         ],
       },
       {
@@ -65,7 +76,7 @@ export const FUEL: readonly Component[] = [
           'Brændstoftrykket ligger uden for det, styreenheden forventer',
           'Skift brændstoffiltrene, hvis det er tid, og udluft anlægget.',
           'Sammenlign livedata med et manometer i tomgang og under belastning.',
-          'Er de uenige, så kontrollér følerens varenummer og 5 V-forsyning.',
+          'Afviger de, så kontrollér følerens varenummer og 5 V-forsyning.',
         ],
       },
     ],
@@ -102,14 +113,15 @@ export const FUEL: readonly Component[] = [
       [1349, 'Fuel rail 2 pressure', 'Railtryk 2'],
       [156, 'Timing rail pressure', 'Tryk i timing-rail'],
     ],
-    part: { en: 'the rail pressure sensor', da: 'railtrykføleren' },
+    part: { en: 'the rail pressure sensor', da: 'railtryksføleren' },
     type: ANALOG_SENSOR,
     location: 'engine',
     severity: 'medium',
     fmisBySeverity: { critical: [0], high: [1, 7, 15, 16, 17, 18] },
+    precaution: PRECAUTIONS.fuelRail,
     faults: [
       {
-        fmis: BELOW_NORMAL,
+        fmis: [7, ...BELOW_NORMAL],
         en: [
           'The high-pressure pump is starved, or fuel is leaking back',
           'Look for leaks. Never feel for them or loosen a pipe under pressure.',
@@ -151,7 +163,7 @@ export const FUEL: readonly Component[] = [
           'Check the supply for air with a clear hose. Never loosen a pipe under pressure.',
         ],
         da: [
-          'Luft i brændstoffet eller en railtrykføler, der måler skævt',
+          'Luft i brændstoffet eller en railtryksføler, der måler skævt',
           'Nogle minutter efter motorstop skal værdien være tæt på nul.',
           '{inspection}',
           'Kontrollér tilførslen for luft med en klar slange. Løsn aldrig et rør under tryk.',
@@ -170,7 +182,7 @@ export const FUEL: readonly Component[] = [
     severity: 'high',
     faults: [
       {
-        fmis: BELOW_NORMAL,
+        fmis: [7, ...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'Air in the fuel or return leakage keeps the rail pressure too low to start',
           'Check fuel level, batteries and cranking speed.',
@@ -241,7 +253,7 @@ export const FUEL: readonly Component[] = [
       [6301, 'Water in fuel, sensor 2', 'Vand i brændstof, føler 2'],
     ],
     part: { en: 'the water-in-fuel sensor', da: 'vandføleren i brændstoffilteret' },
-    type: LEVEL_SENSOR,
+    type: SPECIAL_SENSOR,
     location: 'chassis',
     severity: 'low',
     fmisBySeverity: { high: [...ABOVE_NORMAL, 31] },
@@ -262,7 +274,7 @@ export const FUEL: readonly Component[] = [
         ],
       },
       {
-        fmis: [3],
+        fmis: [2, 3, 5],
         en: [
           'The plug under the water separator is off or corroded',
           'Drain the separator, since the warning is out of action.',
@@ -276,22 +288,37 @@ export const FUEL: readonly Component[] = [
           'Se efter en knækket ledning ved stikket, og prøv derefter en anden føler.',
         ],
       },
+      {
+        fmis: [4, 6],
+        en: [
+          'Water in the plug or a chafed wire is shorting the water-in-fuel sensor',
+          'Drain the separator, since the warning is out of action.',
+          'Unplug the sensor under the filter and dry the plug. If the FMI changes to 3, the sensor is shorted.',
+          'If not, measure the signal wire to ground.',
+        ],
+        da: [
+          'Vand i stikket eller en gennemslidt ledning kortslutter vandføleren',
+          'Dræn vandudskilleren, da advarslen ikke virker.',
+          'Træk stikket under filteret, og tør det. Skifter FMI til 3, er føleren kortsluttet.',
+          'Mål ellers signalledningen til stel.',
+        ],
+      },
     ],
   },
   {
     names: [
       [96, 'Fuel level', 'Brændstofstand'],
       [38, 'Fuel level, tank 2', 'Brændstofstand, tank 2'],
-      [829, 'Fuel level sensor, left', 'Tankmåler, venstre'],
-      [830, 'Fuel level sensor, right', 'Tankmåler, højre'],
+      [829, 'Fuel level sensor, left', 'Tankføler, venstre'],
+      [830, 'Fuel level sensor, right', 'Tankføler, højre'],
     ],
-    part: { en: 'the fuel tank sender', da: 'tankmåleren' },
+    part: { en: 'the fuel tank sender', da: 'tankføleren' },
     type: LEVEL_SENSOR,
     location: 'chassis',
     severity: 'low',
     faults: [
       {
-        fmis: [3],
+        fmis: [3, 5],
         en: [
           'A broken wire or worn track at the fuel tank sender',
           'Dip the tank, since the gauge cannot be trusted.',
@@ -299,10 +326,10 @@ export const FUEL: readonly Component[] = [
           'Measure the sender’s resistance through the float’s travel: it must have no gaps.',
         ],
         da: [
-          'Knækket ledning eller slidt modstandsbane ved tankmåleren',
+          'Knækket ledning eller slidt modstandsbane ved tankføleren',
           'Pejl tanken, da måleren ikke er til at stole på.',
           'Kontrollér stik og stelledning oven på tanken.',
-          'Mål tankmålerens modstand gennem hele svømmerens vandring: der må ikke være udfald.',
+          'Mål tankfølerens modstand gennem hele svømmerens vandring: der må ikke være udfald.',
         ],
       },
       {
@@ -319,14 +346,14 @@ export const FUEL: readonly Component[] = [
         ],
       },
       {
-        fmis: [9],
+        fmis: NETWORK,
         en: [
           'The unit that reads the fuel sender is not sending the level',
           'See whether the gauge and other instruments work.',
           'Read the codes of the instrument cluster or body controller, and check its fuse.',
         ],
         da: [
-          'Den enhed, der aflæser tankmåleren, sender ikke brændstofstanden',
+          'Den enhed, der aflæser tankføleren, sender ikke brændstofstanden',
           'Se, om brændstofmåleren og de andre instrumenter virker.',
           'Udlæs koder i kombiinstrument eller chassismodul, og kontrollér sikringen.',
         ],
@@ -365,9 +392,9 @@ export const FUEL: readonly Component[] = [
     type: INJECTOR,
     location: 'engine',
     severity: 'medium',
+    precaution: PRECAUTIONS.fuelRail,
     faults: [
       {
-        fmis: [7],
         en: [
           'The injector is sticking or delivering the wrong amount',
           'Run a cylinder cut-out test and read the correction values.',
@@ -377,7 +404,7 @@ export const FUEL: readonly Component[] = [
         da: [
           'Injektoren hænger eller leverer forkert mængde',
           'Kør en cylinderfrakoblingstest, og aflæs korrektionsværdierne.',
-          'Mål returmængden mod de andres. Løsn aldrig et rør under tryk.',
+          'Sammenlign returmængden med de andre injektorers. Løsn aldrig et rør under tryk.',
           'Kontrollér ventilspillerum og kompression før udskiftning, og indtast den nye kalibreringskode.',
         ],
       },
@@ -392,6 +419,7 @@ export const FUEL: readonly Component[] = [
     type: INJECTOR,
     location: 'engine',
     severity: 'high',
+    precaution: PRECAUTIONS.fuelRail,
     faults: [
       {
         fmis: CIRCUIT,
@@ -404,7 +432,7 @@ export const FUEL: readonly Component[] = [
         da: [
           'Én kortsluttet injektor eller ledning lukker hele gruppen ned',
           'Slå først tændingen fra: injektorer arbejder med farlig spænding.',
-          'Se efter gennemgnavede ledninger under ventildækslet.',
+          'Se efter gennemslidte ledninger under ventildækslet.',
           'Mål hver injektor i gruppen til stel, og sammenlign modstandene.',
         ],
       },
@@ -422,13 +450,13 @@ export const FUEL: readonly Component[] = [
           'A weak injector or low compression',
           'Confirm with a cylinder cut-out test.',
           'Run a relative compression test and check valve clearance.',
-          'Swap the injector, or coil and plug on a gas engine, and see whether the misfire follows.',
+          'With the rail pressure at zero, swap the injector, or coil and plug on a gas engine, and see whether the misfire follows.',
         ],
         da: [
           'Svag injektor eller lav kompression',
-          'Bekræft med en cylinderfrakoblingstest.',
+          'Kør en cylinderfrakoblingstest for at bekræfte fejlen.',
           'Kør en relativ kompressionstest, og kontrollér ventilspillerum.',
-          'Flyt injektoren, eller spole og tændrør på en gasmotor, og se, om udsætteren følger med.',
+          'Flyt injektoren med trykløst rail, eller spole og tændrør på en gasmotor, og se, om udsætteren følger med.',
         ],
       },
     ],
@@ -449,13 +477,13 @@ export const FUEL: readonly Component[] = [
           'Air, poor fuel or worn injectors upset the fuelling',
           'Take a fuel sample and check the filters and for air in the supply.',
           'Check the injectors’ trim codes and correction values with the engine warm and unloaded.',
-          'Run the cut-out and return flow tests.',
+          'Run the cut-out and return flow tests. Never loosen a pipe under pressure.',
         ],
         da: [
           'Luft, dårligt brændstof eller slidte injektorer forstyrrer indsprøjtningen',
           'Tag en brændstofprøve, og kontrollér filtre og luft i tilførslen.',
           'Kontrollér injektorernes kalibreringskoder og korrektionsværdier med varm, ubelastet motor.',
-          'Kør frakoblingstest og returmængdetest.',
+          'Kør frakoblingstest og returmængdetest. Løsn aldrig et rør under tryk.',
         ],
       },
     ],
@@ -470,9 +498,10 @@ export const FUEL: readonly Component[] = [
     type: ACTUATOR,
     location: 'engine',
     severity: 'high',
+    precaution: PRECAUTIONS.fuelRail,
     faults: [
       {
-        fmis: [7],
+        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'Dirt or wear is making the fuel metering valve stick',
           'Check the fuel filters and supply pressure.',
@@ -487,7 +516,7 @@ export const FUEL: readonly Component[] = [
         ],
       },
       {
-        fmis: [3],
+        fmis: [3, 5],
         en: [
           'The circuit to the valve on the high-pressure pump is open',
           'Avoid running the engine: the pump may go to full pressure.',
@@ -550,7 +579,6 @@ export const FUEL: readonly Component[] = [
     fmisBySeverity: { critical: [7] },
     faults: [
       {
-        fmis: [7],
         en: [
           'The injection pump’s rack is sticking, so the engine can run away',
           'Do not start without a way to shut off air or fuel.',
@@ -599,6 +627,7 @@ export const FUEL: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'Low pump pressure or a sticking piston keeps the timing off target',
           'Check the fuel filter and supply pressure.',
@@ -620,6 +649,7 @@ export const FUEL: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 7, ...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'The lift pump is worn or its inlet is blocked',
           'Listen for the pump at ignition on.',
@@ -632,7 +662,7 @@ export const FUEL: readonly Component[] = [
         ],
       },
       {
-        fmis: [3],
+        fmis: [3, 5],
         en: [
           'The lift pump’s circuit is open, so the engine primes slowly',
           'Listen for the pump at ignition on, and check its fuse and plug.',
@@ -651,7 +681,7 @@ export const FUEL: readonly Component[] = [
   {
     names: [[1657, 'Injector needle lift sensor', 'Nåleløftføler']],
     part: { en: 'the needle lift sensor', da: 'nåleløftføleren' },
-    type: ANALOG_SENSOR,
+    type: SPECIAL_SENSOR,
     location: 'engine',
     severity: 'medium',
     faults: [
@@ -671,22 +701,24 @@ export const FUEL: readonly Component[] = [
     ],
   },
   {
-    names: [[679, 'Injection control pressure regulator', 'Regulator for styreolietryk']],
+    names: [[679, 'Injection control pressure regulator', 'Regulator for indsprøjtningstryk']],
     part: { en: 'the injection pressure regulator', da: 'indsprøjtningstrykregulatoren' },
     type: ACTUATOR,
     location: 'engine',
     severity: 'medium',
+    precaution: PRECAUTIONS.fuelRail,
     faults: [
       {
+        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
-          'Low or foaming engine oil, or a sticking pressure regulator',
-          'Check the engine oil’s level and age.',
-          'Compare requested and actual control pressure, then inspect the regulator’s screen and O-rings.',
+          'Dirt or air is making the injection pressure regulator stick or hunt',
+          'Check the fuel filters or, on oil-driven injectors, the engine oil’s level and age.',
+          'Compare requested and actual pressure. With it released, inspect the regulator’s screen and O-rings.',
         ],
         da: [
-          'For lidt eller skummende motorolie eller en hængende trykregulator',
-          'Kontrollér motoroliens stand og alder.',
-          'Sammenlign ønsket og faktisk styretryk, og efterse regulatorens si og O-ringe.',
+          'Snavs eller luft får indsprøjtningstrykkets regulator til at hænge eller pendle',
+          'Kontrollér brændstoffiltrene eller, ved oliestyrede injektorer, motoroliens stand og alder.',
+          'Sammenlign ønsket og faktisk tryk. Tag trykket af, og efterse regulatorens si og O-ringe.',
         ],
       },
     ],
@@ -702,9 +734,9 @@ export const FUEL: readonly Component[] = [
     location: 'engine',
     severity: 'medium',
     fmisBySeverity: { high: [7] },
+    precaution: PRECAUTIONS.gas,
     faults: [
       {
-        fmis: [7],
         en: [
           'The gas control valve is sticking or has the wrong supply pressure',
           'Ventilate and check for gas leaks before other work.',
@@ -713,7 +745,7 @@ export const FUEL: readonly Component[] = [
         ],
         da: [
           'Gasreguleringsventilen hænger eller får forkert forsyningstryk',
-          'Luft ud, og kontrollér for gaslækager før andet arbejde.',
+          'Luft ud, og søg efter gaslækager før andet arbejde.',
           'Kontrollér gasfilter og regulatortryk.',
           'Sammenlign ventilens ønskede og faktiske position.',
         ],
@@ -721,26 +753,27 @@ export const FUEL: readonly Component[] = [
     ],
   },
   {
-    names: [[164, 'Injection control pressure', 'Styreolietryk til injektorer']],
-    part: { en: 'the injection control pressure sensor', da: 'styreolietrykføleren' },
-    type: PRESSURE_SENSOR,
+    names: [[164, 'Injection control pressure', 'Indsprøjtningstryk (rail eller styreolie)']],
+    part: { en: 'the injection control pressure sensor', da: 'indsprøjtningstryksføleren' },
+    type: ANALOG_SENSOR,
     location: 'engine',
     severity: 'medium',
     fmisBySeverity: { high: OUT_OF_RANGE },
+    precaution: PRECAUTIONS.fuelRail,
     faults: [
       {
-        fmis: OUT_OF_RANGE,
+        fmis: [7, ...OUT_OF_RANGE],
         en: [
-          'An oil leak or a sticking regulator in the injectors’ high-pressure oil system',
-          'Check the engine oil’s level, and look for foam.',
-          'Compare requested and actual pressure while cranking, and look for oil in the sensor’s plug.',
-          'Test the regulator, then leak-test the oil rail and injector O-rings.',
+          'A sticking regulator or a leak in the high-pressure system that feeds the injectors',
+          'Find out whether the value is rail fuel or, on oil-driven injectors, engine oil. Never loosen a pipe under pressure.',
+          'Check the fuel filters and air in the fuel, or the oil’s level and foam.',
+          'Compare requested and actual pressure, then test the regulator and the injectors’ leakage.',
         ],
         da: [
-          'Olielækage eller hængende regulator i injektorernes højtryksoliesystem',
-          'Kontrollér motoroliestanden, og se efter skum.',
-          'Sammenlign ønsket og faktisk tryk under start, og se efter olie i følerens stik.',
-          'Test regulatoren, og tæthedsprøv derefter olierail og injektorernes O-ringe.',
+          'Hængende regulator eller lækage i højtrykssystemet til injektorerne',
+          'Afklar, om værdien er railtryk eller olietryk til oliestyrede injektorer. Løsn aldrig et rør under tryk.',
+          'Kontrollér brændstoffiltre og luft i brændstoffet eller oliestand og skum i olien.',
+          'Sammenlign ønsket og faktisk tryk, og test derefter regulatoren og injektorernes lækage.',
         ],
       },
     ],

@@ -9,8 +9,33 @@ import {
   SWITCH,
   TEMPERATURE_SENSOR,
 } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL, CIRCUIT, ERRATIC } from '../failureModes';
-import type { Component } from '../types';
+import {
+  ABOVE_NORMAL,
+  BELOW_NORMAL,
+  CIRCUIT,
+  CONDITION_PRESENT,
+  DRIFTED,
+  ERRATIC,
+  OUT_OF_RANGE,
+} from '../failureModes';
+import { PRECAUTIONS } from '../precautions';
+import type { Component, Fault } from '../types';
+
+const HITCH_FAULT: Fault = {
+  fmis: [7],
+  en: [
+    'The hitch does not follow its command, or the sensor’s link is bent',
+    'Lower the implement, and check the transport lock and height limit.',
+    'Check the sensor’s link and cam for damage.',
+    'Calibrate the hitch with no implement and nobody near it.',
+  ],
+  da: [
+    'Liften følger ikke styringen, eller følerens stang er bøjet',
+    'Sænk redskabet, og kontrollér transportlås og højdebegrænsning.',
+    'Kontrollér følerens stang og knast for skader.',
+    'Kalibrér liften uden redskab og uden personer i nærheden.',
+  ],
+};
 
 export const HYDRAULICS: readonly Component[] = [
   {
@@ -23,6 +48,7 @@ export const HYDRAULICS: readonly Component[] = [
     location: 'chassis',
     severity: 'low',
     fmisBySeverity: { high: [0, 16], medium: [15] },
+    precaution: PRECAUTIONS.hydraulics,
     faults: [
       {
         fmis: ABOVE_NORMAL,
@@ -68,11 +94,12 @@ export const HYDRAULICS: readonly Component[] = [
   },
   {
     names: [[1762, 'Hydraulic pressure', 'Hydrauliktryk']],
-    part: { en: 'the hydraulic pressure sensor', da: 'hydrauliktrykføleren' },
+    part: { en: 'the hydraulic pressure sensor', da: 'hydrauliktryksføleren' },
     type: PRESSURE_SENSOR,
     location: 'chassis',
     severity: 'medium',
     fmisBySeverity: { high: [0, 1, 18] },
+    precaution: PRECAUTIONS.hydraulics,
     faults: [
       {
         fmis: BELOW_NORMAL,
@@ -93,13 +120,13 @@ export const HYDRAULICS: readonly Component[] = [
         fmis: ABOVE_NORMAL,
         en: [
           'A blocked line or a stuck pressure regulator',
-          'Check that all quick couplers, above all the return, are fully connected.',
+          'Lower the equipment, and check that all quick couplers, above all the return, are fully connected.',
           'Confirm with a gauge, then check relief valve and pump regulator.',
         ],
         da: [
           'Spærret ledning eller hængende trykregulator',
-          'Kontrollér, at alle lynkoblinger, især returen, er helt i indgreb.',
-          'Bekræft med manometer, og kontrollér overtryksventil og pumperegulator.',
+          'Sænk redskabet, og kontrollér, at alle lynkoblinger, især returen, er helt i indgreb.',
+          'Kontrolmål med manometer, og kontrollér overtryksventil og pumperegulator.',
         ],
       },
     ],
@@ -110,9 +137,10 @@ export const HYDRAULICS: readonly Component[] = [
     type: SWITCH,
     location: 'chassis',
     severity: 'medium',
+    precaution: PRECAUTIONS.hydraulics,
     faults: [
       {
-        fmis: ABOVE_NORMAL,
+        fmis: [...ABOVE_NORMAL, CONDITION_PRESENT],
         en: [
           'The hydraulic filter is blocked, or the oil is cold',
           'See whether the warning stays with the oil warm.',
@@ -142,9 +170,9 @@ export const HYDRAULICS: readonly Component[] = [
     location: 'chassis',
     severity: 'medium',
     fmisBySeverity: { high: [7] },
+    precaution: PRECAUTIONS.hydraulics,
     faults: [
       {
-        fmis: [7],
         en: [
           'The valve’s spool is sticking or lacks pilot pressure',
           'Lower the implement and keep clear of it.',
@@ -164,30 +192,25 @@ export const HYDRAULICS: readonly Component[] = [
     names: [
       [1873, 'Rear hitch position', 'Bagliftens position'],
       [1872, 'Front hitch position', 'Frontliftens position'],
-      [1875, 'Rear hitch command', 'Styresignal til baglift'],
-      [1874, 'Front hitch command', 'Styresignal til frontlift'],
     ],
     part: { en: 'the hitch position sensor', da: 'liftens positionsføler' },
     type: POSITION_SENSOR,
     location: 'chassis',
     severity: 'medium',
-    faults: [
-      {
-        fmis: [7],
-        en: [
-          'The hitch does not follow its command, or the sensor’s link is bent',
-          'Lower the implement, and check the transport lock and height limit.',
-          'Check the sensor’s link and cam for damage.',
-          'Calibrate the hitch with no implement and nobody near it.',
-        ],
-        da: [
-          'Liften følger ikke styringen, eller følerens stang er bøjet',
-          'Sænk redskabet, og kontrollér transportlås og højdebegrænsning.',
-          'Kontrollér følerens stang og knast for skader.',
-          'Kalibrér liften uden redskab og uden personer i nærheden.',
-        ],
-      },
+    precaution: PRECAUTIONS.hydraulics,
+    faults: [HITCH_FAULT],
+  },
+  {
+    names: [
+      [1875, 'Rear hitch command', 'Styresignal til baglift'],
+      [1874, 'Front hitch command', 'Styresignal til frontlift'],
     ],
+    part: { en: 'the hitch valve', da: 'liftventilen' },
+    type: ACTUATOR,
+    location: 'chassis',
+    severity: 'medium',
+    precaution: PRECAUTIONS.hydraulics,
+    faults: [{ ...HITCH_FAULT, fmis: [2, 7] }],
   },
   {
     names: [
@@ -200,9 +223,10 @@ export const HYDRAULICS: readonly Component[] = [
     type: ANALOG_SENSOR,
     location: 'chassis',
     severity: 'medium',
+    precaution: PRECAUTIONS.hydraulics,
     faults: [
       {
-        fmis: [...CIRCUIT, ...ERRATIC],
+        fmis: [...CIRCUIT, ...ERRATIC, ...OUT_OF_RANGE, ...DRIFTED],
         en: [
           'A draft sensing pin is overloaded or its cable is pinched',
           'Remove the implement and compare left and right signals unloaded.',
@@ -212,7 +236,7 @@ export const HYDRAULICS: readonly Component[] = [
         da: [
           'En målebolt er overbelastet, eller dens kabel er i klemme',
           'Tag redskabet af, og sammenlign venstre og højre signal uden belastning.',
-          'Kontrollér kablerne ved liftarmene og boltenes forsyning mod producentens værdi.',
+          'Kontrollér kablerne ved liftarmene, og sammenlign boltenes forsyning med producentens værdi.',
           'Kalibrér liften.',
         ],
       },
@@ -229,6 +253,7 @@ export const HYDRAULICS: readonly Component[] = [
     location: 'gearbox',
     severity: 'medium',
     fmisBySeverity: { high: [0] },
+    precaution: PRECAUTIONS.pto,
     faults: [
       {
         fmis: [...BELOW_NORMAL, 7],
@@ -273,6 +298,7 @@ export const HYDRAULICS: readonly Component[] = [
     type: ACTUATOR,
     location: 'gearbox',
     severity: 'medium',
+    precaution: PRECAUTIONS.pto,
     faults: [
       {
         en: [

@@ -15,20 +15,20 @@ import { PARTICULATE_FILTER } from './particulateFilter';
 import { SCR } from './scr';
 import { TRANSMISSION } from './transmission';
 
-export const ENGINE_COMPONENTS: readonly Component[] = [
+/** The systems in which engine protection cuts torque for an ordinary fault. */
+export const PROTECTED_COMPONENTS: readonly Component[] = [
   ...AIR_INTAKE,
   ...COOLING,
-  ...ENGINE_CONTROL,
   ...FUEL,
   ...LUBRICATION,
 ];
 
-export const EMISSION_COMPONENTS: readonly Component[] = [
-  ...DEF_SUPPLY,
-  ...EGR,
-  ...PARTICULATE_FILTER,
-  ...SCR,
-];
+export const ENGINE_COMPONENTS: readonly Component[] = [...PROTECTED_COMPONENTS, ...ENGINE_CONTROL];
+
+/** The systems whose faults start an emission derate. */
+export const NOX_COMPONENTS: readonly Component[] = [...DEF_SUPPLY, ...EGR, ...SCR];
+
+export const EMISSION_COMPONENTS: readonly Component[] = [...NOX_COMPONENTS, ...PARTICULATE_FILTER];
 
 export const COMPONENTS: readonly Component[] = [
   ...ENGINE_COMPONENTS,

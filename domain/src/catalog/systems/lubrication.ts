@@ -1,7 +1,7 @@
 import { DATA_VALUE, MONITOR } from '../componentTypes/electronics';
 import { ACTUATOR } from '../componentTypes/outputs';
 import { LEVEL_SENSOR, PRESSURE_SENSOR, SPEED_SENSOR, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL } from '../failureModes';
+import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, OUT_OF_RANGE } from '../failureModes';
 import type { Component } from '../types';
 
 export const LUBRICATION: readonly Component[] = [
@@ -55,7 +55,7 @@ export const LUBRICATION: readonly Component[] = [
         da: [
           'For tyk olie eller en overtryksventil, der hænger lukket',
           'Kontrollér olietypen, og om koden kun kommer ved kold motor.',
-          'Mål trykket varmt med manometer, og efterse derefter overtryksventilen.',
+          'Mål trykket med manometer ved varm motor, og efterse derefter overtryksventilen.',
         ],
       },
     ],
@@ -94,7 +94,7 @@ export const LUBRICATION: readonly Component[] = [
           'Smell for diesel and look for grey emulsion. Do not run the engine if you find either.',
         ],
         da: [
-          'Overfyldning eller diesel eller kølervæske i olien',
+          'Der er fyldt for meget på, eller der er diesel eller kølervæske i olien',
           'Kontrollér standen, og spørg, om der lige er fyldt olie på.',
           'Lugt efter diesel, og se efter grå emulsion. Start ikke motoren, hvis du finder en af delene.',
         ],
@@ -113,13 +113,13 @@ export const LUBRICATION: readonly Component[] = [
         fmis: ABOVE_NORMAL,
         en: [
           'The oil is not being cooled enough',
-          'Take the load off, then check oil and coolant levels.',
+          'Take the load off and let it cool, then check oil and coolant levels.',
           'If the coolant is hot too, start with radiator and fan.',
           'Measure the temperature before and after the oil cooler, and test its thermostat.',
         ],
         da: [
           'Olien bliver ikke kølet nok',
-          'Tag belastningen af, og kontrollér olie- og kølervæskestand.',
+          'Tag belastningen af, lad motoren køle af, og kontrollér olie- og kølervæskestand.',
           'Er kølervæsken også for varm, så begynd med køler og ventilator.',
           'Mål temperaturen før og efter oliekøleren, og test dens termostat.',
         ],
@@ -197,7 +197,7 @@ export const LUBRICATION: readonly Component[] = [
         ],
         da: [
           'Slam får {part} til at hænge',
-          'Kontrollér oliens stand og tilstand.',
+          'Kontrollér oliestanden og oliens tilstand.',
           'Aktivér ventilen, og se, om olietryk eller olietemperatur reagerer.',
           'Afmontér ventilen, og kontrollér si og glider.',
         ],
@@ -332,6 +332,7 @@ export const LUBRICATION: readonly Component[] = [
     severity: 'low',
     faults: [
       {
+        fmis: [...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'An oil change is due, or the counter was not reset',
           'Compare hours and distance with the last oil change.',

@@ -1,14 +1,14 @@
 import { BUS_DEVICE, MONITOR } from '../componentTypes/electronics';
-import { ACTUATOR } from '../componentTypes/outputs';
+import { ACTUATOR, HEATER } from '../componentTypes/outputs';
 import { PRESSURE_SENSOR, SWITCH, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL, OUT_OF_RANGE } from '../failureModes';
+import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, ERRATIC, OUT_OF_RANGE } from '../failureModes';
 import type { Component } from '../types';
 
 export const PARTICULATE_FILTER: readonly Component[] = [
   {
     names: [
       [3251, 'DPF differential pressure', 'Differenstryk over partikelfilter'],
-      [3253, 'DPF differential pressure sensor', 'Differenstrykføler på partikelfilter'],
+      [3253, 'DPF differential pressure sensor', 'Differenstryksføler på partikelfilter'],
       [81, 'DPF inlet pressure', 'Tryk før partikelfilter'],
       [3609, 'DPF inlet pressure', 'Tryk før partikelfilter'],
     ],
@@ -24,13 +24,13 @@ export const PARTICULATE_FILTER: readonly Component[] = [
           'The particulate filter is filling with soot',
           'Read the soot load and look for codes that block regeneration.',
           'Check that the pressure hoses are clear.',
-          'Run a parked regeneration. If the pressure stays high, have the ash cleaned out.',
+          'Run a parked regeneration outdoors. If the pressure stays high, have the ash cleaned out.',
         ],
         da: [
           'Partikelfilteret er ved at være fyldt med sod',
           'Aflæs sodmængden, og se efter koder, der spærrer for regenerering.',
           'Kontrollér, at trykslangerne er åbne.',
-          'Kør en stationær regenerering. Er trykket stadig højt, skal filteret renses for aske.',
+          'Kør en stationær regenerering udendørs. Er trykket stadig højt, skal filteret renses for aske.',
         ],
       },
       {
@@ -165,7 +165,7 @@ export const PARTICULATE_FILTER: readonly Component[] = [
           'For meget diesel, olie eller sod brænder i udstødningen',
           'Stop regenereringen, og parkér væk fra alt brændbart.',
           'Sammenlign alle udstødningstemperaturer: én enkelt høj værdi peger på føleren.',
-          'Kontrollér for utæt dieseldoseringsdyse eller injektor og for olie fra turboen.',
+          'Se efter en utæt dieseldoseringsdyse eller injektor og efter olie fra turboen.',
           'Se efter sod i afgangsrøret: det betyder et revnet filter.',
         ],
       },
@@ -174,13 +174,13 @@ export const PARTICULATE_FILTER: readonly Component[] = [
         en: [
           'The exhaust does not get hot enough to regenerate',
           'Look for exhaust leaks and missing insulation.',
-          'Log all exhaust temperatures during a parked regeneration.',
+          'Log all exhaust temperatures during a parked regeneration outdoors.',
           'If there is no rise over the catalyst, check the fuel doser and the catalyst’s face.',
         ],
         da: [
           'Udstødningen bliver ikke varm nok til at regenerere',
           'Se efter utætheder og manglende isolering på udstødningen.',
-          'Log alle udstødningstemperaturer under en stationær regenerering.',
+          'Log alle udstødningstemperaturer under en stationær regenerering udendørs.',
           'Stiger de ikke over katalysatoren, så kontrollér dieseldoseringen og katalysatorens forside.',
         ],
       },
@@ -201,17 +201,17 @@ export const PARTICULATE_FILTER: readonly Component[] = [
     fmisBySeverity: { high: [0] },
     faults: [
       {
-        fmis: ABOVE_NORMAL,
+        fmis: [...ABOVE_NORMAL, CONDITION_PRESENT],
         en: [
           'The particulate filter holds more soot than regeneration removes',
           'Read soot load and differential pressure, and repair codes that block regeneration.',
-          'Run a parked regeneration if the soot load allows it.',
+          'Run a parked regeneration outdoors if the soot load allows it.',
           'If it fills again quickly, look for boost leaks and EGR faults.',
         ],
         da: [
           'Partikelfilteret samler mere sod, end regenereringen fjerner',
           'Aflæs sodmængde og differenstryk, og udbedr koder, der spærrer for regenerering.',
-          'Kør en stationær regenerering, hvis sodmængden tillader det.',
+          'Kør en stationær regenerering udendørs, hvis sodmængden tillader det.',
           'Fyldes det hurtigt igen, så se efter ladeluftlækager og EGR-fejl.',
         ],
       },
@@ -240,7 +240,7 @@ export const PARTICULATE_FILTER: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: ABOVE_NORMAL,
+        fmis: [...ABOVE_NORMAL, CONDITION_PRESENT],
         en: [
           'The particulate filter is full of ash, which regeneration cannot remove',
           'Check when the filter was last cleaned and whether the counter was reset.',
@@ -264,7 +264,6 @@ export const PARTICULATE_FILTER: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [31],
         en: [
           'The engine makes too much soot, or ash has shrunk the filter',
           'Check the air filter and pressure-test the charge air system.',
@@ -293,17 +292,16 @@ export const PARTICULATE_FILTER: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [31],
         en: [
           'Regeneration is cut short or never gets hot enough',
           'Ask about short trips, idling and switching off during regeneration.',
-          'Repair other engine codes, then run a parked regeneration.',
+          'Repair other engine codes, then run a parked regeneration outdoors.',
           'If the filter inlet stays under about 500 °C, check the fuel doser and oxidation catalyst.',
         ],
         da: [
           'Regenereringen afbrydes eller bliver aldrig varm nok',
           'Spørg til korte ture, tomgang og motorstop under regenerering.',
-          'Udbedr andre motorkoder, og kør en stationær regenerering.',
+          'Udbedr andre motorkoder, og kør en stationær regenerering udendørs.',
           'Bliver temperaturen før filteret under ca. 500 °C, så kontrollér dieseldosering og oxidationskatalysator.',
         ],
       },
@@ -320,7 +318,6 @@ export const PARTICULATE_FILTER: readonly Component[] = [
     severity: 'low',
     faults: [
       {
-        fmis: [31],
         en: [
           'The regeneration inhibit switch has been left on',
           'Switch the inhibit off and confirm it in live data.',
@@ -349,6 +346,7 @@ export const PARTICULATE_FILTER: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 7, ...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'The oxidation catalyst makes too little heat, usually from a sooted face',
           'Look for exhaust leaks and swapped temperature sensors.',
@@ -390,7 +388,6 @@ export const PARTICULATE_FILTER: readonly Component[] = [
       [3556, 'Exhaust fuel doser', 'Dieseldoseringsdyse i udstødning'],
       [5443, 'Exhaust fuel dosing system', 'Dieseldosering i udstødning'],
       [3481, 'Exhaust fuel dosing rate', 'Doseret dieselmængde i udstødning'],
-      [4301, 'Exhaust fuel doser heater', 'Varme til dieseldoseringsdyse'],
     ],
     part: { en: 'the exhaust fuel doser', da: 'dieseldoseringsdysen' },
     type: ACTUATOR,
@@ -398,6 +395,7 @@ export const PARTICULATE_FILTER: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 7, ...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'Carbon is blocking the exhaust fuel doser',
           'Look for fuel leaks on its line before running a regeneration.',
@@ -405,10 +403,31 @@ export const PARTICULATE_FILTER: readonly Component[] = [
           'Run the dosing test: check amount, spray and dripping.',
         ],
         da: [
-          'Koks stopper dieseldoseringsdysen i udstødningen',
+          'Koks har tilstoppet dieseldoseringsdysen i udstødningen',
           'Se efter diesellækager på røret, før der regenereres.',
           'Afmontér dysen, og rens spids og åbning.',
           'Kør doseringstesten: kontrollér mængde, forstøvning og dryp.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[4301, 'Exhaust fuel doser heater', 'Varme til dieseldoseringsdyse']],
+    part: { en: 'the fuel doser’s heater', da: 'dieseldoseringsdysens varmelegeme' },
+    type: HEATER,
+    location: 'exhaust',
+    severity: 'medium',
+    faults: [
+      {
+        en: [
+          'The fuel doser’s heater does not warm up',
+          'Check its fuse and plug.',
+          'Command it and measure its current with a clamp meter.',
+        ],
+        da: [
+          'Dieseldoseringsdysens varmelegeme bliver ikke varmt',
+          'Kontrollér sikring og stik.',
+          'Aktivér det, og mål strømmen med tangamperemeter.',
         ],
       },
     ],
@@ -425,7 +444,6 @@ export const PARTICULATE_FILTER: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [2, 7],
         en: [
           'The valve in the fuel dosing block sticks or leaks',
           'Check the engine’s fuel filter and supply pressure.',
@@ -435,7 +453,7 @@ export const PARTICULATE_FILTER: readonly Component[] = [
         da: [
           'Ventilen i dieseldoseringsblokken hænger eller er utæt',
           'Kontrollér motorens brændstoffilter og fødetryk.',
-          'Aktivér ventilen åben og lukket: doseringstrykket skal følge med.',
+          'Åbn og luk ventilen med testeren: doseringstrykket skal følge med.',
           'Afmontér ventilen, og kontrollér si og pakninger.',
         ],
       },
@@ -482,7 +500,7 @@ export const PARTICULATE_FILTER: readonly Component[] = [
           'Command the valve and listen for flow. Clean its strainer and check valve.',
         ],
         da: [
-          'Olie eller vand fra trykluftanlægget stopper doseringens luftventil',
+          'Olie eller vand fra trykluftanlægget tilstopper doseringens luftventil',
           'Kontrollér lufttrykket og slangen til ventilen.',
           'Aktivér ventilen, og lyt efter flow. Rens si og kontraventil.',
         ],
@@ -491,7 +509,7 @@ export const PARTICULATE_FILTER: readonly Component[] = [
   },
   {
     names: [[3485, 'Dosing air supply pressure', 'Lufttryk til dosering']],
-    part: { en: 'the dosing air pressure sensor', da: 'doseringens lufttrykføler' },
+    part: { en: 'the dosing air pressure sensor', da: 'doseringens lufttryksføler' },
     type: PRESSURE_SENSOR,
     location: 'chassis',
     severity: 'medium',
@@ -523,6 +541,7 @@ export const PARTICULATE_FILTER: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [...ERRATIC, 7, ...ABOVE_NORMAL, 20, CONDITION_PRESENT],
         en: [
           'The soot sensor is fouled, or soot is passing the filter',
           'Wipe the tailpipe: black soot means a cracked filter.',
@@ -566,6 +585,7 @@ export const PARTICULATE_FILTER: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [...ERRATIC, 7, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'The soot sensor cannot control its own temperature',
           'Look for exhaust leaks blowing on its module, and for water in the pipe.',

@@ -1,13 +1,85 @@
 import { BUS_DEVICE, DERATE, MONITOR } from '../componentTypes/electronics';
 import { TEMPERATURE_SENSOR } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL } from '../failureModes';
-import type { Component } from '../types';
+import {
+  ABOVE_NORMAL,
+  BELOW_NORMAL,
+  CONDITION_PRESENT,
+  ERRATIC,
+  OUT_OF_RANGE,
+  UNSPECIFIC,
+} from '../failureModes';
+import type { Component, Fault } from '../types';
+
+const OXYGEN_SIGNAL_FAULT: Fault = {
+  fmis: [2, 10, ...OUT_OF_RANGE, 20, 21],
+  en: [
+    'An exhaust leak or ageing distorts the oxygen signal of {part}',
+    'Check that the sensor is tight, and look for leaks near it.',
+    'Read oxygen during engine braking with a hot exhaust: it should be close to 21 %.',
+    'If it is not, and the supply is sound, replace the sensor.',
+  ],
+  da: [
+    'En utæthed eller ælde giver forkert iltsignal fra {part}',
+    'Kontrollér, at føleren sidder fast, og se efter utætheder i nærheden.',
+    'Aflæs iltindholdet under motorbremsning med varm udstødning: det skal ligge tæt på 21 %.',
+    'Gør det ikke det, og er forsyningen i orden, så skift føleren.',
+  ],
+};
+
+const SLOW_SENSOR_HEATER: Fault = {
+  fmis: [2, 7, 10, ...BELOW_NORMAL],
+  en: [
+    'The sensor’s built-in heater warms up too slowly',
+    'Measure the sensor’s supply while it heats: it should stay near battery voltage.',
+    'Look for water in the pipe and a damaged probe cable.',
+    'If the supply holds, replace the sensor: its heater is not a separate part.',
+  ],
+  da: [
+    'Følerens indbyggede varmelegeme er for længe om at blive varmt',
+    'Mål følerens forsyning under opvarmning: den skal ligge tæt på batterispændingen.',
+    'Se efter vand i røret og skader på sondens kabel.',
+    'Holder forsyningen, så skift føleren: varmelegemet fås ikke særskilt.',
+  ],
+};
+
+const WEAK_SENSOR_SUPPLY: Fault = {
+  fmis: [2, 4, ...BELOW_NORMAL],
+  en: [
+    'The sensor’s supply voltage dips or drops out',
+    'Check batteries and charging voltage.',
+    'Look for corrosion in the aftertreatment fuse holder and relay.',
+    'Load supply and ground at the sensor’s plug with a bulb while moving the harness.',
+  ],
+  da: [
+    'Følerens forsyningsspænding dykker eller falder ud',
+    'Kontrollér batterier og ladespænding.',
+    'Se efter ir i efterbehandlingens sikringsholder og relæ.',
+    'Belast forsyning og stel i følerens stik med en pære, mens ledningsnettet bevæges.',
+  ],
+};
+
+const POOR_CONVERSION: Fault = {
+  fmis: [7, ...BELOW_NORMAL, CONDITION_PRESENT],
+  en: [
+    'Too little or too weak DEF is reaching the catalyst',
+    'Test the DEF with a refractometer: 32.5 % urea.',
+    'Look for exhaust leaks, and for crystals on the doser and in the mixer.',
+    'Run the dosing quantity test.',
+    'Compare both NOx sensors with dosing off before suspecting the catalyst.',
+  ],
+  da: [
+    'Der kommer for lidt eller for tynd AdBlue frem til katalysatoren',
+    'Mål AdBlue med refraktometer: 32,5 % urea.',
+    'Se efter utætheder i udstødningen og krystaller på dysen og i blanderøret.',
+    'Kør doseringsmængdetesten.',
+    'Sammenlign begge NOx-følere uden dosering, før katalysatoren mistænkes.',
+  ],
+};
 
 export const SCR: readonly Component[] = [
   {
     names: [
       [3226, 'Outlet NOx sensor', 'NOx-føler efter katalysator'],
-      [3227, 'Outlet NOx sensor, oxygen signal', 'NOx-føler efter katalysator, iltsignal'],
       [3265, 'Outlet NOx sensor, bank 2', 'NOx-føler efter katalysator, side 2'],
     ],
     part: { en: 'the outlet NOx sensor', da: 'NOx-føleren efter katalysatoren' },
@@ -55,7 +127,7 @@ export const SCR: readonly Component[] = [
         ],
         da: [
           'NOx-føleren efter katalysatoren har mistet strøm eller CAN bag lydpotten',
-          'Kontrollér sikringen. Er den forreste føler også tavs, så se på den fælles forsyning.',
+          'Kontrollér sikringen. Svarer den forreste føler heller ikke, så se på den fælles forsyning.',
           'Åbn stikket, og se efter vejsalt og irrede ben.',
           'Mål forsyning, stel og ca. 60 Ω over CAN med strømmen afbrudt. Er alt i orden, så skift føleren.',
         ],
@@ -91,7 +163,7 @@ export const SCR: readonly Component[] = [
         ],
       },
       {
-        fmis: [21, ...BELOW_NORMAL],
+        fmis: [7, 21, ...BELOW_NORMAL],
         en: [
           'An exhaust leak or ageing makes the outlet NOx sensor read low',
           'Check that the sensor is tight in the pipe and that no air is drawn in nearby.',
@@ -106,9 +178,16 @@ export const SCR: readonly Component[] = [
     ],
   },
   {
+    names: [[3227, 'Outlet NOx sensor, oxygen signal', 'NOx-føler efter katalysator, iltsignal']],
+    part: { en: 'the outlet NOx sensor', da: 'NOx-føleren efter katalysatoren' },
+    type: BUS_DEVICE,
+    location: 'exhaust',
+    severity: 'medium',
+    faults: [OXYGEN_SIGNAL_FAULT],
+  },
+  {
     names: [
       [3216, 'Inlet NOx sensor', 'NOx-føler før katalysator'],
-      [3217, 'Inlet NOx sensor, oxygen signal', 'NOx-føler før katalysator, iltsignal'],
       [3255, 'Inlet NOx sensor, bank 2', 'NOx-føler før katalysator, side 2'],
     ],
     part: { en: 'the inlet NOx sensor', da: 'NOx-føleren før katalysatoren' },
@@ -117,7 +196,7 @@ export const SCR: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [2, 10, 21, ...BELOW_NORMAL],
+        fmis: [2, 7, 10, 21, ...BELOW_NORMAL],
         en: [
           'Soot or an exhaust leak makes the inlet NOx reading slow or wrong',
           'Look for soot marks at the joints between turbo and sensor.',
@@ -156,7 +235,7 @@ export const SCR: readonly Component[] = [
         ],
         da: [
           'NOx-føleren før katalysatoren har mistet strøm eller CAN',
-          'Kontrollér sikringen. Er den bageste føler også tavs, så se på den fælles forsyning.',
+          'Kontrollér sikringen. Svarer den bageste føler heller ikke, så se på den fælles forsyning.',
           'Se efter smeltede ledninger mellem turbo og følermodul.',
           'Mål forsyning, stel og ca. 60 Ω over CAN med strømmen afbrudt.',
         ],
@@ -179,63 +258,57 @@ export const SCR: readonly Component[] = [
     ],
   },
   {
+    names: [[3217, 'Inlet NOx sensor, oxygen signal', 'NOx-føler før katalysator, iltsignal']],
+    part: { en: 'the inlet NOx sensor', da: 'NOx-føleren før katalysatoren' },
+    type: BUS_DEVICE,
+    location: 'exhaust',
+    severity: 'medium',
+    faults: [OXYGEN_SIGNAL_FAULT],
+  },
+  {
     names: [
       [5024, 'Inlet NOx sensor heater', 'Varme i NOx-føler før katalysator'],
       [3222, 'Inlet NOx sensor heater', 'Varme i NOx-føler før katalysator'],
       [5031, 'Outlet NOx sensor heater', 'Varme i NOx-føler efter katalysator'],
-      [5853, 'Ammonia sensor heater', 'Varme i ammoniakføler'],
-      [4382, 'Outlet ammonia sensor heater', 'Varme i ammoniakføler efter katalysator'],
     ],
-    part: { en: 'the NOx or ammonia sensor', da: 'NOx- eller ammoniakføleren' },
+    part: { en: 'the NOx sensor', da: 'NOx-føleren' },
     type: BUS_DEVICE,
     location: 'exhaust',
     severity: 'medium',
-    faults: [
-      {
-        fmis: [10],
-        en: [
-          'The sensor’s built-in heater warms up too slowly',
-          'Measure the sensor’s supply while it heats: it should stay near battery voltage.',
-          'Look for water in the pipe and a damaged probe cable.',
-          'If the supply holds, replace the sensor: its heater is not a separate part.',
-        ],
-        da: [
-          'Følerens indbyggede varmelegeme bliver for langsomt varmt',
-          'Mål følerens forsyning under opvarmning: den skal ligge tæt på batterispændingen.',
-          'Se efter vand i røret og skader på sondens kabel.',
-          'Holder forsyningen, så skift føleren: varmelegemet fås ikke særskilt.',
-        ],
-      },
+    faults: [SLOW_SENSOR_HEATER],
+  },
+  {
+    names: [
+      [5853, 'Ammonia sensor heater', 'Varme i ammoniakføler'],
+      [4382, 'Outlet ammonia sensor heater', 'Varme i ammoniakføler efter katalysator'],
     ],
+    part: { en: 'the ammonia sensor', da: 'ammoniakføleren' },
+    type: BUS_DEVICE,
+    location: 'exhaust',
+    severity: 'medium',
+    faults: [SLOW_SENSOR_HEATER],
   },
   {
     names: [
       [3218, 'Inlet NOx sensor supply', 'Forsyning til NOx-føler før katalysator'],
       [3228, 'Outlet NOx sensor supply', 'Forsyning til NOx-føler efter katalysator'],
-      [5851, 'Ammonia sensor supply', 'Forsyning til ammoniakføler'],
-      [4380, 'Outlet ammonia sensor supply', 'Forsyning til ammoniakføler efter katalysator'],
     ],
-    part: { en: 'the NOx or ammonia sensor', da: 'NOx- eller ammoniakføleren' },
+    part: { en: 'the NOx sensor', da: 'NOx-føleren' },
     type: BUS_DEVICE,
     location: 'exhaust',
     severity: 'medium',
-    faults: [
-      {
-        fmis: [2],
-        en: [
-          'The sensor’s supply voltage dips or drops out',
-          'Check batteries and charging voltage.',
-          'Look for corrosion in the aftertreatment fuse holder and relay.',
-          'Load supply and ground at the sensor’s plug with a bulb while moving the harness.',
-        ],
-        da: [
-          'Følerens forsyningsspænding dykker eller falder ud',
-          'Kontrollér batterier og ladespænding.',
-          'Se efter ir i efterbehandlingens sikringsholder og relæ.',
-          'Belast forsyning og stel i følerens stik med en pære, mens ledningsnettet bevæges.',
-        ],
-      },
+    faults: [WEAK_SENSOR_SUPPLY],
+  },
+  {
+    names: [
+      [5851, 'Ammonia sensor supply', 'Forsyning til ammoniakføler'],
+      [4380, 'Outlet ammonia sensor supply', 'Forsyning til ammoniakføler efter katalysator'],
     ],
+    part: { en: 'the ammonia sensor', da: 'ammoniakføleren' },
+    type: BUS_DEVICE,
+    location: 'exhaust',
+    severity: 'medium',
+    faults: [WEAK_SENSOR_SUPPLY],
   },
   {
     names: [[5848, 'SCR ammonia sensor', 'Ammoniakføler i SCR']],
@@ -245,6 +318,7 @@ export const SCR: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [...ERRATIC, ...OUT_OF_RANGE, 20, 21],
         en: [
           'DEF deposits or ageing distort the ammonia reading',
           'Check DEF concentration and look for a dripping doser.',
@@ -274,8 +348,16 @@ export const SCR: readonly Component[] = [
     ],
   },
   {
+    names: [[4364, 'SCR conversion efficiency', 'SCR-virkningsgrad']],
+    part: { en: 'the SCR system', da: 'SCR-anlægget' },
+    type: MONITOR,
+    location: 'exhaust',
+    severity: 'medium',
+    fmisBySeverity: { high: [1] },
+    faults: [POOR_CONVERSION],
+  },
+  {
     names: [
-      [4364, 'SCR conversion efficiency', 'SCR-virkningsgrad'],
       [4792, 'SCR system', 'SCR-anlæg'],
       [4090, 'NOx limit exceeded', 'NOx-grænse overskredet'],
     ],
@@ -283,26 +365,8 @@ export const SCR: readonly Component[] = [
     type: MONITOR,
     location: 'exhaust',
     severity: 'medium',
-    fmisBySeverity: { high: [1] },
-    faults: [
-      {
-        fmis: BELOW_NORMAL,
-        en: [
-          'Too little or too weak DEF is reaching the catalyst',
-          'Test the DEF with a refractometer: 32.5 % urea.',
-          'Look for exhaust leaks, and for crystals on the doser and in the mixer.',
-          'Run the dosing quantity test.',
-          'Compare both NOx sensors with dosing off before suspecting the catalyst.',
-        ],
-        da: [
-          'Der når for lidt eller for tynd AdBlue frem til katalysatoren',
-          'Mål AdBlue med refraktometer: 32,5 % urea.',
-          'Se efter utætheder i udstødningen og krystaller på dysen og i blanderøret.',
-          'Kør doseringsmængdetesten.',
-          'Sammenlign begge NOx-følere uden dosering, før katalysatoren mistænkes.',
-        ],
-      },
-    ],
+    fmisBySeverity: { high: [0, 1] },
+    faults: [{ ...POOR_CONVERSION, fmis: [7, ...OUT_OF_RANGE, ...UNSPECIFIC] }],
   },
   {
     names: [
@@ -318,7 +382,6 @@ export const SCR: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [7],
         en: [
           'Dosing cannot be corrected enough to meet the NOx target',
           'Repair NOx sensor and DEF pressure codes first.',
@@ -342,7 +405,6 @@ export const SCR: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [31],
         en: [
           'The SCR catalyst shows no effect, or its sensors are swapped',
           'After exhaust work, check that temperature and NOx sensors sit in the right ports.',
@@ -382,7 +444,7 @@ export const SCR: readonly Component[] = [
           'Uforbrændt diesel eller olie brænder i SCR-katalysatoren',
           'Stop regenereringen, og parkér væk fra alt brændbart.',
           'Sammenlign alle udstødningstemperaturer: én enkelt høj værdi peger på føleren.',
-          'Kontrollér for utæt dieseldoseringsdyse eller injektor og for olie fra turboen.',
+          'Se efter en utæt dieseldoseringsdyse eller injektor og efter olie fra turboen.',
         ],
       },
     ],
@@ -399,6 +461,7 @@ export const SCR: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 11, ...ABOVE_NORMAL],
         en: [
           'Heat or water has damaged the exhaust temperature module',
           'Look for an exhaust leak blowing on the module, and for missing heat shields.',
@@ -479,15 +542,14 @@ export const SCR: readonly Component[] = [
     severity: 'high',
     faults: [
       {
-        fmis: [31],
         en: [
-          'Diluted or contaminated DEF has started a derate',
+          'Diluted or contaminated DEF has pushed NOx over the limit',
           'Test the DEF with a refractometer, 32.5 % urea, and smell it for diesel.',
           'If it is off, drain and rinse the tank and change the filter.',
           'If it is right, check the doser for crystals and run the SCR test.',
         ],
         da: [
-          'Fortyndet eller forurenet AdBlue har udløst momentbegrænsning',
+          'Fortyndet eller forurenet AdBlue giver for højt NOx-udslip',
           'Mål AdBlue med refraktometer, 32,5 % urea, og lugt efter diesel.',
           'Er den forkert, så tøm og skyl tanken, og skift filteret.',
           'Er den rigtig, så kontrollér dysen for krystaller, og kør SCR-testen.',
@@ -503,7 +565,6 @@ export const SCR: readonly Component[] = [
     severity: 'high',
     faults: [
       {
-        fmis: [0, 31],
         en: [
           'The DEF tank has run empty',
           'Fill the tank and leave the ignition on for a minute.',
@@ -514,7 +575,7 @@ export const SCR: readonly Component[] = [
           'AdBlue-tanken er kørt tom',
           'Fyld tanken, og lad tændingen stå på i et minut.',
           'Viser måleren stadig tom, så se efter is og en svømmer, der hænger.',
-          'Bekræft, at pumpen bygger tryk op igen.',
+          'Kontrollér, at pumpen bygger tryk op igen.',
         ],
       },
     ],
@@ -555,6 +616,7 @@ export const SCR: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [7, ...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'Too much DEF, or DEF deposits, are sending ammonia past the catalyst',
           'Test the DEF with a refractometer: 32.5 % urea.',

@@ -8,17 +8,35 @@ import {
   SWITCH,
   TEMPERATURE_SENSOR,
 } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL, OUT_OF_RANGE } from '../failureModes';
-import type { Component } from '../types';
+import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, OUT_OF_RANGE } from '../failureModes';
+import { PRECAUTIONS } from '../precautions';
+import type { Component, Fault } from '../types';
+
+const OVERHEATED_OIL: Fault = {
+  fmis: ABOVE_NORMAL,
+  en: [
+    'Heavy work or poor cooling is overheating the oil',
+    'Stop, and run at raised idle in neutral to cool it.',
+    'Check the oil’s level and smell: both too much and too little cause heat.',
+    'Check the oil cooler and the engine’s coolant temperature.',
+  ],
+  da: [
+    'Hårdt arbejde eller dårlig køling overopheder olien',
+    'Stands, og køl ned ved forhøjet tomgang i frigear.',
+    'Kontrollér oliens stand og lugt: både for meget og for lidt giver varme.',
+    'Kontrollér oliekøleren og motorens kølervæsketemperatur.',
+  ],
+};
 
 export const TRANSMISSION: readonly Component[] = [
   {
     names: [[37, 'Gearbox air pressure', 'Lufttryk til gearkasse']],
-    part: { en: 'the gearbox air pressure sensor', da: 'gearkassens lufttrykføler' },
+    part: { en: 'the gearbox air pressure sensor', da: 'gearkassens lufttryksføler' },
     type: PRESSURE_SENSOR,
     location: 'gearbox',
     severity: 'medium',
     fmisBySeverity: { high: [1, 18] },
+    precaution: PRECAUTIONS.airBrake,
     faults: [
       {
         fmis: BELOW_NORMAL,
@@ -43,7 +61,7 @@ export const TRANSMISSION: readonly Component[] = [
       [123, 'Clutch oil pressure', 'Olietryk til kobling'],
       [785, 'Gearbox hydraulic system', 'Gearkassens hydraulik'],
     ],
-    part: { en: 'the gearbox oil pressure sensor', da: 'gearkassens olietrykføler' },
+    part: { en: 'the gearbox oil pressure sensor', da: 'gearkassens olietryksføler' },
     type: PRESSURE_SENSOR,
     location: 'gearbox',
     severity: 'medium',
@@ -70,30 +88,22 @@ export const TRANSMISSION: readonly Component[] = [
     names: [
       [177, 'Gearbox oil temperature', 'Gearolietemperatur'],
       [3823, 'Torque converter oil temperature', 'Olietemperatur i momentomformer'],
-      [120, 'Retarder oil temperature', 'Olietemperatur i retarder'],
     ],
     part: { en: 'the gearbox temperature sensor', da: 'gearkassens temperaturføler' },
     type: TEMPERATURE_SENSOR,
     location: 'gearbox',
     severity: 'low',
     fmisBySeverity: { high: [0, 16], medium: [15] },
-    faults: [
-      {
-        fmis: ABOVE_NORMAL,
-        en: [
-          'Heavy work or poor cooling is overheating the oil',
-          'Stop, and run at raised idle in neutral to cool it.',
-          'Check the oil’s level and smell: both too much and too little cause heat.',
-          'Check the oil cooler and the engine’s coolant temperature.',
-        ],
-        da: [
-          'Hårdt arbejde eller dårlig køling overopheder olien',
-          'Stands, og køl ned ved forhøjet tomgang i frigear.',
-          'Kontrollér oliens stand og lugt: både for meget og for lidt giver varme.',
-          'Kontrollér oliekøleren og motorens kølervæsketemperatur.',
-        ],
-      },
-    ],
+    faults: [OVERHEATED_OIL],
+  },
+  {
+    names: [[120, 'Retarder oil temperature', 'Olietemperatur i retarder']],
+    part: { en: 'the retarder temperature sensor', da: 'retarderens temperaturføler' },
+    type: TEMPERATURE_SENSOR,
+    location: 'gearbox',
+    severity: 'low',
+    fmisBySeverity: { high: [0, 16], medium: [15] },
+    faults: [OVERHEATED_OIL],
   },
   {
     names: [[124, 'Gearbox oil level', 'Gearoliestand']],
@@ -129,7 +139,7 @@ export const TRANSMISSION: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: ABOVE_NORMAL,
+        fmis: [...ABOVE_NORMAL, CONDITION_PRESENT],
         en: [
           'The gearbox oil filter is blocked',
           'See whether the warning stays with the oil warm.',
@@ -223,9 +233,9 @@ export const TRANSMISSION: readonly Component[] = [
     location: 'gearbox',
     severity: 'medium',
     fmisBySeverity: { high: [7] },
+    precaution: PRECAUTIONS.airBrake,
     faults: [
       {
-        fmis: [7],
         en: [
           'The clutch actuator leaks or cannot move the clutch fully',
           'Check its air or power supply, and listen for leaks while it works.',
@@ -276,7 +286,7 @@ export const TRANSMISSION: readonly Component[] = [
     fmisBySeverity: { high: [0] },
     faults: [
       {
-        fmis: ABOVE_NORMAL,
+        fmis: [...ABOVE_NORMAL, 7, CONDITION_PRESENT],
         en: [
           'The clutch is slipping from wear or long manoeuvring',
           'Let it cool in neutral, and ask about creeping or holding on hills.',
@@ -285,7 +295,7 @@ export const TRANSMISSION: readonly Component[] = [
         ],
         da: [
           'Koblingen glider på grund af slid eller langvarig rangering',
-          'Lad den køle i frigear, og spørg til krybekørsel og hold på bakker.',
+          'Lad den køle i frigear, og spørg, om der er krybekørt eller holdt på koblingen på bakker.',
           'Aflæs koblingssliddet, og sammenlign motorens og indgangsakslens omdrejninger under belastning.',
           'Se efter olie i koblingshuset, og kør koblingskalibreringen.',
         ],
@@ -325,8 +335,8 @@ export const TRANSMISSION: readonly Component[] = [
   },
   {
     names: [
-      [768, 'Range actuator, high', 'Områdeaktuator, høj'],
-      [769, 'Range actuator, low', 'Områdeaktuator, lav'],
+      [768, 'Range actuator, high', 'Rangeaktuator, høj'],
+      [769, 'Range actuator, low', 'Rangeaktuator, lav'],
       [770, 'Splitter actuator, direct', 'Splitaktuator, direkte'],
       [771, 'Splitter actuator, indirect', 'Splitaktuator, indirekte'],
       [772, 'Rail select actuator', 'Aktuator til gadevalg'],
@@ -336,7 +346,6 @@ export const TRANSMISSION: readonly Component[] = [
       [6147, 'Shift rail 4', 'Skiftestang 4'],
       [6148, 'Shift rail 5', 'Skiftestang 5'],
       [5953, 'Shift rail 3 actuator', 'Aktuator til skiftestang 3'],
-      [787, 'Countershaft brake', 'Mellemakselbremse'],
     ],
     part: { en: 'the shift actuator', da: 'skifteaktuatoren' },
     type: ACTUATOR,
@@ -344,7 +353,6 @@ export const TRANSMISSION: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [7],
         en: [
           'The shift actuator does not complete its stroke',
           'Check its air or power supply and listen for leaks.',
@@ -352,10 +360,31 @@ export const TRANSMISSION: readonly Component[] = [
           'Run the actuator test and gearbox calibration. If it still binds, inspect fork and sleeve.',
         ],
         da: [
-          'Skifteaktuatoren fuldfører ikke sit slag',
+          'Skifteaktuatoren når ikke hele sin vandring',
           'Kontrollér luft- eller strømforsyningen, og lyt efter lækager.',
-          'Kontrollér, at koblingen udløser helt.',
+          'Kontrollér, at koblingen kobler helt ud.',
           'Kør aktuatortest og kalibrering. Går den stadig trægt, så efterse gaffel og muffe.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[787, 'Countershaft brake', 'Mellemakselbremse']],
+    part: { en: 'the countershaft brake’s valve', da: 'mellemakselbremsens ventil' },
+    type: ACTUATOR,
+    location: 'gearbox',
+    severity: 'medium',
+    faults: [
+      {
+        en: [
+          'The countershaft brake is worn or gets no air, so upshifts are slow',
+          'Check the gearbox’s air supply and listen for leaks at the brake.',
+          'Run its test and watch the shaft slow down. If it does not, check that the clutch releases, then the brake’s discs.',
+        ],
+        da: [
+          'Mellemakselbremsen er slidt eller får ikke luft, så opgearing går langsomt',
+          'Kontrollér gearkassens lufttilførsel, og lyt efter lækager ved bremsen.',
+          'Kør testen, og se, om akslen bremses ned. Kontrollér ellers, at koblingen slipper, og derefter bremsens lameller.',
         ],
       },
     ],
@@ -368,7 +397,7 @@ export const TRANSMISSION: readonly Component[] = [
       [5942, 'Shift rail 5 position', 'Position for skiftestang 5'],
       [59, 'Shift finger gear position', 'Skiftefingerens gearposition'],
       [60, 'Shift finger rail position', 'Skiftefingerens gadeposition'],
-      [31, 'Range position', 'Områdegearets position'],
+      [31, 'Range position', 'Rangegearets position'],
       [32, 'Splitter position', 'Splitgearets position'],
     ],
     part: { en: 'the shift position sensor', da: 'gearskiftets positionsføler' },
@@ -415,7 +444,6 @@ export const TRANSMISSION: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [7],
         en: [
           'Dirty oil is making a valve in the gearbox stick',
           'Check the oil’s level, colour and smell, and the filter.',
@@ -453,7 +481,7 @@ export const TRANSMISSION: readonly Component[] = [
         ],
         da: [
           'Koblingens trykkontakt følger ikke ventilen',
-          'Kontrollér gearoliens stand og tilstand.',
+          'Kontrollér gearoliestanden og oliens tilstand.',
           'Sammenlign kontaktens tilstand med et manometer, når koblingen aktiveres.',
         ],
       },
