@@ -56,3 +56,8 @@ export function useRefusedEdits(jobId?: string): RefusedEdits {
       store.discardEdits(({ edit }) => discardedEdits.some((other) => other.edit.editId === edit.editId)),
   };
 }
+
+/** Returns whether this device has set the job's vehicle off road and the server has not confirmed it yet. */
+export function useIsOffRoadQueued(jobId: string): boolean {
+  return useJobStoreValue((store) => store.getLocalEdits(jobId).some(({ edit }) => edit.type === 'offRoad'));
+}

@@ -1,13 +1,22 @@
-import { OPEN_JOB_STATES, saveJobItemsContract, serviceJobCollection } from '@rigwright/domain';
+import {
+  OPEN_JOB_STATES,
+  saveJobItemsContract,
+  serviceJobCollection,
+  type ServiceJob,
+} from '@rigwright/domain';
 import { where } from 'firebase/firestore';
 
 import { type AppDependencies } from '../../adapters/AppDependencies';
 import { callFunction } from '../common/callFunction';
 import { type DeviceCache } from '../common/deviceCache';
-import { createListQuery, type CompanyScope } from '../common/liveQuery';
+import { createItemQuery, createListQuery, type CompanyScope, type LiveQuery } from '../common/liveQuery';
 import { createJobCache } from './jobCache';
 import { createJobStore, type JobStore } from './jobStore';
 import { createEditStorage } from './storedEdits';
+
+export function createJobQuery(scope: CompanyScope, jobId: string): LiveQuery<ServiceJob | null> {
+  return createItemQuery(scope, serviceJobCollection, jobId);
+}
 
 /** Returns the job store of `memberId`, connected to Firebase and to the device's storage. */
 export function openJobStore(

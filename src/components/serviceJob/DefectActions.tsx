@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatLimits, formatMeasurement, type DefectReason } from '@rigwright/domain';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useLanguage } from '../../hooks/common/useLanguage';
+import { useIsOffRoadQueued } from '../../hooks/serviceJob/useEditStatus';
+import { spacing } from '../../theme';
+import { Badge, Banner, Button, IconButton } from '../common';
+import { useChecklist, type ItemProps } from './checklistContext';
+
+export function DefectActions({
+  item,
+  defectReason,
+}: ItemProps & { defectReason: DefectReason }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const { vehicleId, isEditable, requestPhoto } = useChecklist();
+  const { section, label, value, unit, note } = item;
+
+  function openDiagnosis(): void {
+    const limitsText = formatLimits(item, language);
+    const measuredText =
+      value === null ? null : t('fleet.defect.measured', { value: formatMeasurement(value, unit, language) });
+    const lines = [
+      t('serviceJob.defect.finding', { item: section === null ? label : `${section} – ${label}` }),
+      measuredText !== null && limitsText !== null ? `${measuredText} (${limitsText})` : measuredText,
+      note,
+    ];
+    navigation.navigate('Chat', { vehicleId, draftText: lines.filter((line) => line !== null).join('\n') });
+  }
+
+  return (
+    <View style={styles.row}>
+      <View>
+        <Badge tone="danger" icon="flag" label={t(`serviceJob.defect.reason.${defectReason}`)} />
+      </View>
+      {isEditable && (
+        <View style={styles.buttons}>
+          <IconButton
+            variant="secondary"
+            icon="camera-outline"
+            accessibilityLabel={t('serviceJob.defect.addPhoto', { label })}
+            onPress={() => requestPhoto(item.id)}
+          />
+          <Button
+            compact
+            variant="secondary"
+            label={t('serviceJob.defect.diagnose')}
+            accessibilityLabel={t('serviceJob.defect.diagnoseItem', { label })}
+            onPress={openDiagnosis}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function OffRoadOffer({ item }: ItemProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { jobId, vehicleStatus, isEditable, requestOffRoad } = useChecklist();
+  const isQueued = useIsOffRoadQueued(jobId);
+
+  if (vehicleStatus === 'off_road' || isQueued) {
+    const text = t(
+      vehicleStatus === 'off_road' ? 'serviceJob.defect.isOffRoad' : 'serviceJob.defect.offRoadQueued',
+    );
+    return <Banner tone="warning" icon="hand-left" text={text} />;
+  }
+  if (!isEditable || vehicleStatus === 'retired') return null;
+  return (
+    <Button
+      variant="dangerText"
+      icon="hand-left-outline"
+      label={t('serviceJob.defect.setOffRoad')}
+      onPress={() => requestOffRoad(item.id)}
+      style={styles.offRoadButton}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: 'auto' },
+  offRoadButton: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
+});

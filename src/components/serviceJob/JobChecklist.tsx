@@ -1,0 +1,90 @@
+import { type Vehicle } from '@rigwright/domain';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { useMemberName } from '../../hooks/account/useMembers';
+import { useChecklistRows, type ChecklistRow } from '../../hooks/serviceJob/useChecklistRows';
+import { usePhotoRequest } from '../../hooks/serviceJob/useItemPhotos';
+import { type JobOutline } from '../../hooks/serviceJob/useJob';
+import { useJobEditor } from '../../hooks/serviceJob/useJobEditor';
+import { sizes } from '../../theme';
+import { ConfirmSheet, useListContentStyle } from '../common';
+import { AttachmentSourceSheet } from '../media/AttachmentSourceSheet';
+import { ChecklistContext, type Checklist } from './checklistContext';
+import { ChecklistRowView } from './ChecklistRowView';
+
+interface JobChecklistProps {
+  job: JobOutline;
+  vehicle: Vehicle | null | undefined;
+  isEditable: boolean;
+}
+
+/** Clears the footer, which stays above the keyboard, and the error line of the focused field. */
+const KEYBOARD_OFFSET = 2 * sizes.largeTouchTarget;
+
+function ChecklistScrollView(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
+}
+
+const renderRow = ({ item }: ListRenderItemInfo<ChecklistRow>): ReactElement => (
+  <ChecklistRowView row={item} />
+);
+const getRowKey = ({ itemIds }: ChecklistRow): string => itemIds.join();
+
+/** Each item reads its own values from the job store, so an edit does not render the list. */
+export function JobChecklist({ job, vehicle, isEditable }: JobChecklistProps): ReactElement {
+  const { t } = useTranslation();
+  const contentStyle = useListContentStyle({ wide: true });
+  const { rows, initialIndex } = useChecklistRows(job);
+  const editItem = useJobEditor(job.id);
+  const getMemberName = useMemberName();
+  const { requestPhoto, isSourceVisible, closeSource, photoPicker } = usePhotoRequest(job.id);
+  const [offRoadItemId, setOffRoadItemId] = useState<string | null>(null);
+  const vehicleStatus = vehicle?.status;
+
+  const checklist = useMemo<Checklist>(
+    () => ({
+      jobId: job.id,
+      vehicleId: job.vehicleId,
+      vehicleStatus,
+      isEditable,
+      editItem,
+      requestPhoto,
+      requestOffRoad: setOffRoadItemId,
+      getMemberName,
+    }),
+    [editItem, getMemberName, isEditable, job.id, job.vehicleId, requestPhoto, vehicleStatus],
+  );
+
+  function setOffRoad(): void {
+    if (offRoadItemId !== null) editItem(offRoadItemId, { type: 'offRoad', value: true });
+    setOffRoadItemId(null);
+  }
+
+  return (
+    <ChecklistContext value={checklist}>
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        initialScrollIndex={initialIndex}
+        renderScrollComponent={ChecklistScrollView}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
+      />
+      <AttachmentSourceSheet visible={isSourceVisible} onClose={closeSource} photoPicker={photoPicker} />
+      <ConfirmSheet
+        destructive
+        visible={offRoadItemId !== null}
+        title={t('serviceJob.defect.offRoadTitle')}
+        message={t('serviceJob.defect.offRoadMessage')}
+        confirmLabel={t('serviceJob.defect.setOffRoad')}
+        onConfirm={setOffRoad}
+        onClose={() => setOffRoadItemId(null)}
+      />
+    </ChecklistContext>
+  );
+}

@@ -1,0 +1,90 @@
+import {
+  formatMeasurementInput,
+  MAX_JOB_NOTE_LENGTH,
+  parseMeasurement,
+  type JobItem,
+} from '@rigwright/domain';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '../common/useLanguage';
+import { useValidationText } from '../common/useValidationText';
+import { getNumberMessage, getParsedNumber } from '../fleet/formValidation';
+
+const TYPING_PAUSE_MS = 700;
+
+interface ItemInput {
+  inputProps: {
+    value: string;
+    onChangeText: (text: string) => void;
+    onFocus: () => void;
+    onBlur: () => void;
+  };
+  error: string | undefined;
+}
+
+/** Returns `value` once it has been unchanged for `TYPING_PAUSE_MS`, or at once unless `isDelayed`. */
+export function useDebouncedValue<Value>(value: Value, isDelayed: boolean): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    if (value === debouncedValue) return undefined;
+    const timer = setTimeout(() => setDebouncedValue(value), isDelayed ? TYPING_PAUSE_MS : 0);
+    return () => clearTimeout(timer);
+  }, [debouncedValue, isDelayed, value]);
+  return isDelayed ? debouncedValue : value;
+}
+
+/** The field shows its own text, and not `savedText`, while it has focus or an error. */
+function useItemInput(
+  savedText: string,
+  saveText: (text: string) => void,
+  getError: (text: string) => string | undefined,
+): ItemInput {
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const value = typedText ?? savedText;
+  const error = typedText === null ? undefined : getError(typedText);
+
+  return {
+    error,
+    inputProps: {
+      value,
+      onChangeText(text) {
+        setTypedText(text);
+        saveText(text);
+      },
+      onFocus: () => setTypedText(value),
+      onBlur: () => setTypedText(error === undefined ? null : value),
+    },
+  };
+}
+
+/** Text that is not a measurement saves `null`, so that no report shows a prefix of what was typed. */
+export function useMeasurementInput(
+  { value, unit }: JobItem,
+  saveValue: (value: number | null) => void,
+): ItemInput {
+  const language = useLanguage();
+  const getValidationText = useValidationText();
+  return useItemInput(
+    value === null ? '' : formatMeasurementInput(value, language),
+    (text) => saveValue(getParsedNumber(parseMeasurement(text, language, unit))),
+    (text) =>
+      text.trim() === ''
+        ? undefined
+        : getValidationText(getNumberMessage(parseMeasurement(text, language, unit))),
+  );
+}
+
+/** Text past the limit stays in the field with an error; the part within the limit is saved. */
+export function useNoteInput({ note }: JobItem, saveNote: (note: string) => void): ItemInput {
+  const { t } = useTranslation();
+  return useItemInput(
+    note ?? '',
+    // The replacement removes half of a surrogate pair.
+    (text) => saveNote(text.slice(0, MAX_JOB_NOTE_LENGTH).replace(/[\uD800-\uDBFF]$/, '')),
+    (text) =>
+      text.length > MAX_JOB_NOTE_LENGTH
+        ? t('serviceJob.item.noteLimit', { limit: MAX_JOB_NOTE_LENGTH })
+        : undefined,
+  );
+}

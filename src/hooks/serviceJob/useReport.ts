@@ -1,0 +1,60 @@
+import {
+  generateReportContract,
+  getCurrentReport,
+  isJobFinished,
+  type AppError,
+  type AttachmentSummary,
+  type FinishedJob,
+} from '@rigwright/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+import { type LocalFile } from '../../adapters/device/deviceFiles';
+import { useIsOnline } from '../../context/ConnectivityContext';
+import { useDependencies } from '../../context/DependenciesContext';
+import { useErrors } from '../../context/ErrorContext';
+import { useSession } from '../../context/SessionContext';
+import { createJobQuery } from '../../services/serviceJob/openJobStore';
+import { useCallable } from '../common/useCallable';
+import { useLiveQuery, type LiveQueryResult } from '../common/useLiveQuery';
+
+export interface JobReport {
+  /** `data` stays `undefined` until the job is known to be finished or deleted. */
+  job: LiveQueryResult<FinishedJob | null>;
+  attachment: AttachmentSummary | null;
+  generationError: AppError | null;
+  generateReport: () => void;
+}
+
+/** Follows the report of `jobId`, and asks the server to generate it if it is missing. */
+export function useReport(jobId: string): JobReport {
+  const { scope } = useSession();
+  const isOnline = useIsOnline();
+  const result = useLiveQuery(useMemo(() => createJobQuery(scope, jobId), [jobId, scope]));
+  const { mutate, error } = useCallable(generateReportContract);
+  const job = result.data && (isJobFinished(result.data) ? result.data : undefined);
+  const attachment = job ? getCurrentReport(job) : null;
+  const shouldGenerate = isOnline && result.isConfirmed && Boolean(job) && attachment === null;
+
+  useEffect(() => {
+    if (shouldGenerate) mutate({ jobId });
+  }, [jobId, mutate, shouldGenerate]);
+
+  return {
+    job: { ...result, data: job },
+    attachment,
+    generationError: error,
+    generateReport: () => mutate({ jobId }),
+  };
+}
+
+/** Opens the system's print dialog. A failure shows in a toast. */
+export function usePrintFile(): { printFile: (file: LocalFile) => void; isPrinting: boolean } {
+  const { sharing } = useDependencies();
+  const { showError } = useErrors();
+  const { mutate, isPending } = useMutation({
+    mutationFn: (file: LocalFile) => sharing.printFile(file),
+    onError: (error) => showError(error),
+  });
+  return { printFile: mutate, isPrinting: isPending };
+}
