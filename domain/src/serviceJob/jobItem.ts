@@ -95,7 +95,10 @@ export function formatMeasurement(value: number, unit: string | null, language: 
 const LIMIT_WORDS = { en: { min: 'At least', max: 'At most' }, da: { min: 'Mindst', max: 'Højst' } };
 
 /** Returns for example "At least 4 mm" or "7.5 – 9 bar", or `null` for an item without limits. */
-export function formatLimits({ min, max, unit }: ChecklistTemplateItem, language: Language): string | null {
+export function formatLimits(
+  { min, max, unit }: Pick<ChecklistTemplateItem, 'min' | 'max' | 'unit'>,
+  language: Language,
+): string | null {
   const words = LIMIT_WORDS[language];
   if (max === null) return min === null ? null : `${words.min} ${formatMeasurement(min, unit, language)}`;
   const maxText = formatMeasurement(max, unit, language);
