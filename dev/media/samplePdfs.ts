@@ -1,6 +1,11 @@
 import { buffer } from 'node:stream/consumers';
 
-import PDFDocument from 'pdfkit';
+import type PdfKit from 'pdfkit';
+
+// Node's own loader, because Jest's phone presets resolve pdfkit's browser build and replace `TextDecoder`.
+const PDFDocument: typeof PdfKit = process.getBuiltinModule('node:module').createRequire(__filename)(
+  'pdfkit',
+);
 
 const PAGE_MARGIN = 56;
 const SCAN_REPORT_COLUMN_OFFSETS = [0, 150, 250];

@@ -14,8 +14,7 @@ import {
   writeNativeFile,
 } from '../support/mediaExpoFileSystem';
 
-jest.unmock('expo-file-system');
-jest.mock('expo-file-system/src/ExpoFileSystem', () => ({
+jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => ({
   __esModule: true,
   default: jest.requireActual('../support/mediaExpoFileSystem').nativeFileSystem,
 }));

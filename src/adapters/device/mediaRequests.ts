@@ -61,7 +61,9 @@ async function fetchChunk(
   { url, chunkIndex, body, signal }: ChunkRequest,
 ): Promise<ChunkResponse> {
   const authorization = { Authorization: `Bearer ${await getCurrentUser(firebase).getIdToken()}` };
-  const timeoutSignal = AbortSignal.timeout(CHUNK_TIMEOUT_MS);
+  const timeoutController = new AbortController();
+  const timeoutSignal = timeoutController.signal;
+  const timeoutId = setTimeout(() => timeoutController.abort(), CHUNK_TIMEOUT_MS);
   try {
     const response = await fetch(`${firebase.functionsUrl}/${url}/${chunkIndex}`, {
       method: body ? 'PUT' : 'GET',
@@ -77,6 +79,8 @@ async function fetchChunk(
   } catch (error) {
     if (error instanceof AppError) throw error;
     throw new AppError(timeoutSignal.aborted ? 'timeout' : 'no-connection', String(error));
+  } finally {
+    clearTimeout(timeoutId);
   }
 }
 
