@@ -2,7 +2,7 @@ import { describeFaultCode } from './describeFaultCode';
 import { COMPONENTS } from './systems';
 
 const describeSpn = (spn: number, fmi: number) => describeFaultCode({ kind: 'j1939', spn, fmi }, 'en');
-const UNDEFINED_PAIR_CAUSE = /no standard meaning/;
+const UNDEFINED_PAIR_CAUSE = /No known cause/;
 
 describe('advice content', () => {
   describe('part', () => {
@@ -15,6 +15,9 @@ describe('advice content', () => {
       [4301, 5, /heater/],
       [4375, 4, /DEF pump/],
       [5853, 12, /the ammonia sensor/],
+      [5571, 5, /Open circuit in the rail’s pressure relief valve/],
+      [2622, 5, /hill holder valve/],
+      [626, 6, /valve or relay/],
       [97, 4, /water-in-fuel sensor/],
     ])('is named in the cause of SPN %i FMI %i', (spn, fmi, expectedCause) => {
       expect(describeSpn(spn, fmi)?.cause).toMatch(expectedCause);
@@ -38,6 +41,12 @@ describe('advice content', () => {
       [107, 16, /blocked/],
       [1176, 18, /blocked/],
       [190, 18, /dragged down/],
+      [3514, 20, /leaking into/],
+      [3514, 21, /pulling.*down/],
+      [756, 1, /does not follow its valve/],
+      [1047, 18, /requested brake pressure/],
+      [1880, 5, /cable/],
+      [92, 20, /implausible torque/],
       [2795, 16, /jamming/],
     ])('follows the FMI for SPN %i FMI %i', (spn, fmi, expectedCause) => {
       expect(describeSpn(spn, fmi)?.cause).toMatch(expectedCause);
@@ -55,9 +64,14 @@ describe('advice content', () => {
       ['a level FMI on a relay', 677, 18],
       ['too much brake lining', 1099, 16],
       ['too little ash', 3720, 18],
+      ['a network FMI on a hard-wired valve', 807, 9],
       ['a reserved FMI', 100, 25],
     ])('gives no cause for %s', (_pair, spn, fmi) => {
       expect(describeSpn(spn, fmi)?.cause).toMatch(UNDEFINED_PAIR_CAUSE);
+    });
+
+    it('names no cylinder', () => {
+      expect(describeSpn(665, 8)?.cause).not.toMatch(/cylinder/);
     });
 
     it('says what to read from the tool', () => {
@@ -97,6 +111,8 @@ describe('advice content', () => {
       ['rail pressure', 157, 12, /release the high pressure/],
       ['hydraulics', 1762, 2, /Lower the equipment/],
       ['the PTO', 2910, 5, /PTO shaft/],
+      ['the accelerator', 91, 5, /Park safely/],
+      ['unplugging a live control unit', 629, 5, /ignition off/],
       ['the starter', 677, 5, /neutral/],
     ])('warns about %s in the first check', (_hazard, spn, fmi, expectedCheck) => {
       expect(describeSpn(spn, fmi)?.checkFirst[0]).toMatch(expectedCheck);
@@ -104,6 +120,10 @@ describe('advice content', () => {
 
     it('warns about rail pressure before swapping an injector', () => {
       expect(describeSpn(651, 7)?.alternatives[0]?.checkFirst[0]).toMatch(/release the high pressure/);
+    });
+
+    it('adds no precaution to entering a trim code', () => {
+      expect(describeSpn(658, 13)?.checkFirst[0]).toMatch(/^Compare/);
     });
 
     it('adds no precaution to a network test', () => {

@@ -2,6 +2,10 @@ import type { Localized } from '../common/language';
 
 /** The first check of a standard test on a component that can injure. */
 export const PRECAUTIONS = {
+  accelerator: {
+    en: 'Park safely: the engine may stay at idle or respond unevenly.',
+    da: 'Parkér sikkert: motoren kan blive i tomgang eller reagere ujævnt.',
+  },
   airBrake: {
     en: 'Chock the wheels. Drain the air before loosening a sensor, valve or pipe.',
     da: 'Sæt stopklodser ved hjulene. Tøm luften af, før en føler, en ventil eller et rør løsnes.',

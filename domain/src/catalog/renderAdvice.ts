@@ -1,19 +1,19 @@
 import type { Language, Localized } from '../common/language';
-import { needsPrecaution } from './selectTemplates';
+import { needsPrecaution, UNDEFINED_PAIR } from './selectTemplates';
 import type { AdviceTemplate, FaultAdvice, HarnessLocation, ResolvedFaultCode } from './types';
 
 const INSPECTIONS: Record<HarnessLocation, Localized<string>> = {
   engine: {
-    en: 'Unplug {part}. Look for oil in the plug and wires chafed on engine brackets.',
-    da: 'Træk stikket til {part}. Se efter olie i stikket og ledninger, der har gnavet mod motorens beslag.',
+    en: 'With the ignition off, unplug {part}. Look for oil in the plug and wires chafed on engine brackets.',
+    da: 'Slå tændingen fra, og træk stikket til {part}. Se efter olie i stikket og ledninger, der har gnavet mod motorens beslag.',
   },
   exhaust: {
     en: 'Let the exhaust cool and unplug {part}. Look for water, green pins and melted wires.',
     da: 'Lad udstødningen køle af, og træk stikket til {part}. Se efter vand, irrede ben og smeltede ledninger.',
   },
   def: {
-    en: 'Unplug {part}. Look for white DEF crystals and green pins.',
-    da: 'Træk stikket til {part}. Se efter hvide AdBlue-krystaller og irrede ben.',
+    en: 'With the ignition off, unplug {part}. Look for white DEF crystals and green pins.',
+    da: 'Slå tændingen fra, og træk stikket til {part}. Se efter hvide AdBlue-krystaller og irrede ben.',
   },
   gearbox: {
     en: 'Open the plug for {part}. Look for oil, water and wires pinched against the housing.',
@@ -24,8 +24,8 @@ const INSPECTIONS: Record<HarnessLocation, Localized<string>> = {
     da: 'Følg kablet fra {part} til rammen. Se efter brud, hvor det bøjer, og vand i stikket.',
   },
   chassis: {
-    en: 'Unplug {part}. Look for water, green pins and wires chafed on the frame.',
-    da: 'Træk stikket til {part}. Se efter vand, irrede ben og ledninger, der har gnavet mod rammen.',
+    en: 'With the ignition off, unplug {part}. Look for water, green pins and wires chafed on the frame.',
+    da: 'Slå tændingen fra, og træk stikket til {part}. Se efter vand, irrede ben og ledninger, der har gnavet mod rammen.',
   },
   cab: {
     en: 'Check that the plug for {part} is latched and dry, and that no wire is pinched behind the trim.',
@@ -47,7 +47,8 @@ export function renderAdvice(
     return text.charAt(0).toUpperCase() + text.slice(1);
   };
   const [cause, ...checks] = template[language];
-  const positionSuffix = position === undefined ? '' : ` (${position[language]})`;
+  const positionSuffix =
+    position === undefined || template === UNDEFINED_PAIR ? '' : ` (${position[language]})`;
   const precautions =
     component.precaution && needsPrecaution(template, code) ? [component.precaution[language]] : [];
   return {

@@ -5,13 +5,13 @@ import type { AdviceTemplate, Fault, ResolvedFaultCode } from './types';
 /** The advice for an SPN/FMI pair from which no cause can be inferred. */
 export const UNDEFINED_PAIR: AdviceTemplate = {
   en: [
-    'This FMI has no standard meaning for this part, so only the maker’s text can give the cause',
+    'No known cause for this FMI on this part: the maker’s text for the code is needed',
     'Check the SPN and FMI on the tool, and note which control unit reports them.',
     'Read the code’s text and freeze-frame data with the maker’s tool.',
     'Start with any other active code in that unit. If the red lamp is on, do not drive.',
   ],
   da: [
-    'Denne FMI har ingen fast betydning for delen, så kun producentens tekst kan give årsagen',
+    'Ingen kendt årsag til denne FMI på denne del: brug producentens tekst til koden',
     'Kontrollér SPN og FMI på testeren, og notér, hvilken styreenhed der melder koden.',
     'Udlæs kodens tekst og freeze frame-data med producentens tester.',
     'Begynd med eventuelle andre aktive koder i enheden. Kør ikke, hvis den røde lampe lyser.',

@@ -81,7 +81,7 @@ const COIL_FAULTS: readonly Fault[] = [
 
 /** A solenoid or a motor that the control unit drives directly. */
 export const ACTUATOR: ComponentType = {
-  defaultFmis: [2, 7, 10, CONDITION_PRESENT],
+  defaultFmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
   faults: [
     ...COIL_FAULTS,
     {
@@ -129,6 +129,12 @@ export const ACTUATOR: ComponentType = {
     },
     FAILED_DRIVER,
   ],
+};
+
+/** An actuator whose state no control unit transmits, so that a network FMI is undefined. */
+export const SOLENOID: ComponentType = {
+  ...ACTUATOR,
+  faults: ACTUATOR.faults.filter((fault) => !NETWORK_FAULTS.includes(fault)),
 };
 
 export const RELAY: ComponentType = {
@@ -273,12 +279,12 @@ export const INJECTOR: ComponentType = {
     {
       en: [
         'A fault in the cylinder rather than in {part}',
-        'Swap the injector to another cylinder and see whether the fault follows.',
+        'Stop the engine and release the high pressure. Swap the injector to another cylinder and see whether the fault follows.',
         'If it stays, check that cylinder’s wiring, valve clearance and compression.',
       ],
       da: [
         'Fejl ved cylinderen og ikke i {part}',
-        'Flyt injektoren til en anden cylinder, og se, om fejlen følger med.',
+        'Stop motoren, og tag højtrykket af. Flyt injektoren til en anden cylinder, og se, om fejlen følger med.',
         'Bliver den, så kontrollér cylinderens ledninger, ventilspillerum og kompression.',
       ],
     },

@@ -432,6 +432,7 @@ export const ANALOG_SENSOR: ComponentType = {
         'Mål følerens forsyning og stel med stikket isat.',
       ],
     },
+    { ...SHIFTED_READING, fmis: DRIFTED },
     UNIDENTIFIED_FAULT,
     FAILED_SENSOR,
   ],

@@ -1,5 +1,5 @@
 import { BUS_DEVICE, MONITOR } from '../componentTypes/electronics';
-import { ACTUATOR, RELAY } from '../componentTypes/outputs';
+import { ACTUATOR, RELAY, SOLENOID } from '../componentTypes/outputs';
 import {
   ANALOG_SENSOR,
   POSITION_SENSOR,
@@ -76,6 +76,20 @@ const HOT_EXHAUST: Fault = {
     'Sænk belastningen, og kontrollér luftfilteret.',
     'Trykprøv ladeluftsystemet, og kontrollér ladetrykket.',
     'Kontrollér udstødningsmodtryk og injektorer.',
+  ],
+};
+
+const FAILED_COLD_START_AID: Fault = {
+  fmis: [2, 7, CONDITION_PRESENT],
+  en: [
+    'The cold start aid does not switch as commanded',
+    'Check its fuse and cable terminals for heat damage.',
+    'Measure its current during preheating. If it never switches off, disconnect the battery: it is a fire risk.',
+  ],
+  da: [
+    'Koldstartshjælpen slår ikke til og fra, som den skal',
+    'Kontrollér sikring og kabelsko for varmeskader.',
+    'Mål strømmen under forvarmning. Slår den aldrig fra, så afbryd batteriet: der er brandfare.',
   ],
 };
 
@@ -421,7 +435,6 @@ export const AIR_INTAKE: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'The wastegate is seized or its control hose leaks',
           'Check the hose and linkage.',
@@ -495,7 +508,6 @@ export const AIR_INTAKE: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'Soot or ice is jamming the intake throttle',
           'With the ignition off, remove the hose and inspect the flap.',
@@ -618,7 +630,6 @@ export const AIR_INTAKE: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'Rust or soot has seized the exhaust flap',
           'With the exhaust cold, check that flap and linkage move freely.',
@@ -654,26 +665,20 @@ export const AIR_INTAKE: readonly Component[] = [
     names: [
       [729, 'Intake air heater', 'Indsugningsforvarmer'],
       [676, 'Glow plug relay', 'Gløderelæ'],
-      [626, 'Cold start aid', 'Koldstartshjælp'],
     ],
     part: { en: 'the cold start relay', da: 'koldstartsrelæet' },
     type: RELAY,
     location: 'engine',
     severity: 'low',
-    faults: [
-      {
-        en: [
-          'The cold start aid does not switch as commanded',
-          'Check its fuse and cable terminals for heat damage.',
-          'Measure its current during preheating. If it never switches off, disconnect the battery: it is a fire risk.',
-        ],
-        da: [
-          'Koldstartshjælpen slår ikke til og fra, som den skal',
-          'Kontrollér sikring og kabelsko for varmeskader.',
-          'Mål strømmen under forvarmning. Slår den aldrig fra, så afbryd batteriet: der er brandfare.',
-        ],
-      },
-    ],
+    faults: [FAILED_COLD_START_AID],
+  },
+  {
+    names: [[626, 'Cold start aid', 'Koldstartshjælp']],
+    part: { en: 'the cold start aid’s valve or relay', da: 'koldstartshjælpens ventil eller relæ' },
+    type: SOLENOID,
+    location: 'engine',
+    severity: 'low',
+    faults: [FAILED_COLD_START_AID],
   },
   {
     names: [[3667, 'Air shutoff valve', 'Nødstopspjæld i indsugning']],
@@ -683,6 +688,7 @@ export const AIR_INTAKE: readonly Component[] = [
     severity: 'high',
     faults: [
       {
+        fmis: [2, 7, CONDITION_PRESENT],
         en: [
           'The emergency air shutoff has tripped or is stuck',
           'Find out why it closed: overspeed, gas in the air or the emergency switch.',

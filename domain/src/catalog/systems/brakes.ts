@@ -1,5 +1,5 @@
 import { DATA_VALUE, MONITOR, POWER_SUPPLY } from '../componentTypes/electronics';
-import { ACTUATOR, RELAY } from '../componentTypes/outputs';
+import { ACTUATOR, RELAY, SOLENOID } from '../componentTypes/outputs';
 import {
   ANALOG_SENSOR,
   LEVEL_SENSOR,
@@ -99,13 +99,14 @@ export const BRAKES: readonly Component[] = [
       ...nameWheels(938, 'ABS release solenoid', 'ABS-udluftningsventil'),
     ],
     part: { en: 'the ABS modulator valve', da: 'ABS-ventilen' },
-    type: ACTUATOR,
+    type: SOLENOID,
     location: 'chassis',
     severity: 'medium',
     fmisBySeverity: { high: [7] },
     precaution: PRECAUTIONS.airBrake,
     faults: [
       {
+        fmis: [2, 7, CONDITION_PRESENT],
         en: [
           'The ABS valve is sticking from dirt, oil or ice',
           'Chock the wheels and run the valve test: it should exhaust sharply at the wheel concerned.',
@@ -182,12 +183,13 @@ export const BRAKES: readonly Component[] = [
       [807, 'Traction control valve 2', 'ASR-ventil 2'],
     ],
     part: { en: 'the traction control valve', da: 'ASR-ventilen' },
-    type: ACTUATOR,
+    type: SOLENOID,
     location: 'chassis',
     severity: 'medium',
     precaution: PRECAUTIONS.airBrake,
     faults: [
       {
+        fmis: [2, 7, CONDITION_PRESENT],
         en: [
           'The traction control valve is sticking or leaking',
           'Listen for leaks, and check that the drive wheels’ brakes release.',
@@ -229,7 +231,6 @@ export const BRAKES: readonly Component[] = [
       [1818, 'Rollover protection', 'Væltesikring'],
       [2917, 'External brake request status', 'Status for ekstern bremseanmodning'],
       [2912, 'Hill holder mode', 'Bakkestarthjælpens tilstand'],
-      [2622, 'Hill holder', 'Bakkestarthjælp'],
       [1236, 'Hold signal', 'Holdesignal'],
     ],
     part: { en: 'the brake control', da: 'bremsestyringen' },
@@ -262,6 +263,29 @@ export const BRAKES: readonly Component[] = [
           'Se, om ABS-lampen laver selvtest, og om enheden svarer testeren.',
           'Kontrollér dens sikringer, stel og stik.',
           'Mål mellem CAN-H og CAN-L i stikket med strømmen afbrudt: ca. 60 Ω.',
+        ],
+      },
+    ],
+  },
+  {
+    names: [[2622, 'Hill holder', 'Bakkestarthjælp']],
+    part: { en: 'the hill holder valve', da: 'bakkestarthjælpens ventil' },
+    type: SOLENOID,
+    location: 'chassis',
+    severity: 'medium',
+    precaution: PRECAUTIONS.airBrake,
+    faults: [
+      {
+        fmis: [2, 7, CONDITION_PRESENT],
+        en: [
+          'The hill holder valve sticks or leaks',
+          'Chock the wheels, command the valve, and check that the brakes hold and then release.',
+          'Check its air supply and listen for leaks.',
+        ],
+        da: [
+          'Bakkestarthjælpens ventil hænger eller er utæt',
+          'Sæt stopklodser ved hjulene, aktivér ventilen, og kontrollér, at bremserne holder og derefter slipper.',
+          'Kontrollér lufttilførslen, og lyt efter lækager.',
         ],
       },
     ],
@@ -621,6 +645,7 @@ export const BRAKES: readonly Component[] = [
     precaution: PRECAUTIONS.hydraulicBrake,
     faults: [
       {
+        fmis: [2, 7, ...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'The brake pump does not run or cannot build pressure',
           'Check the fluid level and the pump’s fuse, relay and ground.',

@@ -1,7 +1,16 @@
 import { DATA_VALUE } from '../componentTypes/electronics';
 import { SWITCHED_OUTPUT } from '../componentTypes/outputs';
 import { ANALOG_SENSOR, SWITCH } from '../componentTypes/sensors';
-import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, NETWORK } from '../failureModes';
+import {
+  ABOVE_NORMAL,
+  BELOW_NORMAL,
+  CIRCUIT,
+  CONDITION_PRESENT,
+  DRIFTED,
+  ERRATIC,
+  NETWORK,
+  OUT_OF_RANGE,
+} from '../failureModes';
 import { PRECAUTIONS } from '../precautions';
 import type { Component, Fault } from '../types';
 
@@ -166,7 +175,7 @@ export const CAB: readonly Component[] = [
     fmisBySeverity: { medium: NETWORK },
     faults: [
       {
-        fmis: [2, 12, 13, CONDITION_PRESENT],
+        fmis: [...ERRATIC, ...CIRCUIT, ...OUT_OF_RANGE, ...DRIFTED, 12, CONDITION_PRESENT],
         en: [
           'The tachograph is sending invalid data',
           'Read its display, and check the driver card and its fuse.',

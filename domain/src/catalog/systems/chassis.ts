@@ -39,7 +39,7 @@ export const CHASSIS: readonly Component[] = [
     severity: 'high',
     faults: [
       {
-        fmis: [...ERRATIC, 7, ...DRIFTED],
+        fmis: [...ERRATIC, 7, ...OUT_OF_RANGE, ...DRIFTED],
         en: [
           'The steering angle sensor has lost its centre, often after alignment work',
           'Check the steering linkage for play and damage. Stability control is off meanwhile.',
@@ -95,7 +95,7 @@ export const CHASSIS: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [...ERRATIC, 7, ...DRIFTED],
+        fmis: [...ERRATIC, 7, ...OUT_OF_RANGE, ...DRIFTED],
         en: [
           'The stability sensor is loose, tilted or out of calibration',
           'Check that it is tight, level and facing the right way.',

@@ -3,7 +3,37 @@ import { ACTUATOR } from '../componentTypes/outputs';
 import { LEVEL_SENSOR, PRESSURE_SENSOR, SPEED_SENSOR, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
 import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, OUT_OF_RANGE } from '../failureModes';
 import { PRECAUTIONS } from '../precautions';
-import type { Component } from '../types';
+import type { Component, Fault } from '../types';
+
+const LEAKING_THERMOSTAT: Fault = {
+  fmis: [7, ...BELOW_NORMAL, CONDITION_PRESENT],
+  en: [
+    'The engine warms up too slowly because the thermostat leaks past',
+    'From cold, follow the top hose with an infrared thermometer: it should stay cool until the engine nears 80 °C.',
+    'Check that the fan disengages.',
+    'Test the thermostat in hot water and inspect its seal.',
+  ],
+  da: [
+    'Motoren er for længe om at blive varm, fordi termostaten er utæt',
+    'Følg den øverste slange med infrarødt termometer fra koldstart: den skal være kølig, til motoren er ca. 80 °C.',
+    'Kontrollér, at ventilatoren kobler fra.',
+    'Test termostaten i varmt vand, og efterse pakningen.',
+  ],
+};
+
+const STICKING_THERMOSTAT: Fault = {
+  fmis: ABOVE_NORMAL,
+  en: [
+    'The thermostat opens too late or not fully',
+    'Let the engine cool, then check coolant level and radiator.',
+    'Test the thermostat in hot water against its stamped temperature.',
+  ],
+  da: [
+    'Termostaten åbner for sent eller ikke helt',
+    'Lad motoren køle af, og kontrollér kølervæskestand og køler.',
+    'Test termostaten i varmt vand: den skal åbne ved den påstemplede temperatur.',
+  ],
+};
 
 export const COOLING: readonly Component[] = [
   {
@@ -145,45 +175,23 @@ export const COOLING: readonly Component[] = [
     ],
   },
   {
-    names: [
-      [3060, 'Cooling system monitor', 'Overvågning af kølesystem'],
-      [1659, 'Coolant thermostat', 'Kølervæsketermostat'],
-    ],
+    names: [[3060, 'Cooling system monitor', 'Overvågning af kølesystem']],
     part: { en: 'the cooling system', da: 'kølesystemet' },
     type: MONITOR,
     location: 'engine',
     severity: 'low',
     fmisBySeverity: { high: [0, 16] },
-    faults: [
-      {
-        fmis: [7, ...BELOW_NORMAL, CONDITION_PRESENT],
-        en: [
-          'The engine warms up too slowly because the thermostat leaks past',
-          'From cold, follow the top hose with an infrared thermometer: it should stay cool until the engine nears 80 °C.',
-          'Check that the fan disengages.',
-          'Test the thermostat in hot water and inspect its seal.',
-        ],
-        da: [
-          'Motoren er for længe om at blive varm, fordi termostaten er utæt',
-          'Følg den øverste slange med infrarødt termometer fra koldstart: den skal være kølig, til motoren er ca. 80 °C.',
-          'Kontrollér, at ventilatoren kobler fra.',
-          'Test termostaten i varmt vand, og efterse pakningen.',
-        ],
-      },
-      {
-        fmis: ABOVE_NORMAL,
-        en: [
-          'The thermostat opens too late or not fully',
-          'Let the engine cool, then check coolant level and radiator.',
-          'Test the thermostat in hot water against its stamped temperature.',
-        ],
-        da: [
-          'Termostaten åbner for sent eller ikke helt',
-          'Lad motoren køle af, og kontrollér kølervæskestand og køler.',
-          'Test termostaten i varmt vand: den skal åbne ved den påstemplede temperatur.',
-        ],
-      },
-    ],
+    faults: [LEAKING_THERMOSTAT, STICKING_THERMOSTAT],
+  },
+  {
+    names: [[1659, 'Coolant thermostat', 'Kølervæsketermostat']],
+    part: { en: 'the electrically controlled thermostat', da: 'den elstyrede termostat' },
+    type: ACTUATOR,
+    location: 'engine',
+    severity: 'low',
+    fmisBySeverity: { high: [0, 16] },
+    precaution: PRECAUTIONS.coolant,
+    faults: [LEAKING_THERMOSTAT, STICKING_THERMOSTAT],
   },
   {
     names: [
@@ -199,7 +207,6 @@ export const COOLING: readonly Component[] = [
     precaution: PRECAUTIONS.fan,
     faults: [
       {
-        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'The fan drive does not follow its command',
           'With the engine off, check belt, blades and hub, and look for fluid or air leaks.',

@@ -1,5 +1,5 @@
 import { BUS_DEVICE, CONTROLLER, MONITOR } from '../componentTypes/electronics';
-import { ACTUATOR, HEATER, RELAY } from '../componentTypes/outputs';
+import { ACTUATOR, HEATER, RELAY, SOLENOID } from '../componentTypes/outputs';
 import { LEVEL_SENSOR, PRESSURE_SENSOR, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
 import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, NETWORK } from '../failureModes';
 import { PRECAUTIONS } from '../precautions';
@@ -92,7 +92,7 @@ export const DEF_SUPPLY: readonly Component[] = [
     fmisBySeverity: { high: [1] },
     faults: [
       {
-        fmis: [...BELOW_NORMAL, CONDITION_PRESENT],
+        fmis: [...BELOW_NORMAL, 21, CONDITION_PRESENT],
         en: [
           'The DEF is diluted, aged or contaminated',
           'Test it with a refractometer, 32.5 % urea, and smell it for diesel.',
@@ -137,7 +137,7 @@ export const DEF_SUPPLY: readonly Component[] = [
         ],
       },
       {
-        fmis: ABOVE_NORMAL,
+        fmis: [...ABOVE_NORMAL, 20],
         en: [
           'The DEF is too strong from evaporation, or the sensor is coated',
           'Test it with a refractometer: 32.5 % urea.',
@@ -210,7 +210,7 @@ export const DEF_SUPPLY: readonly Component[] = [
   {
     names: [[3363, 'DEF tank heater', 'Varme til AdBlue-tank']],
     part: { en: 'the DEF tank heating valve', da: 'AdBlue-tankens varmeventil' },
-    type: ACTUATOR,
+    type: SOLENOID,
     location: 'def',
     severity: 'medium',
     precaution: PRECAUTIONS.coolant,
@@ -469,11 +469,12 @@ export const DEF_SUPPLY: readonly Component[] = [
       [3361, 'DEF dosing unit', 'AdBlue-doseringsenhed'],
     ],
     part: { en: 'the DEF doser', da: 'AdBlue-dysen' },
-    type: ACTUATOR,
+    type: SOLENOID,
     location: 'def',
     severity: 'medium',
     faults: [
       {
+        fmis: [7, ...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'Crystals are blocking or jamming the DEF doser',
           'Remove the doser and dissolve the crystals in warm demineralised water.',

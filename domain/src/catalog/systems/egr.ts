@@ -32,7 +32,6 @@ export const EGR: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'Soot is making the EGR valve stick',
           'Command the valve from shut to open and compare requested with actual position.',

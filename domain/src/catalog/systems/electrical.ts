@@ -35,7 +35,7 @@ export const ELECTRICAL: readonly Component[] = [
     fmisBySeverity: { high: [0, 1] },
     faults: [
       {
-        fmis: [...BELOW_NORMAL, 4],
+        fmis: [...BELOW_NORMAL, 4, 6, 21],
         en: [
           'Weak batteries, poor charging or a corroded connection',
           'Clean and tighten battery terminals, main switch and ground straps.',
@@ -50,7 +50,7 @@ export const ELECTRICAL: readonly Component[] = [
         ],
       },
       {
-        fmis: [...ABOVE_NORMAL, 3],
+        fmis: [...ABOVE_NORMAL, 3, 20],
         en: [
           'The alternator is overcharging, or a booster was used',
           'Ask whether it was jump-started or on a charger.',
@@ -97,7 +97,7 @@ export const ELECTRICAL: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [2, 4, 6, ...BELOW_NORMAL],
+        fmis: [2, 4, 6, 21, ...BELOW_NORMAL],
         en: [
           'A shorted sensor or wire is pulling the shared supply down',
           'Note which sensors have codes: they share this supply.',
@@ -112,7 +112,7 @@ export const ELECTRICAL: readonly Component[] = [
         ],
       },
       {
-        fmis: [3, ...ABOVE_NORMAL],
+        fmis: [3, 20, ...ABOVE_NORMAL],
         en: [
           'Battery voltage is leaking into the sensor supply',
           'Measure the supply at a sensor: normally 5 V.',
@@ -280,7 +280,7 @@ export const ELECTRICAL: readonly Component[] = [
         ],
       },
       {
-        fmis: [2, 12, 13, 14, 19],
+        fmis: [2, 10, 12, 13, 14, 19],
         en: [
           'The sending control unit is on the bus but marks its data as faulty',
           'Read that unit’s own codes: a sensor fault there is the usual reason.',
@@ -564,7 +564,7 @@ export const ELECTRICAL: readonly Component[] = [
       [1024, 'Time at the speed limit', 'Tid på hastighedsbegrænser'],
       [184, 'Fuel economy', 'Brændstoføkonomi'],
     ],
-    part: { en: 'the counter', da: 'tælleren' },
+    part: { en: 'the distance, hour or fuel counter', da: 'kilometer-, time- eller forbrugstælleren' },
     type: DATA_VALUE,
     location: 'cab',
     severity: 'low',

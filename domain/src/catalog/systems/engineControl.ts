@@ -1,11 +1,12 @@
 import { DATA_VALUE, DERATE, FMI_INDEPENDENT, MONITOR } from '../componentTypes/electronics';
-import { ACTUATOR, RELAY } from '../componentTypes/outputs';
+import { RELAY, SOLENOID } from '../componentTypes/outputs';
 import { ANALOG_SENSOR, POSITION_SENSOR, SPEED_SENSOR, SWITCH } from '../componentTypes/sensors';
 import {
   ABOVE_NORMAL,
   BELOW_NORMAL,
   CIRCUIT,
   CONDITION_PRESENT,
+  DRIFTED,
   OUT_OF_RANGE,
   UNSPECIFIC,
 } from '../failureModes';
@@ -96,6 +97,7 @@ export const ENGINE_CONTROL: readonly Component[] = [
     type: POSITION_SENSOR,
     location: 'cab',
     severity: 'high',
+    precaution: PRECAUTIONS.accelerator,
     faults: [
       {
         fmis: [2],
@@ -398,11 +400,12 @@ export const ENGINE_CONTROL: readonly Component[] = [
       [1112, 'Engine brake solenoid 3', 'Magnetventil 3 til motorbremse'],
     ],
     part: { en: 'the engine brake solenoid', da: 'motorbremsens magnetventil' },
-    type: ACTUATOR,
+    type: SOLENOID,
     location: 'engine',
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 7, CONDITION_PRESENT],
         en: [
           'The engine brake gets too little oil or is out of adjustment',
           'Check the oil level and test each brake stage with the engine warm.',
@@ -431,7 +434,7 @@ export const ENGINE_CONTROL: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [2, 10, 13, ...OUT_OF_RANGE, CONDITION_PRESENT],
+        fmis: [2, 10, ...DRIFTED, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'The engine reports an implausible torque, usually because of another fault',
           'Read the engine’s own codes and repair accelerator, boost and fuel faults first.',

@@ -1,11 +1,12 @@
 import { BUS_DEVICE, MONITOR } from '../componentTypes/electronics';
-import { ACTUATOR, INJECTOR } from '../componentTypes/outputs';
+import { ACTUATOR, INJECTOR, SOLENOID } from '../componentTypes/outputs';
 import {
   ANALOG_SENSOR,
   LEVEL_SENSOR,
   POSITION_SENSOR,
   PRESSURE_SENSOR,
   SPECIAL_SENSOR,
+  SWITCH,
   TEMPERATURE_SENSOR,
 } from '../componentTypes/sensors';
 import {
@@ -20,7 +21,22 @@ import {
 } from '../failureModes';
 import { nameCylinders } from '../positionNames';
 import { PRECAUTIONS } from '../precautions';
-import type { Component } from '../types';
+import type { Component, Fault } from '../types';
+
+const UNSTABLE_RAIL_PRESSURE: Fault = {
+  en: [
+    'Unstable rail pressure, often with the relief valve opening',
+    'Check fuel filters and air in the supply. Never loosen a pipe under pressure.',
+    'Compare requested and actual rail pressure, and check the metering valve’s plug.',
+    'Check for return flow from the relief valve: at idle there should be next to none.',
+  ],
+  da: [
+    'Ustabilt railtryk, ofte så overtryksventilen åbner',
+    'Kontrollér brændstoffiltre og luft i tilførslen. Løsn aldrig et rør under tryk.',
+    'Sammenlign ønsket og faktisk railtryk, og kontrollér mængdeventilens stik.',
+    'Kontrollér returen fra overtryksventilen: i tomgang skal der stort set intet komme.',
+  ],
+};
 
 export const FUEL: readonly Component[] = [
   {
@@ -199,39 +215,32 @@ export const FUEL: readonly Component[] = [
     ],
   },
   {
-    names: [
-      [5571, 'Rail pressure relief valve', 'Overtryksventil på rail'],
-      [5442, 'Injection pressure, several cylinders', 'Indsprøjtningstryk, flere cylindre'],
-    ],
+    names: [[5442, 'Injection pressure, several cylinders', 'Indsprøjtningstryk, flere cylindre']],
     part: { en: 'the rail pressure', da: 'railtrykket' },
     type: MONITOR,
     location: 'engine',
     severity: 'high',
-    faults: [
-      {
-        en: [
-          'Unstable rail pressure, often with the relief valve opening',
-          'Check fuel filters and air in the supply. Never loosen a pipe under pressure.',
-          'Compare requested and actual rail pressure, and check the metering valve’s plug.',
-          'Check for return flow from the relief valve: at idle there should be next to none.',
-        ],
-        da: [
-          'Ustabilt railtryk, ofte så overtryksventilen åbner',
-          'Kontrollér brændstoffiltre og luft i tilførslen. Løsn aldrig et rør under tryk.',
-          'Sammenlign ønsket og faktisk railtryk, og kontrollér mængdeventilens stik.',
-          'Kontrollér returen fra overtryksventilen: i tomgang skal der stort set intet komme.',
-        ],
-      },
-    ],
+    faults: [UNSTABLE_RAIL_PRESSURE],
+  },
+  {
+    names: [[5571, 'Rail pressure relief valve', 'Overtryksventil på rail']],
+    part: { en: 'the rail’s pressure relief valve', da: 'overtryksventilen på railen' },
+    type: SOLENOID,
+    location: 'engine',
+    severity: 'high',
+    precaution: PRECAUTIONS.fuelRail,
+    faults: [UNSTABLE_RAIL_PRESSURE],
   },
   {
     names: [[1239, 'Fuel leak', 'Brændstoflækage']],
-    part: { en: 'the fuel system', da: 'brændstofanlægget' },
-    type: MONITOR,
+    part: { en: 'the fuel leak sensor', da: 'lækageføleren' },
+    type: SWITCH,
     location: 'engine',
     severity: 'high',
+    precaution: PRECAUTIONS.fuelRail,
     faults: [
       {
+        fmis: [2, 7, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'Fuel is leaking from the high-pressure system',
           'Stop the engine and look for wet pipes and unions. Never feel for a leak by hand.',
@@ -392,7 +401,6 @@ export const FUEL: readonly Component[] = [
     type: INJECTOR,
     location: 'engine',
     severity: 'medium',
-    precaution: PRECAUTIONS.fuelRail,
     faults: [
       {
         en: [
@@ -419,7 +427,6 @@ export const FUEL: readonly Component[] = [
     type: INJECTOR,
     location: 'engine',
     severity: 'high',
-    precaution: PRECAUTIONS.fuelRail,
     faults: [
       {
         fmis: CIRCUIT,
@@ -495,13 +502,12 @@ export const FUEL: readonly Component[] = [
       [633, 'Fuel metering actuator', 'Mængdeventil til brændstof'],
     ],
     part: { en: 'the fuel metering valve', da: 'mængdeventilen' },
-    type: ACTUATOR,
+    type: SOLENOID,
     location: 'engine',
     severity: 'high',
     precaution: PRECAUTIONS.fuelRail,
     faults: [
       {
-        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'Dirt or wear is making the fuel metering valve stick',
           'Check the fuel filters and supply pressure.',
@@ -535,11 +541,12 @@ export const FUEL: readonly Component[] = [
   {
     names: [[632, 'Fuel shutoff valve', 'Brændstofstopventil']],
     part: { en: 'the fuel shutoff valve', da: 'brændstofstopventilen' },
-    type: ACTUATOR,
+    type: SOLENOID,
     location: 'engine',
     severity: 'high',
     faults: [
       {
+        fmis: [2, 7, CONDITION_PRESENT],
         en: [
           'The fuel shutoff valve is stuck',
           'Make sure that the engine can be stopped another way before starting it.',
@@ -627,7 +634,6 @@ export const FUEL: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
-        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'Low pump pressure or a sticking piston keeps the timing off target',
           'Check the fuel filter and supply pressure.',
@@ -703,13 +709,12 @@ export const FUEL: readonly Component[] = [
   {
     names: [[679, 'Injection control pressure regulator', 'Regulator for indsprøjtningstryk']],
     part: { en: 'the injection pressure regulator', da: 'indsprøjtningstrykregulatoren' },
-    type: ACTUATOR,
+    type: SOLENOID,
     location: 'engine',
     severity: 'medium',
     precaution: PRECAUTIONS.fuelRail,
     faults: [
       {
-        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'Dirt or air is making the injection pressure regulator stick or hunt',
           'Check the fuel filters or, on oil-driven injectors, the engine oil’s level and age.',
@@ -737,6 +742,7 @@ export const FUEL: readonly Component[] = [
     precaution: PRECAUTIONS.gas,
     faults: [
       {
+        fmis: [2, 7, 10, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'The gas control valve is sticking or has the wrong supply pressure',
           'Ventilate and check for gas leaks before other work.',

@@ -226,18 +226,33 @@ export const HYDRAULICS: readonly Component[] = [
     precaution: PRECAUTIONS.hydraulics,
     faults: [
       {
-        fmis: [...CIRCUIT, ...ERRATIC, ...OUT_OF_RANGE, ...DRIFTED],
+        fmis: [...ERRATIC, 7, ...OUT_OF_RANGE, ...DRIFTED],
         en: [
-          'A draft sensing pin is overloaded or its cable is pinched',
+          'A draft sensing pin is overloaded or has lost its zero',
           'Remove the implement and compare left and right signals unloaded.',
           'Check the cables at the lower links, and the pins’ supply against the maker’s value.',
           'Calibrate the hitch.',
         ],
         da: [
-          'En målebolt er overbelastet, eller dens kabel er i klemme',
+          'En målebolt er overbelastet eller har mistet sit nulpunkt',
           'Tag redskabet af, og sammenlign venstre og højre signal uden belastning.',
           'Kontrollér kablerne ved liftarmene, og sammenlign boltenes forsyning med producentens værdi.',
           'Kalibrér liften.',
+        ],
+      },
+      {
+        fmis: CIRCUIT,
+        en: [
+          'The cable to a draft sensing pin is pinched or torn',
+          'Lower the implement, and inspect cable and plug at both lower links.',
+          'Measure the pins’ supply and ground: it is often higher than 5 V.',
+          'Swap the left and right plugs: if the code changes side, the pin has failed.',
+        ],
+        da: [
+          'Kablet til en målebolt er klemt eller revet over',
+          'Sænk redskabet, og efterse kabel og stik ved begge liftarme.',
+          'Mål boltenes forsyning og stel: spændingen er ofte højere end 5 V.',
+          'Byt om på venstre og højre stik: skifter koden side, er bolten defekt.',
         ],
       },
     ],
@@ -301,6 +316,7 @@ export const HYDRAULICS: readonly Component[] = [
     precaution: PRECAUTIONS.pto,
     faults: [
       {
+        fmis: [2, 7, CONDITION_PRESENT],
         en: [
           'The PTO does not engage or release as commanded',
           'Keep clear of the shaft, and check the interlocks in live data: seat, brake, gear and speed.',
@@ -396,6 +412,7 @@ export const HYDRAULICS: readonly Component[] = [
     severity: 'low',
     faults: [
       {
+        fmis: [...ERRATIC, 7, ...OUT_OF_RANGE, ...DRIFTED],
         en: [
           'The ground speed radar is dirty or aimed wrongly',
           'Clean its face and check its bracket.',

@@ -1,5 +1,5 @@
 import { DATA_VALUE, MONITOR } from '../componentTypes/electronics';
-import { ACTUATOR } from '../componentTypes/outputs';
+import { ACTUATOR, SOLENOID } from '../componentTypes/outputs';
 import { LEVEL_SENSOR, PRESSURE_SENSOR, SPEED_SENSOR, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
 import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, OUT_OF_RANGE } from '../failureModes';
 import type { Component } from '../types';
@@ -184,7 +184,7 @@ export const LUBRICATION: readonly Component[] = [
       [1265, 'Oil burn valve', 'Ventil til olieafbrænding'],
     ],
     part: { en: 'the oil control valve', da: 'oliereguleringsventilen' },
-    type: ACTUATOR,
+    type: SOLENOID,
     location: 'engine',
     severity: 'medium',
     faults: [
@@ -212,6 +212,7 @@ export const LUBRICATION: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 7, ...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'The priming pump builds no oil pressure before starting',
           'Check oil level and the pump’s fuse and relay.',

@@ -1,5 +1,5 @@
 import { BUS_DEVICE, MONITOR } from '../componentTypes/electronics';
-import { ACTUATOR, HEATER } from '../componentTypes/outputs';
+import { ACTUATOR, HEATER, SOLENOID } from '../componentTypes/outputs';
 import { PRESSURE_SENSOR, SWITCH, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
 import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, ERRATIC, OUT_OF_RANGE } from '../failureModes';
 import type { Component } from '../types';
@@ -439,7 +439,7 @@ export const PARTICULATE_FILTER: readonly Component[] = [
       [4097, 'Exhaust fuel drain valve', 'Drænventil til dieseldosering'],
     ],
     part: { en: 'the valve in the fuel dosing block', da: 'ventilen i dieseldoseringsblokken' },
-    type: ACTUATOR,
+    type: SOLENOID,
     location: 'engine',
     severity: 'medium',
     faults: [
@@ -489,11 +489,12 @@ export const PARTICULATE_FILTER: readonly Component[] = [
       [3472, 'Doser air pressure valve', 'Lufttrykventil til dosering'],
     ],
     part: { en: 'the doser’s air valve', da: 'doseringens luftventil' },
-    type: ACTUATOR,
+    type: SOLENOID,
     location: 'chassis',
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 7, ...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'Oil or water from the air system is clogging the doser’s air valve',
           'Check air pressure and the line to the valve.',

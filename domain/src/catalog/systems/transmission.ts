@@ -1,5 +1,5 @@
 import { BUS_DEVICE, DATA_VALUE, MONITOR } from '../componentTypes/electronics';
-import { ACTUATOR } from '../componentTypes/outputs';
+import { ACTUATOR, SOLENOID } from '../componentTypes/outputs';
 import {
   LEVEL_SENSOR,
   POSITION_SENSOR,
@@ -25,6 +25,22 @@ const OVERHEATED_OIL: Fault = {
     'Stands, og køl ned ved forhøjet tomgang i frigear.',
     'Kontrollér oliens stand og lugt: både for meget og for lidt giver varme.',
     'Kontrollér oliekøleren og motorens kølervæsketemperatur.',
+  ],
+};
+
+const SLIPPING_CLUTCH: Fault = {
+  fmis: [...ABOVE_NORMAL, 7, CONDITION_PRESENT],
+  en: [
+    'The clutch is slipping from wear or long manoeuvring',
+    'Let it cool in neutral, and ask about creeping or holding on hills.',
+    'Read clutch wear and compare engine and input shaft speed under load.',
+    'Look for oil in the bell housing, and run the clutch calibration.',
+  ],
+  da: [
+    'Koblingen glider på grund af slid eller langvarig rangering',
+    'Lad den køle i frigear, og spørg, om der er krybekørt eller holdt på koblingen på bakker.',
+    'Aflæs koblingssliddet, og sammenlign motorens og indgangsakslens omdrejninger under belastning.',
+    'Se efter olie i koblingshuset, og kør koblingskalibreringen.',
   ],
 };
 
@@ -277,30 +293,22 @@ export const TRANSMISSION: readonly Component[] = [
     names: [
       [522, 'Clutch slip', 'Koblingsslip'],
       [5939, 'Clutch temperature', 'Koblingstemperatur'],
-      [36, 'Clutch wear', 'Koblingsslid'],
     ],
     part: { en: 'the clutch', da: 'koblingen' },
     type: MONITOR,
     location: 'gearbox',
     severity: 'medium',
     fmisBySeverity: { high: [0] },
-    faults: [
-      {
-        fmis: [...ABOVE_NORMAL, 7, CONDITION_PRESENT],
-        en: [
-          'The clutch is slipping from wear or long manoeuvring',
-          'Let it cool in neutral, and ask about creeping or holding on hills.',
-          'Read clutch wear and compare engine and input shaft speed under load.',
-          'Look for oil in the bell housing, and run the clutch calibration.',
-        ],
-        da: [
-          'Koblingen glider på grund af slid eller langvarig rangering',
-          'Lad den køle i frigear, og spørg, om der er krybekørt eller holdt på koblingen på bakker.',
-          'Aflæs koblingssliddet, og sammenlign motorens og indgangsakslens omdrejninger under belastning.',
-          'Se efter olie i koblingshuset, og kør koblingskalibreringen.',
-        ],
-      },
-    ],
+    faults: [SLIPPING_CLUTCH],
+  },
+  {
+    names: [[36, 'Clutch wear', 'Koblingsslid']],
+    part: { en: 'the clutch wear sensor', da: 'koblingens slidføler' },
+    type: POSITION_SENSOR,
+    location: 'gearbox',
+    severity: 'medium',
+    fmisBySeverity: { high: [0] },
+    faults: [{ ...SLIPPING_CLUTCH, fmis: [7, ...OUT_OF_RANGE, CONDITION_PRESENT] }],
   },
   {
     names: [
@@ -353,6 +361,7 @@ export const TRANSMISSION: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 7, CONDITION_PRESENT],
         en: [
           'The shift actuator does not complete its stroke',
           'Check its air or power supply and listen for leaks.',
@@ -371,11 +380,12 @@ export const TRANSMISSION: readonly Component[] = [
   {
     names: [[787, 'Countershaft brake', 'Mellemakselbremse']],
     part: { en: 'the countershaft brake’s valve', da: 'mellemakselbremsens ventil' },
-    type: ACTUATOR,
+    type: SOLENOID,
     location: 'gearbox',
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 7, CONDITION_PRESENT],
         en: [
           'The countershaft brake is worn or gets no air, so upshifts are slow',
           'Check the gearbox’s air supply and listen for leaks at the brake.',
@@ -439,7 +449,7 @@ export const TRANSMISSION: readonly Component[] = [
       [5910, 'Shift solenoid 3', 'Skifteventil 3'],
     ],
     part: { en: 'the gearbox solenoid', da: 'gearkassens magnetventil' },
-    type: ACTUATOR,
+    type: SOLENOID,
     location: 'gearbox',
     severity: 'medium',
     faults: [
@@ -474,6 +484,7 @@ export const TRANSMISSION: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 7, ...OUT_OF_RANGE, CONDITION_PRESENT],
         en: [
           'The clutch’s pressure switch does not follow its valve',
           'Check the gearbox oil’s level and condition.',
@@ -567,6 +578,7 @@ export const TRANSMISSION: readonly Component[] = [
     severity: 'medium',
     faults: [
       {
+        fmis: [2, 7, ...BELOW_NORMAL, CONDITION_PRESENT],
         en: [
           'The retarder does not build the requested braking pressure',
           'Check its oil level, air supply and the coolant temperature.',
