@@ -8,6 +8,7 @@ import { type FakeStoreChoice } from './fakeBilling';
 const LABELS: Record<FakeStoreChoice, string> = {
   pay: 'Pay for 30 days',
   decline: 'Decline the card',
+  disconnect: 'Be unavailable until reload',
   expire: 'Expire Pro now',
   cancel: 'Close the store',
 };

@@ -6,7 +6,7 @@ import { type KeyValueStorage } from '../../src/adapters/KeyValueStorage';
 import { expirePlan } from './expirePlan';
 import { formatFakePurchaseId, parseFakePurchaseId } from './fakePurchase';
 
-export type FakeStoreChoice = 'pay' | 'decline' | 'expire' | 'cancel';
+export type FakeStoreChoice = 'pay' | 'decline' | 'disconnect' | 'expire' | 'cancel';
 
 /** Takes the place of the store's own dialog. Resolves with one of `choices`. */
 export type FakeStorePrompt = (choices: [FakeStoreChoice, ...FakeStoreChoice[]]) => Promise<FakeStoreChoice>;
@@ -23,6 +23,8 @@ export function createFakeBilling(
   storage: KeyValueStorage,
   prompt: FakeStorePrompt = async ([firstChoice]) => firstChoice,
 ): Billing {
+  let isConnected = true;
+
   async function findRunningPurchaseId(companyId: string): Promise<string | null> {
     const purchaseId = await storage.getItem(getPurchaseKey(companyId));
     const purchase = parseFakePurchaseId(purchaseId ?? '');
@@ -31,6 +33,7 @@ export function createFakeBilling(
 
   return {
     async getState(companyId) {
+      if (!isConnected) return { status: 'unavailable' };
       return {
         status: (await findRunningPurchaseId(companyId)) === null ? 'free' : 'pro',
         monthlyPrice: '€49',
@@ -38,8 +41,9 @@ export function createFakeBilling(
     },
 
     async subscribe(companyId) {
-      const choice = await prompt(['pay', 'decline', 'cancel']);
-      if (choice === 'cancel') return null;
+      const choice = await prompt(['pay', 'decline', 'disconnect', 'cancel']);
+      isConnected = choice !== 'disconnect';
+      if (choice === 'cancel' || !isConnected) return null;
       if (choice === 'decline') throw new AppError('purchase-failed', 'the fake store declined the payment');
       const purchaseId = formatFakePurchaseId({ companyId, expiresAt: Date.now() + SUBSCRIPTION_PERIOD_MS });
       await storage.setItem(getPurchaseKey(companyId), purchaseId);

@@ -1,6 +1,6 @@
+import { DEMO_USERS } from '../../demoUsers';
 import { pressButton, typeText } from '../pageActions';
 import { type Scene, type SceneContext } from '../Scene';
-import { DEMO_USERS } from '../../demoUsers';
 
 async function openSetting(context: SceneContext, name: string): Promise<void> {
   await pressButton(context, context.t('chat.list.openSettings'));
@@ -62,6 +62,13 @@ export const scenes: Scene[] = [
       await page.getByText(t('account.createCompany.title')).waitFor();
       await page.getByText(t('errors.no-connection.title')).waitFor({ state: 'hidden' });
       await capture('resumed');
+
+      await pressButton(context, t('account.deleteAccount.title'));
+      await pressButton(context, t('account.deleteAccount.submit'));
+      await typeText(context, t('account.deleteAccount.passwordLabel'), DEMO_USERS.owner.password);
+      await page.getByRole('button', { name: t('ui.delete'), exact: true }).click();
+      await page.getByText(t('account.signOutReason.account-deleted.title')).waitFor();
+      await capture('deleted');
     },
   },
   {
@@ -128,8 +135,8 @@ export const scenes: Scene[] = [
       const { t, capture } = context;
       await openSetting(context, t('account.deleteAccount.title'));
       await capture();
-      await typeText(context, t('account.deleteAccount.passwordLabel'), 'password');
       await pressButton(context, t('account.deleteAccount.submitWithCompany'));
+      await typeText(context, t('account.deleteAccount.passwordLabel'), 'password');
       await capture('confirm');
     },
   },

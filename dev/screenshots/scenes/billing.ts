@@ -30,6 +30,9 @@ export const scenes: Scene[] = [
       await pressSubscribe(context);
       await pressButton(context, 'Decline the card');
       await capture('failed');
+      await pressSubscribe(context);
+      await pressButton(context, 'Be unavailable until reload');
+      await capture('unavailable');
     },
   },
   { name: 'pro', user: 'owner', run: openPlan },

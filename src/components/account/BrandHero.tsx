@@ -2,23 +2,29 @@ import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { AppText, BrandMark } from '../common';
 
-export function BrandHero(): ReactElement {
+/** `compact` puts the mark and the name on one line, without the tagline. */
+export function BrandHero({ compact = false }: { compact?: boolean }): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <View style={styles.hero}>
-      <BrandMark />
-      <AppText variant="title" color="onGradient" align="center">
+    <View style={[styles.hero, compact && styles.compact]}>
+      <BrandMark size={compact ? sizes.avatar : sizes.brandMark} />
+      <AppText variant={compact ? 'headline' : 'title'} color="onGradient" align="center">
         {t('account.appName')}
       </AppText>
-      <AppText color="onGradient" align="center">
-        {t('account.tagline')}
-      </AppText>
+      {!compact && (
+        <AppText color="onGradient" align="center">
+          {t('account.tagline')}
+        </AppText>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ hero: { alignItems: 'center', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: spacing.sm },
+  compact: { flexDirection: 'row', gap: spacing.md },
+});

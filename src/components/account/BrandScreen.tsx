@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,25 +11,27 @@ import { BrandHero } from './BrandHero';
 interface BrandScreenProps {
   title: string;
   subtitle?: string;
-  /** Replaces the brand above the panel. */
-  hero?: ReactNode;
+  /** Makes the brand smaller, as a short window does. */
+  hasLongForm?: boolean;
   hasBackButton?: boolean;
   children: ReactNode;
 }
 
 /** Keeps the submit button below the last field above the keyboard. */
 const KEYBOARD_OFFSET = 160;
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 /** The layout of the screens outside a company: the brand on the gradient, and a form in a panel below it. */
 export function BrandScreen({
   title,
   subtitle,
-  hero = <BrandHero />,
+  hasLongForm = false,
   hasBackButton = false,
   children,
 }: BrandScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
 
   return (
     <BrandBackdrop>
@@ -40,7 +42,9 @@ export function BrandScreen({
         style={{ marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right }}
         contentContainerStyle={styles.content}
       >
-        <View style={styles.hero}>{hero}</View>
+        <View style={[styles.hero, isShortWindow && styles.shortHero]}>
+          <BrandHero compact={hasLongForm || isShortWindow} />
+        </View>
         {hasBackButton && (
           <View style={styles.backButton}>
             <BackButton variant="onGradient" />
@@ -63,6 +67,7 @@ export function BrandScreen({
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1 },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  shortHero: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   backButton: { position: 'absolute', top: spacing.xs, left: spacing.md },
   panel: {
     alignSelf: 'center',

@@ -103,8 +103,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: sizes.touchTarget,
-    paddingVertical: spacing.xs,
+
+    paddingVertical: spacing.sm,
   },
   label: { flex: 1, paddingRight: spacing.xs },
   cell: { alignItems: 'center', minWidth: COLUMN_WIDTH },

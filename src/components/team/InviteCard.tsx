@@ -17,12 +17,14 @@ import { useInviteRequest } from '../../hooks/team/useInviteRequest';
 import { spacing } from '../../theme';
 import { Button, ButtonRow, Card, ConfirmSheet, IconAvatar, IconButton, ListRow, useToast } from '../common';
 import { InviteLinkSheet } from './InviteLinkSheet';
+import { useHasRoomForAvatar } from './useHasRoomForAvatar';
 
 export function InviteCard({ invite: { id, email, expiresAt } }: { invite: Invite }): ReactElement {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { showError, formatError } = useErrors();
   const isOnline = useIsOnline();
+  const hasRoomForAvatar = useHasRoomForAvatar();
   const [isCancelVisible, setIsCancelVisible] = useState(false);
   const sending = useInviteRequest(sendInviteContract);
   const linkCreation = useInviteRequest(createInviteLinkContract);
@@ -45,7 +47,11 @@ export function InviteCard({ invite: { id, email, expiresAt } }: { invite: Invit
       <ListRow
         title={email}
         subtitle={isExpired ? t('team.expired') : expiryText}
-        leading={<IconAvatar icon={isExpired ? 'time' : 'mail'} tone={isExpired ? 'warning' : 'primary'} />}
+        leading={
+          hasRoomForAvatar && (
+            <IconAvatar icon={isExpired ? 'time' : 'mail'} tone={isExpired ? 'warning' : 'primary'} />
+          )
+        }
         action={
           <IconButton
             icon="close"

@@ -20,7 +20,7 @@ export function InviteForm(): ReactElement {
   const { showToast } = useToast();
   const isOnline = useIsOnline();
   const sending = useInviteRequest(sendInviteContract);
-  const { fieldErrors, formError } = useErrorPlacement(sending.error, { 'already-a-member': 'email' });
+  const { fieldErrors, formError, clearError } = useErrorPlacement(sending, { 'already-a-member': 'email' });
   const form = useFormik({
     initialValues: { email: '' },
     validationSchema: formSchema,
@@ -51,7 +51,7 @@ export function InviteForm(): ReactElement {
           returnKeyType="send"
           style={styles.field}
           error={fieldErrors.email}
-          onChangeText={sending.reset}
+          onChangeText={clearError}
           onSubmitEditing={form.submitForm}
         />
         <Button

@@ -25,7 +25,7 @@ export function JoinForm({ token, invite }: { token: string; invite: InviteSumma
   const needsPassword = !useAuth().user;
   const draft = useSignUpDraft();
   const acceptance = useInviteAcceptance(token, invite);
-  const { fieldErrors, formError } = useErrorPlacement(acceptance.error, {
+  const { fieldErrors, formError, clearError } = useErrorPlacement(acceptance, {
     'wrong-credentials': 'password',
     'weak-password': 'password',
   });
@@ -56,7 +56,7 @@ export function JoinForm({ token, invite }: { token: string; invite: InviteSumma
           isNew={!invite.hasUser}
           label={t(invite.hasUser ? 'team.join.currentPassword' : 'team.join.newPassword')}
           error={fieldErrors.password}
-          onChangeText={acceptance.reset}
+          onChangeText={clearError}
           onSubmitEditing={form.submitForm}
         />
       )}

@@ -6,12 +6,14 @@ import { useIsOnline } from '../../context/ConnectivityContext';
 import { useSession } from '../../context/SessionContext';
 import { Avatar, Badge, IconButton, ListGroup, ListRow } from '../common';
 import { MemberActions } from './MemberActions';
+import { useHasRoomForAvatar } from './useHasRoomForAvatar';
 
 /** Lists `members` with the owner first. Only the owner gets a menu for the others. */
 export function MemberList({ members }: { members: Member[] }): ReactElement {
   const { t } = useTranslation();
   const { member: currentMember, isOwner } = useSession();
   const isOnline = useIsOnline();
+  const hasRoomForAvatar = useHasRoomForAvatar();
   const [selectedMember, setSelectedMember] = useState<Member | null>(null);
   const sortedMembers = [...members].sort(
     (a, b) =>
@@ -30,7 +32,7 @@ export function MemberList({ members }: { members: Member[] }): ReactElement {
                 : member.displayName
             }
             subtitle={member.email}
-            leading={<Avatar name={member.displayName} />}
+            leading={hasRoomForAvatar && <Avatar name={member.displayName} />}
             trailing={member.role === 'owner' && <Badge tone="primary" label={t('account.roles.owner')} />}
             action={
               isOwner &&

@@ -54,5 +54,6 @@ export function useSessionState(): SessionState {
   if (session !== null) return { status: 'active', session };
   if (isWithoutCompany) return { status: 'withoutCompany' };
   const { error, retry } = member === undefined ? memberResult : companyResult;
-  return { status: 'loading', error, retry };
+  const reconnect = (): void => void restartNetwork(firebase).catch(crashReporter.reportError);
+  return { status: 'loading', error, retry: error === null ? reconnect : retry };
 }

@@ -14,11 +14,11 @@ export const billing = {
   },
   compare: 'What you get',
   features: {
-    diagnosis: 'Diagnoses with photos and PDFs',
+    diagnosis: 'Diagnoses, photos and PDFs',
     team: 'A login for each mechanic',
     messages: 'Messages a day',
     storage: 'Room for files',
-    vehicles: 'Vehicles with history and manuals',
+    vehicles: 'Vehicles with service history',
     vehicleAnswers: 'Answers that know the vehicle',
     reminders: 'Service reminders by email',
     jobs: 'Checklists and PDF reports',

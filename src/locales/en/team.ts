@@ -21,7 +21,7 @@ export const team = {
   sendAgain: 'Send again',
   empty: {
     title: 'Invite your mechanics',
-    message: 'Each gets their own login and can open every earlier case.',
+    message: 'Each mechanic gets their own login, and can open every earlier case and its fix.',
   },
   link: {
     hint: 'The link and the code work once, for this address only, for {{dayCount}} days.',

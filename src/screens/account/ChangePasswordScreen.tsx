@@ -14,7 +14,7 @@ const formSchema = object({ currentPassword: currentPasswordSchema, newPassword:
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const change = usePasswordChange();
-  const { fieldErrors, formError } = useErrorPlacement(change.error, {
+  const { fieldErrors, formError, clearError } = useErrorPlacement(change, {
     'wrong-password': 'currentPassword',
     'weak-password': 'newPassword',
   });
@@ -33,7 +33,7 @@ export function ChangePasswordScreen(): ReactElement {
         name="currentPassword"
         label={t('account.changePassword.currentPassword')}
         error={fieldErrors.currentPassword}
-        onChangeText={change.reset}
+        onChangeText={clearError}
       />
       <PasswordField
         isNew
@@ -41,7 +41,7 @@ export function ChangePasswordScreen(): ReactElement {
         label={t('account.changePassword.newPassword')}
         returnKeyType="done"
         error={fieldErrors.newPassword}
-        onChangeText={change.reset}
+        onChangeText={clearError}
       />
       <Banner tone="primary" text={t('account.changePassword.hint')} />
     </SettingsForm>

@@ -6,7 +6,7 @@ import { object } from 'yup';
 
 import { BrandScreen } from '../../components/account/BrandScreen';
 import { CompanyNameField, DisplayNameField, NEXT_FIELD_PROPS } from '../../components/account/fields';
-import { BrandMark, Button, ButtonRow } from '../../components/common';
+import { Button, ButtonRow } from '../../components/common';
 import { ErrorBanner } from '../../components/shell/ErrorBanner';
 import { useAuth } from '../../context/AuthContext';
 import { useErrors } from '../../context/ErrorContext';
@@ -30,7 +30,7 @@ export function CreateCompanyScreen({ navigation }: ScreenProps<'CreateCompany'>
 
   return (
     <BrandScreen
-      hero={<BrandMark />}
+      hasLongForm
       title={t('account.createCompany.title')}
       subtitle={t('account.createCompany.subtitle', { email: user?.email })}
     >

@@ -1,22 +1,14 @@
-import { currentPasswordSchema } from '@rigwright/domain';
-import { FormikProvider, useFormik } from 'formik';
 import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
 
+import { DeleteAccountSheet } from '../../components/account/DeleteAccountSheet';
 import { DeletionConsequences } from '../../components/account/DeletionConsequences';
-import { PasswordField } from '../../components/account/fields';
-import { Banner, Button, ConfirmSheet, Screen, ScreenHeader } from '../../components/common';
-import { ErrorBanner } from '../../components/shell/ErrorBanner';
+import { Banner, Button, Screen, ScreenHeader } from '../../components/common';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { useAuth } from '../../context/AuthContext';
 import { useIsOnline } from '../../context/ConnectivityContext';
 import { SessionContext } from '../../context/SessionContext';
-import { useAccountDeletion } from '../../hooks/account/useAccountDeletion';
-import { useErrorPlacement } from '../../hooks/account/useErrorPlacement';
 import { type ScreenProps } from '../../navigation/types';
-
-const formSchema = object({ password: currentPasswordSchema });
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation();
@@ -24,19 +16,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const session = use(SessionContext);
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useAccountDeletion();
-  const { fieldErrors, formError } = useErrorPlacement(deletion.error, { 'wrong-password': 'password' });
-  const form = useFormik({
-    initialValues: { password: '' },
-    validationSchema: formSchema,
-    onSubmit: () => setIsConfirming(true),
-  });
-  const deletesCompany = session?.isOwner ?? false;
-
-  function confirmDeletion(): void {
-    setIsConfirming(false);
-    deletion.mutate({ password: form.values.password, deletesCompany });
-  }
+  const ownedCompanyName = session?.isOwner ? session.company.name : null;
 
   return (
     <Screen
@@ -44,16 +24,15 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       footer={
         <Button
           variant="danger"
-          label={t(`account.deleteAccount.${deletesCompany ? 'submitWithCompany' : 'submit'}`)}
+          label={t(`account.deleteAccount.${ownedCompanyName === null ? 'submit' : 'submitWithCompany'}`)}
           disabled={!isOnline}
-          isLoading={deletion.isPending}
-          onPress={form.submitForm}
+          onPress={() => setIsConfirming(true)}
         />
       }
     >
       <OfflineBanner text={t('account.offline')} />
       <DeletionConsequences session={session} email={user?.email ?? ''} />
-      {deletesCompany && (
+      {ownedCompanyName !== null && (
         <Banner
           tone="primary"
           text={t('account.deleteAccount.transferHint')}
@@ -63,27 +42,9 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           }}
         />
       )}
-      <FormikProvider value={form}>
-        <PasswordField
-          label={t('account.deleteAccount.passwordLabel')}
-          returnKeyType="done"
-          error={fieldErrors.password}
-          onChangeText={deletion.reset}
-        />
-      </FormikProvider>
-      <ErrorBanner error={formError} />
-      <ConfirmSheet
-        destructive
+      <DeleteAccountSheet
         visible={isConfirming}
-        title={t('account.deleteAccount.confirmTitle')}
-        message={t(
-          `account.deleteAccount.${deletesCompany ? 'confirmMessageWithCompany' : 'confirmMessage'}`,
-          {
-            companyName: session?.company.name,
-          },
-        )}
-        confirmLabel={t('ui.delete')}
-        onConfirm={confirmDeletion}
+        companyName={ownedCompanyName}
         onClose={() => setIsConfirming(false)}
       />
     </Screen>

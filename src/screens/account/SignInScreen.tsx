@@ -21,7 +21,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const { t } = useTranslation();
   const { signOutReason } = useAuth();
   const signIn = useSignIn();
-  const { fieldErrors, formError } = useErrorPlacement(signIn.error, { 'wrong-credentials': 'password' });
+  const { fieldErrors, formError, clearError } = useErrorPlacement(signIn, {
+    'wrong-credentials': 'password',
+  });
   const form = useFormik({
     initialValues: { email: '', password: '' },
     validationSchema: formSchema,
@@ -38,10 +40,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         />
       )}
       <FormikProvider value={form}>
-        <EmailField {...NEXT_FIELD_PROPS} onChangeText={signIn.reset} />
+        <EmailField {...NEXT_FIELD_PROPS} onChangeText={clearError} />
         <PasswordField
           error={fieldErrors.password}
-          onChangeText={signIn.reset}
+          onChangeText={clearError}
           onSubmitEditing={form.submitForm}
         />
       </FormikProvider>

@@ -12,7 +12,7 @@ import {
   NEXT_FIELD_PROPS,
   PasswordField,
 } from '../../components/account/fields';
-import { BrandMark, Button } from '../../components/common';
+import { Button } from '../../components/common';
 import { ErrorBanner } from '../../components/shell/ErrorBanner';
 import { useErrorPlacement } from '../../hooks/account/useErrorPlacement';
 import { useCompanyCreation } from '../../hooks/account/useSignUp';
@@ -27,7 +27,7 @@ const formSchema = object({
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
   const creation = useCompanyCreation();
-  const { fieldErrors, formError } = useErrorPlacement(creation.error, {
+  const { fieldErrors, formError, clearError } = useErrorPlacement(creation, {
     'email-in-use': 'email',
     'weak-password': 'password',
   });
@@ -40,18 +40,18 @@ export function SignUpScreen(): ReactElement {
   return (
     <BrandScreen
       hasBackButton
-      hero={<BrandMark />}
+      hasLongForm
       title={t('account.signUp.title')}
       subtitle={t('account.signUp.subtitle')}
     >
       <FormikProvider value={form}>
         <CompanyNameField {...NEXT_FIELD_PROPS} />
         <DisplayNameField {...NEXT_FIELD_PROPS} />
-        <EmailField {...NEXT_FIELD_PROPS} error={fieldErrors.email} onChangeText={creation.reset} />
+        <EmailField {...NEXT_FIELD_PROPS} error={fieldErrors.email} onChangeText={clearError} />
         <PasswordField
           isNew
           error={fieldErrors.password}
-          onChangeText={creation.reset}
+          onChangeText={clearError}
           onSubmitEditing={form.submitForm}
         />
       </FormikProvider>

@@ -3,7 +3,7 @@ import { use, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BrandScreen } from '../../components/account/BrandScreen';
-import { BrandMark, Button, Skeleton } from '../../components/common';
+import { Button, Skeleton } from '../../components/common';
 import { JoinForm } from '../../components/team/JoinForm';
 import { useAuth } from '../../context/AuthContext';
 import { useErrors } from '../../context/ErrorContext';
@@ -54,7 +54,7 @@ export function JoinScreen({ navigation, route }: ScreenProps<'Join'>): ReactEle
 
   if (invite === undefined) {
     return (
-      <BrandScreen hasBackButton hero={<BrandMark />} title={t('team.join.loading')}>
+      <BrandScreen hasBackButton hasLongForm title={t('team.join.loading')}>
         <Skeleton height={sizes.input} radius={radii.input} />
         <Skeleton height={sizes.input} radius={radii.input} />
         <Skeleton height={sizes.largeTouchTarget} radius={radii.button} />
@@ -66,7 +66,7 @@ export function JoinScreen({ navigation, route }: ScreenProps<'Join'>): ReactEle
   return (
     <BrandScreen
       hasBackButton
-      hero={<BrandMark />}
+      hasLongForm
       title={t('team.join.title', { companyName })}
       subtitle={t('team.join.subtitle', { inviterName })}
     >

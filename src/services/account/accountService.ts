@@ -1,4 +1,5 @@
 import { AppError, deleteAccountContract, memberCollection, type Member } from '@rigwright/domain';
+import { type User } from 'firebase/auth';
 import { doc, updateDoc } from 'firebase/firestore';
 
 import { type FirebaseClient } from '../../adapters/firebaseClient';
@@ -29,14 +30,26 @@ export interface AccountDeletion {
   deletesCompany: boolean;
 }
 
+function isUserDeleted(user: User): Promise<boolean> {
+  return user.reload().then(
+    () => false,
+    (error: unknown) => convertToAppError(error).errorCode === 'unauthenticated',
+  );
+}
+
 /** Resolves with the deleted uid. */
 export async function deleteAccount(
   firebase: FirebaseClient,
   { password, deletesCompany }: AccountDeletion,
 ): Promise<string> {
-  const { uid } = await reauthenticateUser(firebase, password);
-  await callFunction(firebase, deleteAccountContract, { deletesCompany });
-  return uid;
+  const user = await reauthenticateUser(firebase, password);
+  try {
+    await callFunction(firebase, deleteAccountContract, { deletesCompany });
+  } catch (error) {
+    // The response can be lost, and a large company's data can take longer to delete than the timeout.
+    if (!(await isUserDeleted(user))) throw error;
+  }
+  return user.uid;
 }
 
 /** Removes every entry whose key has the form `<name>:<version>:<uid>:…`, drafts and queues included. */

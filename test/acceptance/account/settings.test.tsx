@@ -13,8 +13,8 @@ async function selectOption(name) {
 
 async function submitDeletion(buttonName, password = TEST_PASSWORD) {
   await openSetting('Delete account');
-  await typeText('Confirm with your password', password);
   await pressButton(buttonName);
+  await typeText('Confirm with your password', password);
   await pressButton('Delete');
 }
 
@@ -118,6 +118,21 @@ describe('account deletion', () => {
 
     await screen.findByText('Your account was deleted.');
     expect(await readDocument(companyCollection, company.id)).toBeUndefined();
+  });
+
+  it('completes on the device when the response is lost', async () => {
+    const sendRequest = globalThis.fetch;
+    const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+      const response = await sendRequest(url, options);
+      if (String(url).endsWith('/deleteAccount')) throw new TypeError('the response was lost');
+      return response;
+    });
+    await launchDevice((await createTestTeam()).mechanic);
+
+    await submitDeletion('Delete my account');
+
+    expect(await screen.findByText('Your account was deleted.')).toBeOnTheScreen();
+    fetchSpy.mockRestore();
   });
 
   it('deletes nothing with a wrong password', async () => {

@@ -1,3 +1,6 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
 import { companyCollection, DAY_MS } from '@rigwright/domain';
 
 import {
@@ -42,3 +45,21 @@ it.each([[[]], [['--days', '0']], [['--days', '1,5']], [['--days', '3', '--end']
     expect(() => runCommand('mads@example.com', args)).toThrow('Usage:');
   },
 );
+
+it('runs as an npm script and prints the change', async () => {
+  const { company, owner } = await createTestCompany();
+  const args = [
+    'run',
+    'subscription:set',
+    '--',
+    '--project',
+    DEMO_PROJECT_ID,
+    '--owner',
+    owner.email,
+    '--unlimited',
+  ];
+
+  const { stdout } = await promisify(execFile)('npm', args, { env: process.env });
+
+  expect(stdout).toContain(`"Test Haulage" (${company.id}): Free -> Pro without expiry`);
+});

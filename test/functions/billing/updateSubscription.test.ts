@@ -54,7 +54,7 @@ it('grants nothing for the fake’s purchase in the release functions', async ()
   let releaseFunctions;
   // The release entry initializes the default Admin app, which this module registry already has.
   jest.isolateModules(() => {
-    releaseFunctions = require('../../../functions/src/index');
+    releaseFunctions = jest.requireActual('../../../functions/src/index');
   });
 
   const call = releaseFunctions.updateSubscription.run({
