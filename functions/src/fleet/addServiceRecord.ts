@@ -1,8 +1,12 @@
-import { addServiceRecordContract, AppError, serviceRecordCollection } from '@rigwright/domain';
+import {
+  addServiceRecordContract,
+  AppError,
+  isOnCurrentMeter,
+  serviceRecordCollection,
+} from '@rigwright/domain';
 
 import { defineCallable } from '../common/defineCallable';
 import { findCompanyDocument } from '../common/documents';
-import { isOnCurrentMeter } from './readingRules';
 import { recordService } from './recordService';
 import { readVehicleState } from './vehicleState';
 

@@ -1,6 +1,7 @@
 import {
   AppError,
   getIntervalStartReading,
+  isOnCurrentMeter,
   offsetDueReading,
   serviceRecordCollection,
   type CorrectReadingRequest,
@@ -12,7 +13,7 @@ import { type Transaction } from 'firebase-admin/firestore';
 
 import { getCompanyDocument, readDocuments } from '../common/documents';
 import { type MemberContext } from '../common/memberContext';
-import { isOnCurrentMeter, validateNewReading, type MeteredVehicle } from './readingRules';
+import { validateNewReading, type MeteredVehicle } from './readingRules';
 import { queryVehicleDocuments } from './vehicleState';
 
 /** The documents as they are after a correction. */

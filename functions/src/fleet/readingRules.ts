@@ -1,11 +1,9 @@
 import {
   AppError,
   assessReading,
-  getIsoDate,
   readingLogCollection,
   type ReadingLogEntry,
   type ReadingUnit,
-  type ServiceRecord,
   type Vehicle,
 } from '@rigwright/domain';
 import { type Transaction } from 'firebase-admin/firestore';
@@ -42,16 +40,6 @@ export function validateNewReading(
       values,
     );
   }
-}
-
-/** Returns whether the reading of `record` can be compared with the vehicle's `lastReading`. */
-export function isOnCurrentMeter(
-  record: Pick<ServiceRecord, 'date' | 'createdAt'>,
-  { meterReplacedAt }: Vehicle,
-  timeZone: string,
-): boolean {
-  if (meterReplacedAt === null) return true;
-  return record.createdAt >= meterReplacedAt && record.date >= getIsoDate(meterReplacedAt, timeZone);
 }
 
 export function writeReadingLogEntry(

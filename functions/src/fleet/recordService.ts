@@ -1,6 +1,7 @@
 import {
   advanceServicePlan,
   AppError,
+  getIntervalStartReading,
   serviceRecordCollection,
   type ServicePlan,
   type ServiceRecord,
@@ -29,11 +30,15 @@ export interface RecordedService {
   plan: ServicePlan | null;
 }
 
+function precedesLastService({ date, reading }: ServiceRecord, plan: ServicePlan): boolean {
+  if (plan.lastServiceDate !== null) return date < plan.lastServiceDate;
+  return reading !== null && reading < (getIntervalStartReading(plan) ?? 0);
+}
+
 function advancePlanFromRecord(plans: ServicePlan[], record: ServiceRecord): ServicePlan | null {
   const plan = plans.find(({ id }) => id === record.planId);
   if (plan === undefined) return null;
-  if (record.jobId === null && plan.lastServiceDate !== null && record.date < plan.lastServiceDate)
-    return null;
+  if (record.jobId === null && precedesLastService(record, plan)) return null;
   if (plan.intervalReading !== null && record.reading === null) {
     throw new AppError('reading-required', `plan ${plan.id} has intervalReading, but reading is null`);
   }

@@ -11,6 +11,7 @@ import { QueryFallback } from '../shell/QueryFallback';
 import { DefectCard } from './DefectCard';
 import { HistoryRows } from './HistoryRows';
 import { PlanCard } from './PlanCard';
+import { ReadingConflictBanner } from './ReadingConflictBanner';
 import { RecallCard } from './RecallCard';
 import { VehicleDetailsCard } from './VehicleDetailsCard';
 
@@ -29,17 +30,18 @@ export function OverviewTab({
   const plans = useServicePlans(vehicle.id);
   const { data: defects = [] } = useDefects(vehicle.id, 'open');
   const { data: recalls = [] } = useRecalls(vehicle.id, 'open');
+  const addPlanAction = {
+    label: t('fleet.plan.add'),
+    disabled: !canEdit,
+    onPress: () => navigation.navigate('ServicePlanForm', { vehicleId: vehicle.id }),
+  };
 
   return (
     <>
+      <ReadingConflictBanner vehicle={vehicle} history={history} />
       <SectionHeader
         title={t('fleet.plan.section')}
-        action={{
-          label: t('ui.add'),
-          accessibilityLabel: t('fleet.plan.add'),
-          disabled: !canEdit,
-          onPress: () => navigation.navigate('ServicePlanForm', { vehicleId: vehicle.id }),
-        }}
+        action={{ ...addPlanAction, label: t('ui.add'), accessibilityLabel: addPlanAction.label }}
       />
       {plans.data === undefined && <QueryFallback compact result={plans} />}
       {plans.data?.length === 0 && (
@@ -49,6 +51,7 @@ export function OverviewTab({
             icon="calendar"
             title={t('fleet.plan.emptyTitle')}
             message={t('fleet.plan.emptyMessage')}
+            action={addPlanAction}
           />
         </Card>
       )}

@@ -15,6 +15,9 @@ interface VehicleCardProps {
   nextService: PlanWithStatus | undefined;
 }
 
+/** Below this, the status badge moves to its own line. */
+const MIN_TITLE_WIDTH = 112;
+
 export const VehicleCard = memo(function VehicleCard({
   vehicle,
   nextService,
@@ -25,7 +28,6 @@ export const VehicleCard = memo(function VehicleCard({
   const { id, status, plate, customerName, lastReading, readingUnit } = vehicle;
   const readingText =
     lastReading === null || readingUnit === null ? null : formatReading(lastReading, readingUnit, language);
-  const detailText = [readingText, customerName].filter(Boolean).join(' · ');
 
   return (
     <Card onPress={() => navigation.navigate('Vehicle', { vehicleId: id })} style={styles.card}>
@@ -40,12 +42,17 @@ export const VehicleCard = memo(function VehicleCard({
           </View>
           <View style={styles.details}>
             {plate !== null && <Badge variant="plate" label={plate} />}
-            {detailText !== '' && (
-              <AppText variant="secondary" color="textSecondary" numberOfLines={2} style={styles.title}>
-                {detailText}
+            {readingText !== null && (
+              <AppText variant="secondary" color="textSecondary">
+                {readingText}
               </AppText>
             )}
           </View>
+          {customerName !== null && (
+            <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+              {customerName}
+            </AppText>
+          )}
         </View>
       </View>
       {nextService && <PlanProgress {...nextService} />}
@@ -61,11 +68,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

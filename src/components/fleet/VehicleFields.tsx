@@ -17,6 +17,14 @@ import { FormReadingField } from './ReadingField';
 
 const METER_OPTIONS = ['km', 'hours', 'none'] as const;
 
+const EXAMPLE_NAMES: Record<VehicleCategory, [make: string, model: string]> = {
+  truck: ['Scania', 'R450'],
+  trailer: ['Krone', 'Profi Liner'],
+  bus: ['Volvo', '8900'],
+  agricultural: ['John Deere', '6155R'],
+  construction: ['CAT', '320'],
+};
+
 function IdentifierField({ name, vehicleId }: { name: 'plate' | 'vin'; vehicleId: string }): ReactElement {
   const { t } = useTranslation();
   const { values } = useFormikContext<VehicleFormValues>();
@@ -51,6 +59,7 @@ export function VehicleFields({ vehicleId, storedVehicle }: VehicleFieldsProps):
   const { t } = useTranslation();
   const { values, initialValues, setValues } = useFormikContext<VehicleFormValues>();
   const [isMeterChosen, setIsMeterChosen] = useState(storedVehicle !== null);
+  const [exampleMake, exampleModel] = EXAMPLE_NAMES[values.category];
   const isReadingLocked = storedVehicle?.readingUnit === values.meter;
 
   function changeCategory(category: VehicleCategory): void {
@@ -81,8 +90,20 @@ export function VehicleFields({ vehicleId, storedVehicle }: VehicleFieldsProps):
         }))}
         onChange={changeCategory}
       />
-      <FormTextField name="make" label={t('fleet.form.make')} autoCapitalize="words" autoCorrect={false} />
-      <FormTextField name="model" label={t('fleet.form.model')} autoCapitalize="words" autoCorrect={false} />
+      <FormTextField
+        name="make"
+        label={t('fleet.form.make')}
+        placeholder={t('fleet.form.example', { example: exampleMake })}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormTextField
+        name="model"
+        label={t('fleet.form.model')}
+        placeholder={t('fleet.form.example', { example: exampleModel })}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <FormTextField name="year" label={t('fleet.form.year')} inputMode="numeric" />
       <IdentifierField name="plate" vehicleId={vehicleId} />
       <IdentifierField name="vin" vehicleId={vehicleId} />

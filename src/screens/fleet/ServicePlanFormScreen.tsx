@@ -70,7 +70,7 @@ function ServicePlanForm({ vehicle, plan }: { vehicle: Vehicle; plan: ServicePla
         reminderEmail: values.reminderEmail,
         checklistTemplate: checklist,
         schedule,
-        lastServiceDate: values.lastServiceDate === today ? null : values.lastServiceDate,
+        lastServiceDate: values.nextDueDate === null ? null : values.lastServiceDate,
       },
       { onSuccess: () => leaveForm(t('fleet.plan.saved')) },
     );

@@ -42,6 +42,21 @@ describe('readings', () => {
 
     await expectText(/Typing error corrected · was 1,200,000 km.*Olivia Owner/s);
   });
+
+  it("points out a service that is left above the vehicle's reading", async () => {
+    const { owner, vehicle } = await createTestFleet();
+    await addRecord(owner, vehicle, { reading: 1_200_000, isJumpConfirmed: true });
+    await backend.firestore.doc(`vehicle/${vehicle.id}`).update({ lastReading: 120_500 });
+    await launchVehicle(owner);
+    await expectText(/The service on 2 Mar 2020 has a higher reading/);
+
+    await pressButton('Correct reading');
+    await typeText('Right reading', '120000');
+    await pressButton('Save correction');
+
+    await expectText('120,000 km · 2 Mar 2020');
+    expect(screen.queryByText(/has a higher reading/)).toBeNull();
+  });
 });
 
 describe('history', () => {

@@ -109,6 +109,15 @@ describe('past services', () => {
     expect(await readPlan(plan)).toEqual(plan);
   });
 
+  it('does not move a plan without a service date back behind its start reading', async () => {
+    const { owner, vehicle } = await createTestFleet();
+    const plan = await addPlan(owner, vehicle);
+
+    await addRecord(owner, vehicle, { planId: plan.id, reading: 60_000 });
+
+    expect(await readPlan(plan)).toEqual(plan);
+  });
+
   it('needs a reading to advance a reading plan', async () => {
     const { owner, vehicle } = await createTestFleet();
     const { id: planId } = await addPlan(owner, vehicle);

@@ -140,7 +140,7 @@ describe('correcting a typing error', () => {
 
   it('corrects an older record and its plan without changing the vehicle', async () => {
     const { owner, vehicle } = await createTestFleet();
-    const plan = await addPlan(owner, vehicle);
+    const plan = await addPlan(owner, vehicle, { lastServiceDate: '2019-06-01' });
     const record = await addRecord(owner, vehicle, { reading: 9_500, planId: plan.id });
 
     await correctReading(owner, vehicle, 9_500, 95_000, { recordId: record.id });
