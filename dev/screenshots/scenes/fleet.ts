@@ -192,6 +192,17 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'defects',
+    user: 'owner',
+    async run(context) {
+      await openVehicle(context, 'CAT 320');
+      await pressButton(context, new RegExp(`^${context.t('fleet.defect.title')}`));
+      await context.page
+        .getByRole('progressbar', { name: context.t('ui.loading') })
+        .waitFor({ state: 'hidden' });
+    },
+  },
+  {
     name: 'past-service',
     user: 'owner',
     async run(context) {

@@ -78,6 +78,9 @@ async function correctLastReading(
     (record) => isMistyped(record) && isOnCurrentMeter(record, vehicle, timeZone),
   );
   function countsFromMistypedReading(plan: ServicePlan): boolean {
+    // A meter replacement has offset every plan that existed by the mistyped reading.
+    if (vehicle.meterReplacedAt === vehicle.lastReadingAt && plan.createdAt < vehicle.lastReadingAt)
+      return true;
     if (getIntervalStartReading(plan) !== previousReading) return false;
     return isMistyped(plan) || records.some(({ id }) => id === plan.lastRecordId);
   }

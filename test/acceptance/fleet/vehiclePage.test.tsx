@@ -93,7 +93,8 @@ describe('history', () => {
     await backend.call(owner, saveOutcomeContract, { answerId, worked: true, note: 'Plug dried and sealed' });
     await launchVehicle(owner);
 
-    await pressButton(/Plug dried and sealed.*Confirmed fix/);
+    await expectText(/^Confirmed fix · .* · Olivia Owner/);
+    await pressButton('Plug dried and sealed');
 
     expect(await screen.findByTestId('answer-complete')).toBeOnTheScreen();
   });

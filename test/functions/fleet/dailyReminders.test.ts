@@ -11,6 +11,7 @@ import { addPlan, addRecord, addVehicle, enterReading, readPlan } from '../../su
 
 // A run reads the plans of every company. A clock in the past leaves those of other test files alone.
 const START_TIME = Date.parse('2020-03-02T05:00:00Z');
+const SOFT_LINE_BREAK_PATTERN = /(?<!\?)=\r\n/g;
 
 const refusedAddresses = new Set();
 const deliveries = [];
@@ -25,7 +26,8 @@ const smtpServer = new SMTPServer({
     callback(refusedAddresses.has(address) ? new Error('mailbox unavailable') : null),
   async onData(stream, { envelope }, callback) {
     const recipients = envelope.rcptTo.map(({ address }) => address);
-    deliveries.push({ recipients, source: await readText(stream) });
+    const source = (await readText(stream)).replace(SOFT_LINE_BREAK_PATTERN, '');
+    deliveries.push({ recipients, source });
     await onDelivery?.(recipients);
     callback();
   },

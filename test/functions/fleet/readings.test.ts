@@ -201,6 +201,16 @@ describe('replacing the meter', () => {
     expect(await readRecordReading(record)).toBe(100_000);
   });
 
+  it("follows the correction of a typing error in the new meter's reading", async () => {
+    const { owner, vehicle } = await createTestFleet();
+    const plan = await addPlan(owner, vehicle);
+    await correctReading(owner, vehicle, 100_000, 5_000, { reason: 'meterReplaced' });
+
+    await correctReading(owner, vehicle, 5_000, 500);
+
+    expect((await readPlan(plan)).nextDueReading).toBe(20_500);
+  });
+
   it('does not take the reading of a service from before the replacement', async () => {
     const { owner, vehicle } = await createTestFleet();
     await correctReading(owner, vehicle, 100_000, 10, { reason: 'meterReplaced' });
