@@ -25,6 +25,20 @@ async function sendInNewChat(context: SceneContext, text: string): Promise<void>
   await pressButton(context, context.t('chat.composer.send'));
 }
 
+async function openChat(context: SceneContext, title: string): Promise<void> {
+  await context.page.getByPlaceholder(context.t('chat.list.search')).fill(title);
+  await context.page.getByText(title, { exact: true }).first().click();
+  await context.page.getByTestId('severity-chip').first().waitFor();
+  await context.page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+}
+
+const SEEDED_CHAT_TITLES = {
+  photo: 'Oil pressure drops when hot',
+  'scan-report': 'Readout from the customer',
+  failed: 'Clutch slips under load on the DAF CF',
+  thread: 'Brakes pull to the left',
+};
+
 export const scenes: Scene[] = [
   {
     name: 'list',
@@ -49,6 +63,27 @@ export const scenes: Scene[] = [
     user: 'freeOwner',
     run: ({ page, t }) => page.getByText(t('chat.list.emptyTitle')).waitFor(),
   },
+  {
+    name: 'list-long-names',
+    user: 'danishOwner',
+    run: ({ page }) => page.getByText('Mister kraft').first().waitFor(),
+  },
+  {
+    name: 'vehicle-answer',
+    user: 'owner',
+    isMain: true,
+    async run(context) {
+      await openChat(context, 'Loses power on hills');
+      await context.capture();
+      await pressButton(context, context.t('chat.answer.fixedBefore', { count: 2 }));
+      await context.capture('earlier-fixes');
+    },
+  },
+  ...Object.entries(SEEDED_CHAT_TITLES).map(([name, title]): Scene => ({
+    name,
+    user: 'owner',
+    run: (context) => openChat(context, title),
+  })),
   {
     name: 'new',
     user: 'owner',

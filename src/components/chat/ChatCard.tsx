@@ -44,7 +44,7 @@ export const ChatCard = memo(function ChatCard({ chat, matchingLine }: ChatCardP
         </AppText>
         {matchingLine ? (
           <AppText variant="secondary" numberOfLines={3}>
-            “{matchingLine}”
+            {matchingLine}
           </AppText>
         ) : null}
         <View style={styles.badges}>

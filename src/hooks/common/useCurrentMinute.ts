@@ -6,7 +6,7 @@ function subscribeToMinutes(onChange: () => void): () => void {
   return () => clearInterval(timer);
 }
 
-/** Returns the current time rounded down to the minute, and renders again each minute. */
+/** Returns the current time rounded up to the minute, and renders again each minute. */
 export function useCurrentMinute(): number {
-  return useSyncExternalStore(subscribeToMinutes, () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS);
+  return useSyncExternalStore(subscribeToMinutes, () => Math.ceil(Date.now() / MINUTE_MS) * MINUTE_MS);
 }

@@ -36,7 +36,14 @@ export const AnswerCard = memo(function AnswerCard({
     >
       <AnswerCodes codes={answer.faultCodes} cardSeverity={severity} />
       <Advice cause={cause} checkFirst={checkFirst} isStreaming={isStreaming && text === ''} />
-      {text !== '' && <SelectableText testID="answer-text">{text}</SelectableText>}
+      {text !== '' && (
+        <SelectableText
+          variant={cause === null ? 'body' : 'secondary'}
+          color={cause === null ? 'text' : 'textSecondary'}
+        >
+          {text}
+        </SelectableText>
+      )}
       {!isStreaming && (
         <AnswerReferences answer={answer} onShowEarlierFixes={() => actions.showEarlierFixes(answer)} />
       )}
