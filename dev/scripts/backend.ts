@@ -11,7 +11,7 @@ import { registerCleanup } from './runScript';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
-const FUNCTIONS_ENTRY_PATH = resolveFromRoot('dev/functions/index.ts');
+const DEV_CODEBASES = { default: 'dev/functions/index.ts' };
 const MODEL_VARIABLES = ['MODEL_BASE_URL', 'MODEL_NAME', 'MODEL_API_KEY'];
 
 interface BackendOptions {
@@ -20,12 +20,22 @@ interface BackendOptions {
   lanAddress?: string;
   /** `watch` bundles the functions again after each edit. `off` starts no Functions emulator. */
   functionsMode?: 'static' | 'watch' | 'off';
+  /** The entry file of each functions codebase, by the codebase's name. The default is the dev entry. */
+  codebases?: Record<string, string>;
   /** Passes the `MODEL_*` variables on. Without it, answers never come from a model server. */
   allowsModelServer?: boolean;
 }
 
+interface Codebase {
+  name: string;
+  entryPath: string;
+  /** The directory of the bundle, relative to the repository root. */
+  source: string;
+}
+
 export interface Backend {
   ports: DevPorts;
+  codebases: Codebase[];
   /** The environment of a process that uses this backend. */
   environment: NodeJS.ProcessEnv;
   /** The log of the emulators and of the functions that they run. */
@@ -50,13 +60,22 @@ function createEnvironment({ portOffset, lanAddress, allowsModelServer }: Backen
   return environment;
 }
 
+function listCodebases({ portOffset, codebases = DEV_CODEBASES }: BackendOptions): Codebase[] {
+  return Object.entries(codebases).map(([name, entryPath]) => ({
+    name,
+    entryPath: resolveFromRoot(entryPath),
+    // Under functions/, so that the bundle resolves the packages that npm installs for that workspace.
+    source: `${baseConfig.functions.source}/${portOffset}/${name}`,
+  }));
+}
+
 /** Writes `firebase.dev.json` with this backend's ports, beside it: its paths are relative to the file. */
-async function writeEmulatorConfig(options: BackendOptions, functionsSource: string): Promise<string> {
+async function writeEmulatorConfig(options: BackendOptions, codebases: Codebase[]): Promise<string> {
   const ports = getDevPorts(options.portOffset);
   const host = options.lanAddress ? '0.0.0.0' : LOOPBACK_HOST;
   const config = {
     ...baseConfig,
-    functions: { source: functionsSource },
+    functions: codebases.map(({ name, source }) => ({ codebase: name, source })),
     emulators: {
       ...baseConfig.emulators,
       auth: { host, port: ports.auth },
@@ -74,11 +93,15 @@ async function writeEmulatorConfig(options: BackendOptions, functionsSource: str
   return configPath;
 }
 
-async function buildFunctions({ functionsMode }: BackendOptions, outputDirectory: string): Promise<void> {
+async function buildFunctions(
+  { functionsMode }: BackendOptions,
+  { entryPath, source }: Codebase,
+): Promise<void> {
   if (functionsMode === 'off') return;
-  await bundleFunctions(FUNCTIONS_ENTRY_PATH, outputDirectory);
+  const outputDirectory = resolveFromRoot(source);
+  await bundleFunctions(entryPath, outputDirectory);
   if (functionsMode === 'watch') {
-    const buildContext = await watchFunctions(FUNCTIONS_ENTRY_PATH, outputDirectory);
+    const buildContext = await watchFunctions(entryPath, outputDirectory);
     registerCleanup(() => buildContext.dispose());
   }
 }
@@ -88,10 +111,8 @@ async function startEmulators(
   backend: Backend,
   tempDirectory: string,
 ): Promise<void> {
-  // Under functions/, so that the bundle resolves the packages that npm installs for that workspace.
-  const functionsSource = `${baseConfig.functions.source}/${options.portOffset}`;
-  await buildFunctions(options, resolveFromRoot(functionsSource));
-  const configPath = await writeEmulatorConfig(options, functionsSource);
+  await Promise.all(backend.codebases.map((codebase) => buildFunctions(options, codebase)));
+  const configPath = await writeEmulatorConfig(options, backend.codebases);
   const emulatorNames = options.functionsMode === 'off' ? 'auth,firestore' : 'auth,firestore,functions';
 
   const log = await startService({
@@ -110,7 +131,7 @@ async function startEmulators(
     readyPattern: /All emulators ready/,
   });
   if (log.includes('Failed to load function definition')) {
-    throw new Error(`${FUNCTIONS_ENTRY_PATH} failed to load. ${backend.logPath}:\n${log}`);
+    throw new Error(`The functions failed to load. ${backend.logPath}:\n${log}`);
   }
 }
 
@@ -145,6 +166,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
   const backend: Backend = {
     ports: getDevPorts(options.portOffset),
+    codebases: listCodebases(options),
     environment: createEnvironment(options),
     logPath: path.join(logDirectory, 'emulators.log'),
   };
