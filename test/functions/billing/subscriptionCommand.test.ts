@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 
 import { companyCollection, DAY_MS } from '@rigwright/domain';
 
+import { DEMO_PROJECT_ID } from '../../../dev/ports';
 import {
   parseSubscriptionCommand,
   runSubscriptionCommand,
