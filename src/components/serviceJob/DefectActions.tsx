@@ -60,7 +60,7 @@ export function DefectActions({
 
 export function OffRoadOffer({ item }: ItemProps): ReactElement | null {
   const { t } = useTranslation();
-  const { jobId, vehicleStatus, isEditable, requestOffRoad } = useChecklist();
+  const { jobId, vehicleStatus, isEditable, confirmEdit } = useChecklist();
   const isQueued = useIsOffRoadQueued(jobId);
 
   if (vehicleStatus === 'off_road' || isQueued) {
@@ -74,8 +74,8 @@ export function OffRoadOffer({ item }: ItemProps): ReactElement | null {
     <Button
       variant="dangerText"
       icon="hand-left-outline"
-      label={t('serviceJob.defect.setOffRoad')}
-      onPress={() => requestOffRoad(item.id)}
+      label={t('serviceJob.confirm.offRoad.action')}
+      onPress={() => confirmEdit({ itemId: item.id, change: { type: 'offRoad', value: true } })}
       style={styles.offRoadButton}
     />
   );

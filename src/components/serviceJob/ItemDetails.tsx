@@ -14,7 +14,7 @@ import { NoteField } from './NoteField';
 
 function PhotoList({ photos }: { photos: ItemPhoto[] }): ReactElement {
   const { t } = useTranslation();
-  const { isEditable, editItem } = useChecklist();
+  const { isEditable, confirmEdit } = useChecklist();
 
   return (
     <View style={styles.photos}>
@@ -26,7 +26,7 @@ function PhotoList({ photos }: { photos: ItemPhoto[] }): ReactElement {
               icon="trash-outline"
               color="textSecondary"
               accessibilityLabel={t('serviceJob.defect.removePhoto', { number: index + 1 })}
-              onPress={() => editItem(itemId, { type: 'removePhoto', value: id })}
+              onPress={() => confirmEdit({ itemId, change: { type: 'removePhoto', value: id } })}
             />
           )}
         </View>

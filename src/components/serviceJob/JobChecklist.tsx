@@ -12,8 +12,9 @@ import { type JobOutline } from '../../hooks/serviceJob/useJob';
 import { useJobEditor } from '../../hooks/serviceJob/useJobEditor';
 import { sizes } from '../../theme';
 import { ConfirmSheet, useListContentStyle } from '../common';
+import { ReadOnlyBanner } from '../fleet/ReadOnlyBanner';
 import { AttachmentSourceSheet } from '../media/AttachmentSourceSheet';
-import { ChecklistContext, type Checklist } from './checklistContext';
+import { ChecklistContext, type Checklist, type ConfirmedEdit } from './checklistContext';
 import { ChecklistRowView } from './ChecklistRowView';
 
 interface JobChecklistProps {
@@ -22,11 +23,8 @@ interface JobChecklistProps {
   isEditable: boolean;
 }
 
-/** Clears the footer, which stays above the keyboard, and the error line of the focused field. */
-const KEYBOARD_OFFSET = 2 * sizes.largeTouchTarget;
-
 function ChecklistScrollView(props: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
+  return <KeyboardAwareScrollView {...props} bottomOffset={sizes.largeTouchTarget} />;
 }
 
 const renderRow = ({ item }: ListRenderItemInfo<ChecklistRow>): ReactElement => (
@@ -42,7 +40,8 @@ export function JobChecklist({ job, vehicle, isEditable }: JobChecklistProps): R
   const editItem = useJobEditor(job.id);
   const getMemberName = useMemberName();
   const { requestPhoto, isSourceVisible, closeSource, photoPicker } = usePhotoRequest(job.id);
-  const [offRoadItemId, setOffRoadItemId] = useState<string | null>(null);
+  const [editToConfirm, setEditToConfirm] = useState<ConfirmedEdit | null>(null);
+  const confirmationKey = `serviceJob.confirm.${editToConfirm?.change.type ?? 'offRoad'}` as const;
   const vehicleStatus = vehicle?.status;
 
   const checklist = useMemo<Checklist>(
@@ -53,15 +52,15 @@ export function JobChecklist({ job, vehicle, isEditable }: JobChecklistProps): R
       isEditable,
       editItem,
       requestPhoto,
-      requestOffRoad: setOffRoadItemId,
+      confirmEdit: setEditToConfirm,
       getMemberName,
     }),
     [editItem, getMemberName, isEditable, job.id, job.vehicleId, requestPhoto, vehicleStatus],
   );
 
-  function setOffRoad(): void {
-    if (offRoadItemId !== null) editItem(offRoadItemId, { type: 'offRoad', value: true });
-    setOffRoadItemId(null);
+  function makeConfirmedEdit(): void {
+    if (editToConfirm !== null) editItem(editToConfirm.itemId, editToConfirm.change);
+    setEditToConfirm(null);
   }
 
   return (
@@ -70,7 +69,8 @@ export function JobChecklist({ job, vehicle, isEditable }: JobChecklistProps): R
         data={rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
-        initialScrollIndex={initialIndex}
+        initialScrollIndex={isEditable ? initialIndex : undefined}
+        ListHeaderComponent={ReadOnlyBanner}
         renderScrollComponent={ChecklistScrollView}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
@@ -78,12 +78,12 @@ export function JobChecklist({ job, vehicle, isEditable }: JobChecklistProps): R
       <AttachmentSourceSheet visible={isSourceVisible} onClose={closeSource} photoPicker={photoPicker} />
       <ConfirmSheet
         destructive
-        visible={offRoadItemId !== null}
-        title={t('serviceJob.defect.offRoadTitle')}
-        message={t('serviceJob.defect.offRoadMessage')}
-        confirmLabel={t('serviceJob.defect.setOffRoad')}
-        onConfirm={setOffRoad}
-        onClose={() => setOffRoadItemId(null)}
+        visible={editToConfirm !== null}
+        title={t(`${confirmationKey}.title`)}
+        message={t(`${confirmationKey}.message`)}
+        confirmLabel={t(`${confirmationKey}.action`)}
+        onConfirm={makeConfirmedEdit}
+        onClose={() => setEditToConfirm(null)}
       />
     </ChecklistContext>
   );

@@ -3,6 +3,11 @@ import { createContext } from 'react';
 
 import { useRequiredContext } from '../../context/useRequiredContext';
 
+export interface ConfirmedEdit {
+  itemId: string;
+  change: { type: 'offRoad'; value: true } | { type: 'removePhoto'; value: string };
+}
+
 /** What every row of a checklist shares. No edit changes it. */
 export interface Checklist {
   jobId: string;
@@ -11,7 +16,8 @@ export interface Checklist {
   isEditable: boolean;
   editItem: (itemId: string, change: JobChange) => void;
   requestPhoto: (itemId: string) => void;
-  requestOffRoad: (itemId: string) => void;
+  /** Asks the user first, and then makes the edit. */
+  confirmEdit: (edit: ConfirmedEdit) => void;
   getMemberName: (memberId: string) => string;
 }
 

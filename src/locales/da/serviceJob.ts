@@ -78,12 +78,20 @@ export const serviceJob: typeof english.serviceJob = {
     diagnose: 'Fejlfind',
     diagnoseItem: 'Fejlfind på {{label}}',
     finding: 'Fundet under service: {{item}}',
-    setOffRoad: 'Tag køretøjet ud af drift',
     isOffRoad: 'Køretøjet er ude af drift.',
-    offRoadTitle: 'Tag køretøjet ud af drift?',
-    offRoadMessage:
-      'Hele holdet kan se, at det ikke må bruges, indtil nogen ændrer status på køretøjets side.',
     offRoadQueued: 'Køretøjet tages ud af drift, så snart telefonen har forbindelse.',
+  },
+  confirm: {
+    offRoad: {
+      title: 'Tag køretøjet ud af drift?',
+      message: 'Hele holdet kan se, at det ikke må bruges, indtil nogen ændrer status på køretøjets side.',
+      action: 'Tag køretøjet ud af drift',
+    },
+    removePhoto: {
+      title: 'Fjern fotoet?',
+      message: 'Det slettes for hele holdet og kommer ikke med i rapporten.',
+      action: 'Fjern foto',
+    },
   },
   refused: {
     banner_one: '{{count}} ændring blev afvist. Den ligger stadig på telefonen.',

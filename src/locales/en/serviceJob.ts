@@ -81,12 +81,20 @@ export const serviceJob = {
     diagnose: 'Diagnose',
     diagnoseItem: 'Diagnose {{label}}',
     finding: 'Found during service: {{item}}',
-    setOffRoad: 'Set vehicle off road',
     isOffRoad: 'The vehicle is off road.',
-    offRoadTitle: 'Set the vehicle off road?',
-    offRoadMessage:
-      'The whole team sees that it must not be used, until someone changes its status on its page.',
     offRoadQueued: 'The vehicle is set off road as soon as this phone has a connection.',
+  },
+  confirm: {
+    offRoad: {
+      title: 'Set the vehicle off road?',
+      message: 'The whole team sees that it must not be used, until someone changes its status on its page.',
+      action: 'Set vehicle off road',
+    },
+    removePhoto: {
+      title: 'Remove this photo?',
+      message: 'It is deleted for the whole team and left out of the report.',
+      action: 'Remove photo',
+    },
   },
   refused: {
     banner_one: '{{count}} change was not accepted. It is kept on this phone.',

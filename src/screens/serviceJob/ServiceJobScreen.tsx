@@ -4,6 +4,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import {
   Badge,
@@ -14,7 +15,6 @@ import {
   ScreenContent,
   ScreenHeader,
 } from '../../components/common';
-import { ReadOnlyBanner } from '../../components/fleet/ReadOnlyBanner';
 import { FinishSheet } from '../../components/serviceJob/FinishSheet';
 import { JobChecklist } from '../../components/serviceJob/JobChecklist';
 import { JobMenu } from '../../components/serviceJob/JobMenu';
@@ -38,6 +38,7 @@ export function ServiceJobScreen({ navigation, route }: ScreenProps<'ServiceJob'
   const { t } = useTranslation();
   const { planState } = useSession();
   const isFocused = useIsFocused();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const getMemberName = useMemberName();
   const result = useJobOutline(jobId);
   const job = result.data;
@@ -67,7 +68,6 @@ export function ServiceJobScreen({ navigation, route }: ScreenProps<'ServiceJob'
         {finishedBy !== null && (
           <Banner tone="success" text={t('serviceJob.job.finishedBy', { name: getMemberName(finishedBy) })} />
         )}
-        {finishedBy === null && <ReadOnlyBanner />}
         <RefusedEditsBanner jobId={jobId} />
       </ScreenContent>
     </>
@@ -102,7 +102,7 @@ export function ServiceJobScreen({ navigation, route }: ScreenProps<'ServiceJob'
     );
 
   return (
-    <Screen wide scrollable={false} header={header} footer={footer}>
+    <Screen wide scrollable={false} header={header} footer={!isKeyboardVisible && footer}>
       {isEditable && isFocused && <WakeLock />}
       <JobChecklist job={job} vehicle={vehicle} isEditable={isEditable} />
       {vehicle && (

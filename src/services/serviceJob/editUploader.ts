@@ -53,7 +53,8 @@ export function createEditUploader(
   onUploaded: () => void,
 ): EditUploader {
   let abortController: AbortController | null = null;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  // A retry has its own timer, so that a failing photo does not postpone the upload of a new edit.
+  const timers: Partial<Record<'upload' | 'retry', ReturnType<typeof setTimeout>>> = {};
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let lastError = new AppError('no-connection', 'the uploader is disabled');
 
@@ -99,7 +100,7 @@ export function createEditUploader(
         for (const batchIds of splitIntoGroups(editIds, batchSize)) await sendBatch(jobId, batchIds, signal);
       } catch (error) {
         lastError = convertToAppError(error);
-        scheduleUpload(retryDelayMs);
+        setTimer('retry', retryDelayMs);
         retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
       }
     }
@@ -116,9 +117,9 @@ export function createEditUploader(
     return Promise.all([sendItemEdits(), sendPhotoEdits()]);
   }
 
-  function scheduleUpload(delayMs: number): void {
-    clearTimeout(timer);
-    if (abortController !== null) timer = setTimeout(() => void sendAllEdits(), delayMs);
+  function setTimer(name: keyof typeof timers, delayMs: number): void {
+    clearTimeout(timers[name]);
+    if (abortController !== null) timers[name] = setTimeout(() => void sendAllEdits(), delayMs);
   }
 
   return {
@@ -126,10 +127,11 @@ export function createEditUploader(
       abortController?.abort();
       abortController = isEnabled ? new AbortController() : null;
       retryDelayMs = FIRST_RETRY_DELAY_MS;
-      scheduleUpload(0);
+      clearTimeout(timers.retry);
+      setTimer('upload', 0);
     },
 
-    scheduleUpload,
+    scheduleUpload: (delayMs) => setTimer('upload', delayMs),
 
     async flush(jobId) {
       const hasPendingEdits = (): boolean =>

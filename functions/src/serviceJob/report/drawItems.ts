@@ -39,6 +39,7 @@ const PHOTO_HEIGHT = 119;
 interface Row {
   description: TextBlock[];
   result: TextBlock[];
+  note: TextBlock[];
   photos: AttachmentSummary[];
   /** Of the text and the first line of photos, which stay on one page. */
   height: number;
@@ -72,11 +73,10 @@ function getCaption({ language, text }: Report, item: JobItem, section: string |
 function createRow(report: Report, item: JobItem, part: 'defects' | 'checklist'): Row {
   const isDefectRow = part === 'defects';
   const hasDetails = isDefectRow || !hasDefect(item);
-  const note = hasDetails ? item.note : null;
+  const note = createBlocks(hasDetails ? item.note : null, STYLES.body);
   const description = [
-    ...createBlocks(item.label, isDefectRow || note !== null ? STYLES.strong : STYLES.body),
+    ...createBlocks(item.label, isDefectRow || note.length > 0 ? STYLES.strong : STYLES.body),
     ...createBlocks(getCaption(report, item, isDefectRow ? item.section : null), STYLES.caption),
-    ...createBlocks(note, STYLES.body),
   ];
   const result = getResult(report, item);
   const photos = hasDetails ? item.photos : [];
@@ -85,7 +85,8 @@ function createRow(report: Report, item: JobItem, part: 'defects' | 'checklist')
     measureBlocks(report.pdf, result, RESULT_COLUMN),
   );
   const photoHeight = photos.length > 0 ? PHOTO_HEIGHT + 2 * ROW_PADDING : 0;
-  return { description, result, photos, height: textHeight + photoHeight + 2 * ROW_PADDING };
+  const height = textHeight + measureBlocks(report.pdf, note, FULL_COLUMN) + photoHeight + 2 * ROW_PADDING;
+  return { description, result, note, photos, height };
 }
 
 /** A damaged photo is replaced by a notice, so that it cannot make the report fail for good. */
@@ -107,16 +108,14 @@ function drawPhotos(report: Report, photos: AttachmentSummary[]): void {
   }
 }
 
-function drawRow(report: Report, { description, result, photos, height }: Row): void {
+function drawRow(report: Report, { description, result, note, photos, height }: Row): void {
   const { pdf } = report;
   reserveHeight(pdf, height);
-  const { page } = pdf;
   const top = pdf.y + ROW_PADDING + 1;
-  drawBlocks(pdf, result, RESULT_COLUMN, top);
-  const resultBottom = pdf.y;
-  // The description is drawn last because only it can continue on the next page.
   drawBlocks(pdf, description, DESCRIPTION_COLUMN, top);
-  if (pdf.page === page) pdf.y = Math.max(pdf.y, resultBottom);
+  const descriptionBottom = pdf.y;
+  drawBlocks(pdf, result, RESULT_COLUMN, top);
+  drawBlocks(pdf, note, FULL_COLUMN, Math.max(pdf.y, descriptionBottom));
   drawPhotos(report, photos);
   pdf.y += ROW_PADDING - 1;
   drawRule(pdf);

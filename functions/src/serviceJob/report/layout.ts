@@ -59,6 +59,8 @@ export interface Column {
 export const FULL_COLUMN: Column = { x: LEFT, width: CONTENT_WIDTH };
 
 const LINE_GAP = 2;
+/** Holds the headings and the label above a note that is taller than a page. */
+const MIN_SPLIT_HEIGHT = 140;
 
 function applyStyle(pdf: PDFKit.PDFDocument, { font, size, color }: TextStyle): void {
   pdf.font(font, size).fillColor(color);
@@ -100,10 +102,10 @@ export function drawBlocks(
   }
 }
 
-/** Starts a new page unless `height` fits on this one. Content taller than a page starts where it is. */
+/** Starts a new page unless `height` fits on this one. Content taller than a page is split. */
 export function reserveHeight(pdf: PDFKit.PDFDocument, height: number): void {
   const maxY = pdf.page.height - MARGINS.bottom;
-  const requiredHeight = height > maxY - MARGINS.top ? MARGINS.bottom : height;
+  const requiredHeight = height > maxY - MARGINS.top ? MIN_SPLIT_HEIGHT : height;
   if (pdf.y + requiredHeight > maxY) pdf.addPage();
 }
 
