@@ -1,6 +1,6 @@
 import { isHint } from './findings';
 import { formatFaultCode, getFaultCodeKey } from './formatFaultCode';
-import type { FaultCodeHint, FaultCodeMatch, Finding } from './matchTypes';
+import type { FaultCodeHint, FaultCodeMatch, Finding, TextSpan } from './matchTypes';
 import { foldTypography } from './patterns';
 import { readLabelledCodes } from './readLabelledCodes';
 import { readAnnouncedCodes, readPrefixedCodes } from './readManufacturerCodes';
@@ -10,7 +10,7 @@ import { replaceSpans } from './replaceSpans';
 import type { FaultCode } from './types';
 
 /** In order of precedence: where two findings overlap, the earlier reader's is kept. */
-const READERS: readonly ((text: string) => Finding[])[] = [
+const READERS: readonly ((text: string, isClaimed: (span: TextSpan) => boolean) => Finding[])[] = [
   readTables,
   readLabelledCodes,
   readPrefixedCodes,
@@ -23,10 +23,13 @@ function scanText(text: string): Finding[] {
   const foldedText = foldTypography(text);
   const claimedIndices = new Uint8Array(text.length);
   const findings: Finding[] = [];
-  for (const finding of READERS.flatMap((read) => read(foldedText))) {
-    if (claimedIndices.subarray(finding.start, finding.end).includes(1)) continue;
-    claimedIndices.fill(1, finding.start, finding.end);
-    findings.push(finding);
+  const isClaimed = ({ start, end }: TextSpan): boolean => claimedIndices.subarray(start, end).includes(1);
+  for (const read of READERS) {
+    for (const finding of read(foldedText, isClaimed)) {
+      if (isClaimed(finding)) continue;
+      claimedIndices.fill(1, finding.start, finding.end);
+      findings.push(finding);
+    }
   }
   return findings.sort((first, second) => first.start - second.start);
 }

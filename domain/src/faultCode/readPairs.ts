@@ -132,7 +132,7 @@ function createFindings(
 }
 
 /** Reads two numbers without their own labels: "code 3226-2", "ECU 003226.02" or a bare "3226-2". */
-export function readPairs(text: string): Finding[] {
+export function readPairs(text: string, isClaimed: (span: TextSpan) => boolean): Finding[] {
   let makes: string[] | undefined;
   const hasOwnNumbering = (): boolean =>
     (makes ??= findMakes(text)).some((make) => OWN_NUMBERING_MAKES.includes(make));
@@ -145,7 +145,8 @@ export function readPairs(text: string): Finding[] {
     const continuesList = previous && isNextListItem(text, previous.pair, pair);
     const context: PairContext =
       previous && continuesList && previous.context !== 'none' ? previous.context : findContext(text, pair);
-    findings.push(...createFindings(text, pair, context, hasOwnNumbering));
+    // Every "SPN 3226 FMI 2" also holds a pair, and judging it would scan the whole text for makes.
+    if (!isClaimed(pair)) findings.push(...createFindings(text, pair, context, hasOwnNumbering));
     previous = { pair, context };
   }
   return findings;
