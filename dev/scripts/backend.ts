@@ -22,6 +22,8 @@ interface BackendOptions {
   functionsMode?: 'static' | 'watch' | 'off';
   /** The entry file of each functions codebase, by the codebase's name. The default is the dev entry. */
   codebases?: Record<string, string>;
+  /** The Firestore emulator keeps all data in its heap. */
+  firestoreHeapMebibytes?: number;
   /** Passes the `MODEL_*` variables on. Without it, answers never come from a model server. */
   allowsModelServer?: boolean;
 }
@@ -122,7 +124,7 @@ async function startEmulators(
       ...backend.environment,
       // The CLI keeps one hub locator file per project id in TMPDIR.
       TMPDIR: tempDirectory,
-      JAVA_TOOL_OPTIONS: '-Xmx1536m',
+      JAVA_TOOL_OPTIONS: `-Xmx${options.firestoreHeapMebibytes ?? 1_536}m`,
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       NO_UPDATE_NOTIFIER: '1',
     },
