@@ -8,6 +8,7 @@ import {
   type Answer,
   type Message,
 } from '@rigwright/domain';
+import { type DocumentSnapshot } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 
 import { findCompanyDocument, getCollection } from '../../common/documents';
@@ -18,48 +19,89 @@ export const LEASE_DURATION_MS = 45_000;
 
 type AttemptId = Pick<Answer, 'id' | 'chatId' | 'attempt'>;
 
+export interface AnswerWatch {
+  attemptId: AttemptId;
+  /** The latest version of the answer that the listener has delivered. */
+  snapshot: DocumentSnapshot<Message> | null;
+  unsubscribe: () => void;
+}
+
+function isSameAttempt(message: Message | null | undefined, { attempt }: AttemptId): message is Answer {
+  return message?.role === 'assistant' && message.attempt === attempt;
+}
+
 /** Returns whether `message` exists, is unfinished and has not been retried since `attempt`. */
-function isCurrentAttempt(message: Message | null | undefined, { attempt }: AttemptId): message is Answer {
-  return message?.role === 'assistant' && message.attempt === attempt && !isFinalState(message.state);
+function isCurrentAttempt(message: Message | null | undefined, attemptId: AttemptId): message is Answer {
+  return isSameAttempt(message, attemptId) && !isFinalState(message.state);
 }
 
 function acceptsBatches(message: Message | null | undefined, attemptId: AttemptId): boolean {
   return isCurrentAttempt(message, attemptId) && !message.stopRequested;
 }
 
-/** Calls `onCancel` when the answer is stopped, retried or deleted. Returns the unsubscribe function. */
-export function watchCancellation(
+function getFinalFields(answer: Answer): Partial<Answer> {
+  return { leaseExpiresAt: null, searchTokens: createSearchTokens(getSearchableTexts(answer)) };
+}
+
+/** Calls `onCancel` when the answer is stopped, retried or deleted. */
+export function watchAnswer(
   { firestore }: MemberContext,
   attemptId: AttemptId,
   onCancel: () => void,
-): () => void {
-  return getCollection(firestore, messageCollection)
-    .doc(attemptId.id)
-    .onSnapshot(
-      (snapshot) => {
-        if (!acceptsBatches(snapshot.data(), attemptId)) onCancel();
-      },
-      // The next batch or lease renewal detects the cancellation instead.
-      (error) => logError(`the listener on message ${attemptId.id} failed`, error),
-    );
+): AnswerWatch {
+  const watch: AnswerWatch = {
+    attemptId,
+    snapshot: null,
+    unsubscribe: getCollection(firestore, messageCollection)
+      .doc(attemptId.id)
+      .onSnapshot(
+        (snapshot) => {
+          watch.snapshot = snapshot;
+          if (!acceptsBatches(snapshot.data(), attemptId)) onCancel();
+        },
+        // The next batch or lease renewal detects the cancellation instead.
+        (error) => logError(`the listener on message ${attemptId.id} failed`, error),
+      ),
+  };
+  return watch;
+}
+
+/**
+ * Updates the answer in one round trip, provided that it has not changed since `snapshot`. Returns `false`
+ * after any failure, and the caller then decides in a transaction.
+ */
+function updateIfUnchanged(snapshot: DocumentSnapshot<Message>, fields: Partial<Answer>): Promise<boolean> {
+  return snapshot.ref.update(fields, { lastUpdateTime: snapshot.updateTime }).then(
+    () => true,
+    () => false,
+  );
 }
 
 /** Stores `fields` and renews the lease. Returns `false`, and stores nothing, if the attempt is cancelled. */
-export function writeBatch(
+export async function writeBatch(
   context: MemberContext,
-  attemptId: AttemptId,
+  { attemptId, snapshot }: AnswerWatch,
   fields: Partial<Answer>,
 ): Promise<boolean> {
   const { firestore, getTime } = context;
+  const batch = { ...fields, leaseExpiresAt: getTime() + LEASE_DURATION_MS };
+  if (snapshot && acceptsBatches(snapshot.data(), attemptId) && (await updateIfUnchanged(snapshot, batch))) {
+    return true;
+  }
   return firestore.runTransaction(async (transaction) => {
     const message = await findCompanyDocument(context, messageCollection, attemptId.id, transaction);
     if (!acceptsBatches(message, attemptId)) return false;
-    transaction.update(getCollection(firestore, messageCollection).doc(attemptId.id), {
-      ...fields,
-      leaseExpiresAt: getTime() + LEASE_DURATION_MS,
-    });
+    transaction.update(getCollection(firestore, messageCollection).doc(attemptId.id), batch);
     return true;
   });
+}
+
+/** Stores `stopped` if the listener has seen a stop request, without waiting for `finishAnswer`. */
+export async function confirmStop({ attemptId, snapshot }: AnswerWatch): Promise<void> {
+  const message = snapshot?.data();
+  if (snapshot && isCurrentAttempt(message, attemptId) && message.stopRequested) {
+    await updateIfUnchanged(snapshot, { ...getFinalFields(message), state: 'stopped' });
+  }
 }
 
 /**
@@ -77,16 +119,17 @@ export function finishAnswer(
       findCompanyDocument(context, messageCollection, attemptId.id, transaction),
       findCompanyDocument(context, chatCollection, attemptId.chatId, transaction),
     ]);
-    if (chat === null || !isCurrentAttempt(message, attemptId)) return;
+    if (chat === null || !isSameAttempt(message, attemptId)) return;
 
     const answer: Answer = message.stopRequested
       ? { ...message, state: 'stopped' }
       : { ...message, ...fields };
-    transaction.set(getCollection(firestore, messageCollection).doc(answer.id), {
-      ...answer,
-      leaseExpiresAt: null,
-      searchTokens: createSearchTokens(getSearchableTexts(answer)),
-    });
+    if (!isFinalState(message.state)) {
+      transaction.set(getCollection(firestore, messageCollection).doc(answer.id), {
+        ...answer,
+        ...getFinalFields(answer),
+      });
+    }
 
     const isLastAnswer = answer.createdAt >= chat.updatedAt;
     const severity = getAssessedSeverity(answer);

@@ -2,7 +2,7 @@ import { type Answer } from '@rigwright/domain';
 import { error as logError } from 'firebase-functions/logger';
 
 import { type MemberContext } from '../../common/memberContext';
-import { LEASE_DURATION_MS, writeBatch } from './answerStore';
+import { LEASE_DURATION_MS, writeBatch, type AnswerWatch } from './answerStore';
 
 const BATCH_INTERVAL_MS = 250;
 const LEASE_RENEWAL_INTERVAL_MS = LEASE_DURATION_MS / 3;
@@ -14,8 +14,12 @@ export interface BatchWriter {
   close(): Promise<Partial<Answer>>;
 }
 
-/** Writes the latest fields of `answer` at intervals, one write at a time, and keeps its lease alive. */
-export function startBatchWriter(context: MemberContext, answer: Answer, onCancel: () => void): BatchWriter {
+/** Writes the latest fields of the answer at intervals, one write at a time, and keeps its lease alive. */
+export function startBatchWriter(
+  context: MemberContext,
+  watch: AnswerWatch,
+  onCancel: () => void,
+): BatchWriter {
   let latestFields: Partial<Answer> | null = null;
   let writtenFields: Partial<Answer> | null = null;
   let writtenAt = context.getTime();
@@ -25,7 +29,7 @@ export function startBatchWriter(context: MemberContext, answer: Answer, onCance
     try {
       const isWritten = await writeBatch(
         context,
-        answer,
+        watch,
         fields === null ? {} : { ...fields, state: 'streaming' },
       );
       if (!isWritten) onCancel();
@@ -33,7 +37,7 @@ export function startBatchWriter(context: MemberContext, answer: Answer, onCance
       writtenAt = context.getTime();
     } catch (error) {
       // Each batch holds all text so far, so the next one makes up for this one.
-      logError(`a batch of message ${answer.id} failed`, error);
+      logError(`a batch of message ${watch.attemptId.id} failed`, error);
     } finally {
       pendingWrite = null;
     }

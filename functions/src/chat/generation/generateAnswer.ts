@@ -7,7 +7,7 @@ import { ModelError } from '../../adapters/DiagnosticModel';
 import { type MemberContext } from '../../common/memberContext';
 import { type Diagnosis } from '../context/loadDiagnosis';
 import { createAnswerFields } from './answerFields';
-import { finishAnswer, watchCancellation } from './answerStore';
+import { confirmStop, finishAnswer, watchAnswer } from './answerStore';
 import { startBatchWriter } from './batchWriter';
 import { hasText, parsePartialAnswer } from './parseModelOutput';
 import { runModel } from './runModel';
@@ -28,8 +28,8 @@ export async function generateAnswer(
   const { signal } = controller;
   const cancel = (): void => controller.abort();
   const timer = setTimeout(cancel, GENERATION_TIMEOUT_MS);
-  const unsubscribe = watchCancellation(context, answer, cancel);
-  const batchWriter = startBatchWriter(context, answer, cancel);
+  const watch = watchAnswer(context, answer, cancel);
+  const batchWriter = startBatchWriter(context, watch, cancel);
 
   async function streamFields(): Promise<Partial<Answer>> {
     const diagnosis = await pendingDiagnosis;
@@ -59,7 +59,7 @@ export async function generateAnswer(
     streamFields().catch(getFailureFields),
   ]);
   clearTimeout(timer);
-  unsubscribe();
-  const partialFields = await batchWriter.close();
+  const [partialFields] = await Promise.all([batchWriter.close(), confirmStop(watch)]);
+  watch.unsubscribe();
   await finishAnswer(context, answer, { ...partialFields, ...finalFields });
 }
