@@ -22,7 +22,7 @@ The signal of the outlet NOx sensor is erratic.
 3. Measure the supply with the ignition on.
 4. Replace the sensor only if the wiring is sound.`;
 
-function pressButton({ page }: SceneContext, name: string | RegExp): Promise<void> {
+function pressButton({ page }: SceneContext, name: string): Promise<void> {
   return page.getByRole('button', { name }).last().click();
 }
 
@@ -127,7 +127,7 @@ export const scenes: Scene[] = [
       await attachFile(context, MANUAL_NAME[language], await createManualPdf(240, { 214: MANUAL_PAGE }));
       await page.getByText(t('media.pageCount', { pageCount: 240 })).waitFor();
       await sendMessage(context, 'SPN 3226 FMI 2');
-      await pressButton(context, /\. 214/);
+      await pressButton(context, t('chat.answer.openPage', { name: MANUAL_NAME[language], pageNumber: 214 }));
       await page.getByTestId('pdf-page-214').waitFor();
       await capture();
 

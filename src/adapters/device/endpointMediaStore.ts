@@ -5,7 +5,6 @@ import {
   getAttachmentUrl,
   getChunkIndices,
   getChunkLength,
-  splitIntoGroups,
   startUploadContract,
   validateFileSize,
 } from '@rigwright/domain';
@@ -16,10 +15,15 @@ import { type LocalFile } from './deviceFiles';
 import { type FileSystem } from './FileSystem';
 import { guardStorageWrite } from './guardStorageWrite';
 import { createMediaCache, type CacheKey } from './mediaCache';
-import { getCurrentUser, retryRequest, throwIfCancelled, transferChunk } from './mediaRequests';
+import {
+  getCurrentUser,
+  retryRequest,
+  throwIfCancelled,
+  transferChunk,
+  transferChunks,
+  type ChunkResponse,
+} from './mediaRequests';
 import { type DownloadOptions, type MediaStore, type TransferOptions } from './MediaStore';
-
-const CONCURRENT_CHUNK_COUNT = 3;
 
 export function createEndpointMediaStore(
   firebase: FirebaseClient,
@@ -41,17 +45,18 @@ export function createEndpointMediaStore(
     let sentCount = chunkCount - chunkIndices.length;
     onProgress?.(sentCount / chunkCount);
 
-    async function uploadChunk(chunkIndex: number): Promise<void> {
-      const length = getChunkLength(file.sizeBytes, chunkIndex);
-      const body = fileSystem.readBytes(file.path, chunkIndex * CHUNK_BYTES, length);
-      await transferChunk(firebase, { url, chunkIndex, body, signal });
-      sentCount += 1;
-      onProgress?.(sentCount / chunkCount);
-    }
-
-    for (const group of splitIntoGroups(chunkIndices, CONCURRENT_CHUNK_COUNT)) {
-      await Promise.all(group.map(uploadChunk));
-    }
+    await transferChunks(
+      chunkIndices,
+      (chunkIndex) => {
+        const length = getChunkLength(file.sizeBytes, chunkIndex);
+        const body = fileSystem.readBytes(file.path, chunkIndex * CHUNK_BYTES, length);
+        return transferChunk(firebase, { url, chunkIndex, body, signal });
+      },
+      () => {
+        sentCount += 1;
+        onProgress?.(sentCount / chunkCount);
+      },
+    );
   }
 
   /** Appends to a partial file, which a later download continues, and moves it to its path when complete. */
@@ -67,20 +72,18 @@ export function createEndpointMediaStore(
     const firstChunk = await transferChunk(firebase, { url: key.url, chunkIndex: firstIndex, signal });
     const { fileSizeBytes } = firstChunk;
 
-    async function appendChunk(bytes: Uint8Array): Promise<void> {
+    async function appendChunk({ bytes }: ChunkResponse): Promise<void> {
       await guardStorageWrite(() => fileSystem.appendBytes(partialPath, bytes));
       onProgress?.((fileSystem.getSize(partialPath) ?? 0) / fileSizeBytes);
     }
 
     cache.reserveSpace(key, fileSizeBytes);
-    if (storedCount === 0) await appendChunk(firstChunk.bytes);
-    const missingIndices = getChunkIndices(fileSizeBytes).slice(firstIndex + 1);
-    for (const group of splitIntoGroups(missingIndices, CONCURRENT_CHUNK_COUNT)) {
-      const chunks = await Promise.all(
-        group.map((chunkIndex) => transferChunk(firebase, { url: key.url, chunkIndex, signal })),
-      );
-      for (const { bytes } of chunks) await appendChunk(bytes);
-    }
+    if (storedCount === 0) await appendChunk(firstChunk);
+    await transferChunks(
+      getChunkIndices(fileSizeBytes).slice(firstIndex + 1),
+      (chunkIndex) => transferChunk(firebase, { url: key.url, chunkIndex, signal }),
+      appendChunk,
+    );
 
     // A network's sign-in page also responds with status 200.
     if (fileSystem.getSize(partialPath) !== fileSizeBytes) {

@@ -3,7 +3,8 @@ import { AppError, FILE_SIZE_HEADER, isTransientErrorCode } from '@rigwright/dom
 import { convertToAppError, isErrorDetails } from '../../services/common/appError';
 import { type FirebaseClient } from '../firebaseClient';
 
-/** Three concurrent chunks fit into this time at 200 kbit/s. */
+const CONCURRENT_CHUNK_COUNT = 3;
+/** The concurrent chunks fit into this time at 200 kbit/s. */
 const CHUNK_TIMEOUT_MS = 120_000;
 const RETRY_DELAYS_MS = [300, 1_000, 2_500];
 
@@ -86,4 +87,28 @@ async function fetchChunk(
 
 export function transferChunk(firebase: FirebaseClient, request: ChunkRequest): Promise<ChunkResponse> {
   return retryRequest(() => fetchChunk(firebase, request), request.signal);
+}
+
+/** Keeps a few transfers running, and calls `onTransferred` in the order of `chunkIndices` until one fails. */
+export async function transferChunks(
+  chunkIndices: readonly number[],
+  startTransfer: (chunkIndex: number) => Promise<ChunkResponse>,
+  onTransferred: (response: ChunkResponse) => Promise<void> | void,
+): Promise<void> {
+  const transfers: Promise<ChunkResponse>[] = [];
+
+  async function finishTransfers(remainingCount: number): Promise<void> {
+    for (const transfer of transfers.splice(0, transfers.length - remainingCount)) {
+      await onTransferred(await transfer);
+    }
+  }
+
+  for (const chunkIndex of chunkIndices) {
+    const transfer = startTransfer(chunkIndex);
+    // A transfer can fail before it is awaited, or after an earlier one has ended the loop.
+    transfer.catch(() => undefined);
+    transfers.push(transfer);
+    await finishTransfers(CONCURRENT_CHUNK_COUNT - 1);
+  }
+  await finishTransfers(0);
 }

@@ -140,5 +140,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  progressBar: { height: spacing.xs, marginTop: spacing.xs },
+  progressBar: { height: spacing.xs, marginTop: spacing.xs, backgroundColor: colors.skeleton },
 }));

@@ -98,11 +98,7 @@ export function createDraftAttachmentStore(
     { id, file }: DraftAttachment,
     signal: AbortSignal,
   ): Promise<AttachmentSummary> {
-    let isSettled = false;
-    // Other chunks can still finish after one has failed.
-    const onProgress = (progress: number): void => {
-      if (!isSettled) setUploadState(id, { status: 'uploading', progress });
-    };
+    const onProgress = (progress: number): void => setUploadState(id, { status: 'uploading', progress });
     try {
       onProgress(0);
       const kind = file.mime === PDF_MIME ? 'pdf' : 'photo';
@@ -113,7 +109,6 @@ export function createDraftAttachmentStore(
       setUploadState(id, { status: 'failed', error });
       throw error;
     } finally {
-      isSettled = true;
       activeUploads.delete(id);
     }
   }

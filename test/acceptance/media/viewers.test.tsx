@@ -34,7 +34,7 @@ it('opens a photo and shares its bytes', async () => {
 it('opens a cited page', async () => {
   await openChatWith('pdf', await createManualPdf(30, { 21: 'SPN 3226 FMI 2\nDry the plug.' }));
 
-  await pressButton(/p\. 21/);
+  await pressButton(/Engine\.pdf.* 21/);
 
   expect(await screen.findByTestId('pdf-viewer')).toHaveProp('initialPageNumber', 21);
 });
