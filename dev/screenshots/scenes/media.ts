@@ -134,7 +134,7 @@ export const scenes: Scene[] = [
       // A reload empties the browser's file cache.
       await page.reload();
       await page.getByRole('button', { name: 'SPN 3226 FMI 2' }).first().click();
-      await page.getByRole('button', { name: openLabel }).waitFor();
+      await page.getByRole('button', { name: openLabel }).last().waitFor();
       await page.route(CHUNK_URL_PATTERN, () => undefined);
       await pressButton(context, openLabel);
       await capture('loading');

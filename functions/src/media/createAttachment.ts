@@ -13,7 +13,7 @@ import { findCompanyDocument, getCollection, getCompanyDocument } from '../commo
 import { type MemberContext } from '../common/memberContext';
 import { readAttachmentBytes, readChunk } from './chunks';
 import { uploadCollection, type Upload } from './collections';
-import { deleteAttachment } from './deleteAttachments';
+import { deleteAttachment, deleteParts } from './deleteAttachments';
 import { indexPdf, type PdfFields } from './indexPdf';
 
 export type AttachmentLinks = Partial<Pick<Attachment, 'chatId' | 'messageId' | 'vehicleId' | 'jobId'>>;
@@ -75,6 +75,8 @@ export async function createAttachment(
   } catch (error) {
     if (error instanceof AppError) {
       await deleteAttachment(context, id);
+      // If the file was deleted during indexing, its pages were written after that deletion.
+      await deleteParts(context, id);
     }
     throw error;
   }
