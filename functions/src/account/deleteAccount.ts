@@ -1,7 +1,8 @@
 import { AppError, deleteAccountContract, memberCollection, MINUTE_MS } from '@rigwright/domain';
 
 import { defineCallable } from '../common/defineCallable';
-import { getCollection } from '../common/documents';
+import { deleteDocuments, getCollection } from '../common/documents';
+import { inviteTokenCollection } from '../team/inviteTokens';
 import { ignoreMissingUser } from './authUsers';
 import { deleteCompanyData, startCompanyDeletion } from './companyDeletion';
 import { findActiveMember } from './membership';
@@ -29,6 +30,12 @@ export const deleteAccount = defineCallable(
       return startCompanyDeletion(context, transaction, member);
     });
 
+    // The tokens of an accepted invite hold the user's email address.
+    await deleteDocuments(
+      getCollection(firestore, inviteTokenCollection)
+        .where('email', '==', user.email)
+        .where('state', '==', 'accepted'),
+    );
     if (companyDeletion === null) await auth.deleteUser(user.uid).catch(ignoreMissingUser);
     else await deleteCompanyData(context, companyDeletion);
   },

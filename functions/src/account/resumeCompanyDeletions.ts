@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@rigwright/domain';
+import { error as logError } from 'firebase-functions/logger';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
 import { BASE_FUNCTION_OPTIONS } from '../common/defineCallable';
@@ -20,8 +21,12 @@ export function resumeCompanyDeletions(dependencies: FunctionDependencies): Sche
         .limit(MAX_DELETION_COUNT)
         .get();
       for (const deletion of deletions.docs) {
-        await deleteCompanyData(dependencies, deletion.data());
-        await deletion.ref.delete();
+        try {
+          await deleteCompanyData(dependencies, deletion.data());
+          await deletion.ref.delete();
+        } catch (error) {
+          logError(`the deletion of company ${deletion.id} failed and is repeated in the next run`, error);
+        }
       }
     },
   );
