@@ -6,7 +6,7 @@ const DUE_SOON_DAYS = 7;
 const DUE_SOON_PERCENT = 10;
 
 /** The `remindOn` of a plan that is due by its reading, whatever the date. */
-export const EARLIEST_REMINDER_DATE: IsoDate = '1970-01-01';
+const EARLIEST_REMINDER_DATE: IsoDate = '1970-01-01';
 
 export type DueState = 'overdue' | 'dueSoon' | 'scheduled';
 
