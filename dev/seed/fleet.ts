@@ -71,7 +71,7 @@ async function fillVehicle(backend: InProcessBackend, member: Member, vehicle: D
     await backend.call(member, saveRecallContract, { recallId: randomUUID(), vehicleId, ...recall });
 
   if (manual) {
-    const bytes = await createManualPdf(manual.pageCount, manual.pages);
+    const bytes = await createManualPdf(manual.pageCount);
     const context = await loadMemberContext(backend, member.id);
     await storeAttachment(context, { kind: 'manual', name: manual.name, bytes, vehicleId });
   }

@@ -34,7 +34,7 @@ export interface DemoVehicle extends Partial<VehicleDetails> {
   status?: VehicleStatus;
   plans?: DemoPlan[];
   services?: { ageDays: number; reading: number | null; summary: string }[];
-  manual?: { name: string; pageCount: number; pages: Record<number, string> };
+  manual?: { name: string; pageCount: number };
   recall?: { title: string; reference: string; description: string };
 }
 
@@ -60,13 +60,6 @@ export const OWNER_VEHICLES: DemoVehicle[] = [
       { ageDays: 151, reading: 85_400, summary: 'Annual inspection, passed' },
       { ageDays: 290, reading: 60_150, summary: '30,000 km service and new front pads' },
     ],
-    manual: {
-      name: 'R450 workshop manual.pdf',
-      pageCount: 220,
-      pages: {
-        214: 'Outlet NOx sensor, SPN 3226\nSPN 3226 FMI 2 is set when the signal of the outlet NOx sensor is erratic. Open the plug behind the silencer and look for water or green pins before replacing the sensor.\nDry the plug, renew its seal and clear the code.',
-      },
-    },
     recall: {
       title: 'Steering column bolt may loosen',
       reference: 'DEMO-2604',
@@ -221,7 +214,7 @@ export const DANISH_VEHICLES: DemoVehicle[] = [
         summary: 'Stort serviceeftersyn, udskiftning af lufttørrerpatron og forreste bremseskiver',
       },
     ],
-    manual: { name: 'Værkstedshåndbog for motor, gearkasse og kroghejs.pdf', pageCount: 12, pages: {} },
+    manual: { name: 'Værkstedshåndbog for motor, gearkasse og kroghejs.pdf', pageCount: 12 },
     recall: {
       title: 'Ledningsnettet ved gearkassen kan skamfiles',
       reference: 'DEMO-1187',

@@ -195,7 +195,7 @@ export const scenes: Scene[] = [
     name: 'defects',
     user: 'owner',
     async run(context) {
-      await openVehicle(context, 'CAT 320');
+      await openVehicle(context, 'MAN TGX');
       await pressButton(context, new RegExp(`^${context.t('fleet.defect.title')}`));
       await context.page
         .getByRole('progressbar', { name: context.t('ui.loading') })

@@ -16,7 +16,7 @@ interface VehicleCardProps {
 }
 
 /** Below this, the status badge moves to its own line. */
-const MIN_TITLE_WIDTH = 112;
+const MIN_TITLE_WIDTH = 96;
 
 export const VehicleCard = memo(function VehicleCard({
   vehicle,
@@ -47,12 +47,12 @@ export const VehicleCard = memo(function VehicleCard({
                 {readingText}
               </AppText>
             )}
+            {customerName !== null && (
+              <AppText variant="secondary" color="textSecondary" numberOfLines={1} style={styles.customer}>
+                {customerName}
+              </AppText>
+            )}
           </View>
-          {customerName !== null && (
-            <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
-              {customerName}
-            </AppText>
-          )}
         </View>
       </View>
       {nextService && <PlanProgress {...nextService} />}
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   title: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH },
+  customer: { flexShrink: 1 },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
