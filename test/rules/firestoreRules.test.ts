@@ -5,6 +5,7 @@ import { setLogLevel } from 'firebase/firestore';
 
 import { DEMO_PROJECT_ID } from '../../dev/ports';
 import { backend, createTestCompany, createTestMember } from '../support/backend';
+import { listDeclaredCollections } from '../support/declaredCollections';
 
 const READABLE_COLLECTIONS = [
   'member',
@@ -20,7 +21,19 @@ const READABLE_COLLECTIONS = [
   'recall',
   'defect',
 ];
-const SERVER_ONLY_COLLECTIONS = ['quotaUsage', 'undeclaredCollection'];
+const SERVER_ONLY_COLLECTIONS = [
+  'companyDeletion',
+  'deletedChat',
+  'inviteToken',
+  'jobEditReceipt',
+  'mediaChunk',
+  'mediaDeletion',
+  'mediaIndexShard',
+  'mediaPage',
+  'mediaUpload',
+  'mediaUsage',
+  'quotaUsage',
+];
 const MEMBER_ROLES = ['owner', 'mechanic', 'freeOwner', 'expiredOwner'];
 const OUTSIDER_ROLES = ['otherCompany', 'removed', 'withoutCompany', 'signedOut'];
 
@@ -58,6 +71,12 @@ beforeAll(async () => {
 
 afterAll(() => environment.cleanup());
 
+it('has a row for every collection that the source declares', () => {
+  const collectionNames = ['company', ...READABLE_COLLECTIONS, ...SERVER_ONLY_COLLECTIONS];
+
+  expect(listDeclaredCollections().sort()).toEqual(collectionNames.sort());
+});
+
 describe.each(READABLE_COLLECTIONS)('%s', (collectionName) => {
   const listDocuments = ({ firestore, companyId }) =>
     firestore.collection(collectionName).where('companyId', '==', companyId).get();
@@ -91,12 +110,20 @@ describe.each(READABLE_COLLECTIONS)('%s', (collectionName) => {
   });
 });
 
-it.each(SERVER_ONLY_COLLECTIONS)('denies the owner all access to %s', async (collectionName) => {
-  const { firestore, companyId } = users.owner;
-  const path = await insertDocument(collectionName, { companyId });
+describe.each([...SERVER_ONLY_COLLECTIONS, 'undeclaredCollection'])('%s', (collectionName) => {
+  it.each([...MEMBER_ROLES, ...OUTSIDER_ROLES])('denies all access to %s', async (role) => {
+    const { firestore, companyId, uid } = users[role];
+    const fields = { companyId, createdBy: uid };
+    const path = await insertDocument(collectionName, fields);
 
-  await assertFails(firestore.doc(path).get());
-  await assertFails(firestore.doc(path).set({ companyId }));
+    await Promise.all([
+      assertFails(firestore.doc(path).get()),
+      assertFails(firestore.collection(collectionName).where('companyId', '==', companyId).get()),
+      assertFails(firestore.collection(collectionName).add(fields)),
+      assertFails(firestore.doc(path).update({ text: 'changed' })),
+      assertFails(firestore.doc(path).delete()),
+    ]);
+  });
 });
 
 describe('company', () => {
@@ -112,6 +139,14 @@ describe('company', () => {
 
   it.each([...MEMBER_ROLES, ...OUTSIDER_ROLES])('denies a plan change to %s', async (role) => {
     await assertFails(getReference(users[role]).update({ plan: 'pro', planExpiresAt: 9e12 }));
+  });
+
+  it('denies creating one', async () => {
+    await assertFails(users.withoutCompany.firestore.collection('company').add({ plan: 'pro' }));
+  });
+
+  it('denies the owner deleting it', async () => {
+    await assertFails(getReference(users.owner).delete());
   });
 
   it('denies listing companies', async () => {
@@ -143,6 +178,14 @@ describe('own member document', () => {
 
   it('denies a removed member reactivation', async () => {
     await assertFails(getReference(users.removed).update({ status: 'active' }));
+  });
+
+  it('denies a removed member a profile change', async () => {
+    await assertFails(getReference(users.removed).update({ displayName: 'Other' }));
+  });
+
+  it('denies deleting it', async () => {
+    await assertFails(getReference(users.owner).delete());
   });
 
   it('denies creating it', async () => {
