@@ -65,14 +65,16 @@ export async function getCompanyDocument<Document extends CompanyDocument>(
   return document;
 }
 
-/** Deletes every match of `query` in batches, without reading the documents' fields. */
+/**
+ * Deletes every match of `query`, without reading the documents' fields. Each deletion is committed on its
+ * own, because a deleted document and its index entries count toward the 10 MiB limit of a commit.
+ */
 export async function deleteDocuments<Document>(query: Query<Document>): Promise<void> {
   let deletedCount: number;
   do {
     const snapshot = await query.select().limit(DELETE_BATCH_SIZE).get();
-    const batch = query.firestore.batch();
-    snapshot.docs.forEach((document) => batch.delete(document.ref));
-    await batch.commit();
+    const writer = query.firestore.bulkWriter();
+    await Promise.all([...snapshot.docs.map(({ ref }) => writer.delete(ref)), writer.close()]);
     deletedCount = snapshot.size;
   } while (deletedCount === DELETE_BATCH_SIZE);
 }

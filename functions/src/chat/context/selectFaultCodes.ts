@@ -9,8 +9,8 @@ import {
 
 import { getInheritedFaultCodes } from '../followUp';
 
-/** Firestore's limit for the values of `array-contains-any`. */
-const MAX_FAULT_CODE_COUNT = 30;
+/** Firestore allows 100 filters and sort orders in a query, and the history queries have 4 filters a code. */
+const MAX_FAULT_CODE_COUNT = 24;
 
 /** Returns the distinct codes that the answer to `question` is about, most severe first. */
 export function selectFaultCodes(
