@@ -8,18 +8,15 @@ import {
 
 import { defineCallable } from '../common/defineCallable';
 import { getCollection, getCompanyDocument } from '../common/documents';
-import { requirePro } from '../common/memberContext';
 import { getChat } from './chatAccess';
 import { readChatOutcomes } from './chatOutcomes';
 
-/** Linking needs Pro; unlinking does not. The chat's outcomes move to the vehicle's history with it. */
+/** The chat's outcomes move into or out of the vehicle's history with it, so unlinking needs Pro too. */
 export const linkChatVehicle = defineCallable(
   linkChatVehicleContract,
-  { access: 'member' },
+  { access: 'pro' },
   async ({ chatId, vehicleId }, context) => {
     const { firestore } = context;
-    if (vehicleId !== null) await requirePro(context);
-
     await firestore.runTransaction(async (transaction) => {
       const [chat, vehicle, outcomes] = await Promise.all([
         getChat(context, chatId, transaction),

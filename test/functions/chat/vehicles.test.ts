@@ -71,15 +71,14 @@ describe('linking', () => {
     ]);
   });
 
-  it.each(['free', 'expired'])('refuses to link on the plan state %s, but unlinks', async (planState) => {
+  it.each(['free', 'expired'])('refuses to link or unlink on the plan state %s', async (planState) => {
     const { chatId } = await askQuestion(owner, CODE, { vehicleId });
     await setPlanState(owner.companyId, planState);
 
-    await linkVehicle(chatId, null);
-
+    expect(await getErrorCode(linkVehicle(chatId, null))).toBe('pro-required');
     expect(await getErrorCode(linkVehicle(chatId, vehicleId))).toBe('pro-required');
     expect(await getErrorCode(startMessage(owner, { vehicleId }).completion)).toBe('pro-required');
-    expect(await readDocument(chatCollection, chatId)).toMatchObject({ vehicleId: null, make: null });
+    expect(await readDocument(chatCollection, chatId)).toMatchObject({ vehicleId });
   });
 
   it('refuses another company’s vehicle', async () => {
