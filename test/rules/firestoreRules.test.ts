@@ -32,6 +32,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'mediaPage',
   'mediaUpload',
   'mediaUsage',
+  'pendingDeletion',
   'quotaUsage',
 ];
 const MEMBER_ROLES = ['owner', 'mechanic', 'freeOwner', 'expiredOwner'];
