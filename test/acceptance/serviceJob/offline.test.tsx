@@ -63,7 +63,7 @@ it('warns at sign-out, and sends the edit when the same user signs in again', as
   await pressButton('Back');
   await pressButton(/Settings/);
   await pressButton('Sign out');
-  await screen.findByText(/1 .*change/);
+  await screen.findByText(/^Service job changes not sent yet: 1/);
   await pressButton(/^Sign out/);
   await screen.findByLabelText('Password');
   await device.close();
