@@ -13,7 +13,7 @@ import { playDefectFeedback } from './haptics';
 import { ItemDetails } from './ItemDetails';
 
 /** Below this width the label takes a line of its own. */
-const MIN_LABEL_WIDTH = 120;
+const MIN_LABEL_WIDTH = 104;
 
 /** The decimal pad of iOS has no minus key, which a temperature or a negative limit needs. */
 function getKeyboardType({ min, max, unit }: JobItem): KeyboardTypeOptions {

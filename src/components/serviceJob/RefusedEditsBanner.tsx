@@ -1,11 +1,12 @@
 import { AppError } from '@rigwright/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../context/ConnectivityContext';
 import { useChangeText } from '../../hooks/serviceJob/useChangeText';
 import { useRefusedEdits, type RefusedEdit } from '../../hooks/serviceJob/useEditStatus';
+import { spacing } from '../../theme';
 import { Banner, Button, IconButton, ListRow, SectionHeader, Sheet } from '../common';
 import { PhotoThumbnail } from '../media/PhotoThumbnail';
 import { ErrorBanner } from '../shell/ErrorBanner';
@@ -86,7 +87,7 @@ export function RefusedEditsBanner({ jobId }: { jobId?: string }): ReactElement 
         }
       >
         {groupEdits(edits).map(([key, group]) => (
-          <View key={key}>
+          <View key={key} style={styles.group}>
             <SectionHeader variant="label" title={group[0].subject.jobTitle} />
             <ErrorBanner error={new AppError(group[0].outcome.errorCode, `edits of ${key} were refused`)} />
             {group.map((refusedEdit) => (
@@ -102,3 +103,5 @@ export function RefusedEditsBanner({ jobId }: { jobId?: string }): ReactElement 
     </>
   );
 }
+
+const styles = StyleSheet.create({ group: { gap: spacing.sm } });
