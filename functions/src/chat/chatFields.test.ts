@@ -23,3 +23,15 @@ it.each(['spn100 fmi1', 'Scania, spn 100/fmi 1'])('titles "%s" with its componen
 it('titles an attachment alone with its name', () => {
   expect(createChatTitle(buildQuestion('', { attachments: [buildAttachmentSummary()] }))).toBe('Scan.pdf');
 });
+
+it('titles a scan report alone with its code', () => {
+  const report = buildAttachmentSummary({ faultCodes: [{ kind: 'j1939', spn: 100, fmi: 1 }] });
+
+  expect(createChatTitle(buildQuestion('', { attachments: [report] }))).toMatch(/SPN 100 FMI 1$/);
+});
+
+it('titles a photo alone without its file name', () => {
+  const photo = buildAttachmentSummary({ kind: 'photo', name: '2027-01-11 03.11.28.jpg' });
+
+  expect(createChatTitle(buildQuestion('', { attachments: [photo] }))).toBe('Photo');
+});

@@ -11,12 +11,14 @@ import {
   type Chat,
   type FaultCode,
   type Language,
+  type Localized,
   type Question,
 } from '@rigwright/domain';
 
 const MAX_GENERATED_TITLE_LENGTH = 60;
 const MAX_LISTED_CODE_COUNT = 5;
 const MAX_CODE_KEY_COUNT = 200;
+const PHOTO_TITLES: Localized<string> = { en: 'Photo', da: 'Billede' };
 
 export function createTitleFields(title: string): Pick<Chat, 'title' | 'searchTokens'> {
   return { title, searchTokens: createSearchTokens([title]) };
@@ -33,6 +35,12 @@ function describeCodes([code, ...otherCodes]: readonly FaultCode[], language: La
   return component === undefined ? codeText : `${component} · ${codeText}`;
 }
 
+/** A photo's file name is only its timestamp, so it is not used. */
+function describeAttachments(attachments: Question['attachments'], language: Language): string | undefined {
+  if (attachments.length === 0) return undefined;
+  return attachments.find(({ kind }) => kind === 'pdf')?.name ?? PHOTO_TITLES[language];
+}
+
 /** Returns the first sentence without the clauses that hold only codes, which the list shows beside it. */
 function getFirstSentence(text: string): string {
   const clauses = normalizeFaultCodes(text)
@@ -44,12 +52,11 @@ function getFirstSentence(text: string): string {
   return sentence.replace(/[.,;:!]$/, '').replace(/^\p{Ll}(?=\p{Ll})/u, (letter) => letter.toUpperCase());
 }
 
-/** Returns the first sentence of `question`, its code with the component's name, or its attachment's name. */
+/** Returns the first sentence of `question`, or else its first code with the component, or else its file. */
 export function createChatTitle({ text, attachments, language }: Question): string {
-  const codeTitle = hasWords(removeMakeNames(text))
-    ? undefined
-    : describeCodes(parseFaultCodes(text), language);
-  const title = codeTitle ?? (getFirstSentence(text) || attachments[0]?.name || text);
+  const codes = [...parseFaultCodes(text), ...attachments.flatMap(({ faultCodes }) => faultCodes)];
+  const codeTitle = hasWords(removeMakeNames(text)) ? undefined : describeCodes(codes, language);
+  const title = codeTitle ?? (getFirstSentence(text) || describeAttachments(attachments, language) || text);
   return truncateText(title.replace(/\s+/g, ' '), MAX_GENERATED_TITLE_LENGTH);
 }
 

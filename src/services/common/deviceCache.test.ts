@@ -43,9 +43,9 @@ it('keeps the previous entry when the new one exceeds MAX_ENTRY_LENGTH', async (
   expect(await cache.read('key')).toBe('small');
 });
 
-it('reads a corrupt entry as a miss', async () => {
+it.each(['{"truncated', 'null', '7', '{"id":"a"}'])('reads the corrupt entry %s as a miss', async (json) => {
   const storage = createMemoryStorage();
-  await storage.setItem('cache:v1:user:chats', '{"truncated');
+  await storage.setItem('cache:v1:user:chats', json);
 
   expect(await createDeviceCache(storage, 'user').read('chats')).toBeUndefined();
 });

@@ -8,6 +8,12 @@ export interface DeviceCache {
   clear(): Promise<void>;
 }
 
+/** Repeats its key, so that a value that the cache did not write there reads as a miss. */
+interface StoredEntry<Data> {
+  key: string;
+  data: Data;
+}
+
 interface IndexEntry {
   key: string;
   length: number;
@@ -57,14 +63,17 @@ export function createDeviceCache(storage: KeyValueStorage, uid: string): Device
   }
 
   return {
-    read: (key) => readJson(prefix + key),
+    async read<Data>(key: string) {
+      const entry = await readJson<StoredEntry<Data> | null>(prefix + key);
+      return entry?.key === key ? entry.data : undefined;
+    },
 
     write(key, data, isPinned = false) {
       pendingData.set(key, data);
       return enqueueOperation(async () => {
         // An earlier operation has already stored the newest data for `key`.
         if (isCleared || !pendingData.has(key)) return;
-        const json = JSON.stringify(pendingData.get(key));
+        const json = JSON.stringify({ key, data: pendingData.get(key) } satisfies StoredEntry<unknown>);
         pendingData.delete(key);
         if (json.length > MAX_ENTRY_LENGTH) return;
         await reserveEntry({ key, length: json.length, isPinned });

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from '../../../theme';
 import { IconButton } from '../../common';
@@ -16,6 +16,8 @@ interface ComposerInputProps {
 }
 
 const MAX_INPUT_HEIGHT = 130;
+/** Below this width the text needs the camera button's room; the attachment sheet also offers the camera. */
+const MIN_WIDTH_FOR_CAMERA_BUTTON = 360;
 
 export function ComposerInput({
   text,
@@ -28,16 +30,19 @@ export function ComposerInput({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.row}>
-      <IconButton
-        icon="camera-outline"
-        variant="secondary"
-        accessibilityLabel={t('chat.composer.takePhoto')}
-        disabled={!isEditable}
-        onPress={onTakePhoto}
-      />
+      {width >= MIN_WIDTH_FOR_CAMERA_BUTTON && (
+        <IconButton
+          icon="camera-outline"
+          variant="secondary"
+          accessibilityLabel={t('chat.composer.takePhoto')}
+          disabled={!isEditable}
+          onPress={onTakePhoto}
+        />
+      )}
       <View style={styles.frame}>
         <TextInput
           multiline
@@ -47,7 +52,10 @@ export function ComposerInput({
           aria-label={t('chat.composer.placeholder')}
           placeholder={t('chat.composer.placeholder')}
           placeholderTextColor={colors.textSecondary}
-          style={[styles.input, text === '' && styles.emptyInput]}
+          style={[
+            styles.input,
+            text === '' && { maxHeight: typography.body.lineHeight * fontScale + 2 * spacing.md },
+          ]}
         />
         <IconButton
           icon="attach"
@@ -85,6 +93,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  // An empty input keeps one line, however long its placeholder is.
-  emptyInput: { maxHeight: sizes.touchTarget },
 }));
