@@ -15,7 +15,7 @@ import { useLanguage } from '../../hooks/common/useLanguage';
 import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
 import { useSaveStatus } from '../../hooks/serviceJob/useEditStatus';
 import { type OpenJobSummary } from '../../hooks/serviceJob/useOpenJobs';
-import { useStartJob } from '../../hooks/serviceJob/useStartJob';
+import { type JobStart } from '../../hooks/serviceJob/useStartJob';
 import { spacing } from '../../theme';
 import { AppText, Badge, Button, Card, IconAvatar, ProgressBar } from '../common';
 import { PlanProgress } from '../fleet/PlanProgress';
@@ -85,11 +85,17 @@ export function OpenJobCard({ job, vehicle, memberName }: OpenJobCardProps): Rea
   );
 }
 
-export function DuePlanCard(duePlan: PlanWithStatus): ReactElement {
+export function DuePlanCard({
+  duePlan,
+  jobStart,
+}: {
+  duePlan: PlanWithStatus;
+  jobStart: JobStart;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatError } = useErrors();
   const canStart = useCanEditFleet();
-  const { startJob, isStarting, error } = useStartJob();
+  const { startJob, isStarting, error, lastPlanId } = jobStart;
   const { plan, vehicle } = duePlan;
 
   return (
@@ -113,7 +119,7 @@ export function DuePlanCard(duePlan: PlanWithStatus): ReactElement {
         />
       </CardHeading>
       <PlanProgress {...duePlan} />
-      {error !== null && (
+      {error !== null && lastPlanId === plan.id && (
         <AppText role="alert" variant="secondary" color="danger">
           {formatError(error)}
         </AppText>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useMemberName } from '../../hooks/account/useMembers';
 import { type OpenJobSummary } from '../../hooks/serviceJob/useOpenJobs';
+import { useStartJob } from '../../hooks/serviceJob/useStartJob';
 import { ListSeparator, SectionHeader, useListContentStyle } from '../common';
 import { DuePlanCard, OpenJobCard } from './ServiceCards';
 
@@ -30,6 +31,7 @@ function createSection(title: string, entries: Entry[]): Entry[] {
 export function ServiceList({ jobs, plans, vehicles, header, emptyState }: ServiceListProps): ReactElement {
   const { t } = useTranslation();
   const getMemberName = useMemberName();
+  const jobStart = useStartJob();
   const contentStyle = useListContentStyle({ hasFloatingButton: true });
   const duePlans = plans.filter(
     (duePlan) => isPlanDue(duePlan) && !jobs.some(({ planId }) => planId === duePlan.plan.id),
@@ -47,7 +49,7 @@ export function ServiceList({ jobs, plans, vehicles, header, emptyState }: Servi
 
   function renderEntry({ item: entry }: { item: Entry }): ReactElement {
     if (entry.type === 'heading') return <SectionHeader title={entry.title} />;
-    if (entry.type === 'plan') return <DuePlanCard key={entry.key} {...entry.duePlan} />;
+    if (entry.type === 'plan') return <DuePlanCard duePlan={entry.duePlan} jobStart={jobStart} />;
     const vehicle = vehicles.find(({ id }) => id === entry.job.vehicleId);
     return <OpenJobCard job={entry.job} vehicle={vehicle} memberName={getMemberName(entry.job.memberId)} />;
   }

@@ -13,6 +13,7 @@ import {
   uploadTestPhoto,
 } from '../../support/serviceJob';
 import { buildEdit } from '../../support/serviceJobBuilders';
+import { waitUntil } from '../../support/waitUntil';
 import { launchOnJob, openService, tickItem, waitForSavedItem } from './jobActions';
 
 afterEach(() => jest.restoreAllMocks());
@@ -28,6 +29,23 @@ it('starts a job without a plan for a chosen vehicle, and keeps the screen awake
 
   expect(await screen.findByRole('checkbox', { name: 'Change oil and filter' })).toBeOnTheScreen();
   expect(useKeepAwake).toHaveBeenCalled();
+});
+
+it('opens a started job when the listener reports it before the response arrives', async () => {
+  const { owner } = await createPlannedVehicle();
+  await (await createDevice()).launchAs(owner);
+  await openService();
+  const sendRequest = globalThis.fetch;
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    const response = await sendRequest(url, options);
+    if (String(url).endsWith('/startJob')) await waitUntil(() => screen.queryByText('Open jobs'));
+    return response;
+  });
+
+  await pressButton(/^Start 30,000 km service/);
+
+  expect(await screen.findByRole('checkbox', { name: 'Change oil' })).toBeOnTheScreen();
+  expect(fetchSpy).toHaveBeenCalledWith(expect.stringMatching(/startJob$/), expect.anything());
 });
 
 it('renders only the ticked row, also when the server confirms the tick', async () => {
