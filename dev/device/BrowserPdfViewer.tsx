@@ -72,7 +72,7 @@ export function BrowserPdfViewer({
       onScroll={({ currentTarget: { scrollTop, scrollHeight } }) =>
         setPageNumber(Math.round((scrollTop / scrollHeight) * pageCount) + 1)
       }
-      style={{ flex: '1 1 0', overflowY: 'auto', background: colors.surfaceMuted }}
+      style={{ flex: '1 1 0', overflowY: 'auto', background: colors.border }}
     >
       {loadedPdf &&
         Array.from({ length: pageCount }, (_, pageIndex) => (

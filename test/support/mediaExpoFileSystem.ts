@@ -69,6 +69,7 @@ class FileSystemFile extends NativeEntry {
   }
 }
 
+/** @public A `jest.mock` factory loads it. */
 export const nativeFileSystem = {
   FileSystemDirectory,
   FileSystemFile,

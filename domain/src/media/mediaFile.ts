@@ -5,7 +5,7 @@ export const MEBIBYTE = 1024 * 1024;
 export const MAX_PDF_BYTES = 25 * MEBIBYTE;
 export const MAX_PDF_PAGE_COUNT = 3_000;
 export const MAX_PHOTO_BYTES = 10 * MEBIBYTE;
-export const MAX_PHOTO_SIDE_PIXELS = 2048;
+const MAX_PHOTO_SIDE_PIXELS = 2048;
 export const PDF_MIME = 'application/pdf';
 export const JPEG_MIME = 'image/jpeg';
 

@@ -34,5 +34,5 @@ export function NativePdfViewer({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  viewer: { flex: 1, backgroundColor: colors.surfaceMuted },
+  viewer: { flex: 1, backgroundColor: colors.border },
 }));

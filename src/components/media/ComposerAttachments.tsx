@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useIsOnline } from '../../context/ConnectivityContext';
 import { type ComposerAttachmentControls } from '../../hooks/media/useComposerAttachments';
@@ -23,6 +24,8 @@ export function ComposerAttachments({
 }: ComposerAttachmentsProps): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  // Above a small phone's keyboard there is no room for the notice. The tile still shows the problem.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const scrollViewRef = useRef<ScrollView>(null);
   const isPreparing = photoPicker.isPreparing || pdfPicker.isPreparing;
   if (items.length === 0 && !isPreparing) return null;
@@ -38,7 +41,9 @@ export function ComposerAttachments({
       {failedUpload && isOnline && !isErrorHidden && (
         <ErrorBanner error={failedUpload.error} action={{ label: t('media.upload.retry'), onPress: retry }} />
       )}
-      {!failedUpload && unreadableAttachment && <UnreadableTextBanner attachment={unreadableAttachment} />}
+      {!failedUpload && !isKeyboardVisible && unreadableAttachment && (
+        <UnreadableTextBanner attachment={unreadableAttachment} />
+      )}
       <ScrollView
         ref={scrollViewRef}
         horizontal

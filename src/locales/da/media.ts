@@ -22,7 +22,7 @@ export const media: typeof english.media = {
     choosePhoto: 'Vælg billede',
     choosePhotoHint: 'Fra billederne på telefonen',
     choosePdf: 'Vælg PDF',
-    choosePdfHint: 'En testerrapport eller en manual, op til 25 MB',
+    choosePdfHint: 'En testrapport eller en manual, op til 25 MB',
   },
   cameraDenied: {
     title: 'Kameraet er slået fra',
@@ -32,7 +32,7 @@ export const media: typeof english.media = {
   },
   upload: {
     waiting: 'Venter',
-    offline: 'Sendes, når du er online',
+    offline: 'Venter på dækning',
     uploading: 'Sender {{name}}',
     reading: 'Læser teksten…',
     failed: 'Ikke sendt',
