@@ -4,6 +4,16 @@ import { ALLOWED, CALLABLE_ACCESS, getAllowedRole } from '../support/accessTable
 /** The first request has taken away the caller's right to send the second. */
 const REPEAT_ERROR_CODES = { transferOwnership: 'owner-required' };
 
+/** These wait for a mail server, a model or a PDF, so a repeat can arrive while the first request runs. */
+const SLOW_FUNCTIONS = [
+  'sendInvite',
+  'sendMessage',
+  'retryAnswer',
+  'completeUpload of a manual',
+  'finishJob',
+  'generateReport',
+];
+
 /** Only a token's hash is stored, so a repeat replaces the token whose response was lost. */
 const TOKEN_PATH_PATTERN = /^inviteToken\//;
 
@@ -21,36 +31,38 @@ function summarizeState({ effects, documents }) {
   return { effects, collectionNames: documents.map(([path]) => path.split('/')[0]).sort() };
 }
 
-describe.each(Object.keys(CALLABLE_ACCESS))('%s', (rowName) => {
-  const repeatResult = REPEAT_ERROR_CODES[rowName] ?? ALLOWED;
+async function prepareCall(rowName) {
+  const server = createRecordingBackend();
+  const row = await prepareRow(rowName, getAllowedRole(rowName));
+  return {
+    call: () => callRow(server, rowName, row.caller, row.request),
+    readState: () => readState(server, row),
+  };
+}
 
-  async function prepareCall() {
-    const server = createRecordingBackend();
-    const row = await prepareRow(rowName, getAllowedRole(rowName));
-    return {
-      call: () => callRow(server, rowName, row.caller, row.request),
-      readState: () => readState(server, row),
-    };
-  }
-
-  it('changes nothing when it is repeated after a lost response', async () => {
-    const { call, readState } = await prepareCall();
+it.each(Object.keys(CALLABLE_ACCESS))(
+  '%s changes nothing when repeated after a lost response',
+  async (rowName) => {
+    const { call, readState } = await prepareCall(rowName);
     expect(await call()).toBe(ALLOWED);
     const state = await readState();
 
-    expect(await call()).toBe(repeatResult);
+    expect(await call()).toBe(REPEAT_ERROR_CODES[rowName] ?? ALLOWED);
 
     expect(await readState()).toEqual(state);
-  });
+  },
+);
 
-  // Concurrent, because the emulator takes seconds to resolve each lock conflict.
-  it.concurrent('creates nothing twice when the repeat overlaps the first request', async () => {
-    const [single, overlapping] = await Promise.all([prepareCall(), prepareCall()]);
+it.each(SLOW_FUNCTIONS)(
+  '%s creates nothing twice when the repeat overlaps the first request',
+  async (rowName) => {
+    const single = await prepareCall(rowName);
     await single.call();
+    const overlapping = await prepareCall(rowName);
 
     const results = await Promise.all([overlapping.call(), overlapping.call()]);
 
-    expect(results.sort()).toEqual([ALLOWED, repeatResult].sort());
+    expect(results).toEqual([ALLOWED, ALLOWED]);
     expect(summarizeState(await overlapping.readState())).toEqual(summarizeState(await single.readState()));
-  });
-});
+  },
+);
