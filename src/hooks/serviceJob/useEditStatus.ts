@@ -1,6 +1,6 @@
 import { useJobQueue } from '../../context/JobQueueContext';
 import { type QueuedEdit } from '../../services/serviceJob/editQueue';
-import { useJobStoreValue } from './useJobStoreValue';
+import { useFocusedJobStoreValue, useJobStoreValue } from './useJobStoreValue';
 
 export type SaveStatus = 'saved' | 'saving' | 'onDevice' | 'notStored' | 'refused';
 
@@ -29,7 +29,7 @@ function getSaveStatus(unsyncedEdits: QueuedEdit[]): SaveStatus {
 
 /** Returns the least safe state of any edit of `jobId`. */
 export function useSaveStatus(jobId: string): SaveStatus {
-  return useJobStoreValue((store) =>
+  return useFocusedJobStoreValue((store) =>
     getSaveStatus(
       store.getEdits().filter((queuedEdit) => queuedEdit.jobId === jobId && isUnsynced(queuedEdit)),
     ),

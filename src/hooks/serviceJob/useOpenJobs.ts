@@ -2,7 +2,7 @@ import { getJobProgress, type JobProgress, type ServiceJob } from '@rigwright/do
 
 import { useJobQueue } from '../../context/JobQueueContext';
 import { type LiveQueryResult } from '../common/useLiveQuery';
-import { useJobStoreValue } from './useJobStoreValue';
+import { useFocusedJobStoreValue, useJobStoreValue } from './useJobStoreValue';
 
 export interface OpenJobSummary
   extends
@@ -26,7 +26,7 @@ function summarizeJob({
 export function useOpenJobs(vehicleId?: string): Omit<LiveQueryResult<OpenJobSummary[]>, 'isConfirmed'> {
   const { restartListener } = useJobQueue();
   const error = useJobStoreValue((store) => store.getListenerError());
-  const data = useJobStoreValue((store) =>
+  const data = useFocusedJobStoreValue((store) =>
     store
       .getOpenJobs()
       ?.filter((job) => vehicleId === undefined || job.vehicleId === vehicleId)
