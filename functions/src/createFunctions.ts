@@ -1,6 +1,7 @@
 import { accountFunctions } from './account';
 import { billingFunctions } from './billing';
 import { chatFunctions } from './chat';
+import { resumeDeletions } from './deletion/resumeDeletions';
 import { type FunctionDependencies } from './dependencies';
 import { fleetFunctions } from './fleet';
 import { mediaFunctions } from './media';
@@ -15,6 +16,7 @@ const functionFactories = {
   ...mediaFunctions,
   ...serviceJobFunctions,
   ...teamFunctions,
+  resumeDeletions,
 } satisfies Record<string, (dependencies: FunctionDependencies) => unknown>;
 
 export type CloudFunctions = {

@@ -100,7 +100,12 @@ export const ENDPOINT_ACCESS = {
 };
 
 /** These have no trigger that a client can reach. */
-export const SCHEDULED_FUNCTIONS = ['dailyMediaCleanup', 'dailyReminders', 'resumeCompanyDeletions'];
+export const SCHEDULED_FUNCTIONS = [
+  'dailyMediaCleanup',
+  'dailyReminders',
+  'resumeCompanyDeletions',
+  'resumeDeletions',
+];
 
 export function getFunctionName(rowName) {
   return rowName.split(' ')[0];
