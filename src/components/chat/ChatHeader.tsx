@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getVehicleLabel, getVehicleName, type Chat, type Vehicle } from '@rigwright/domain';
-import { type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, ScreenHeader } from '../common';
@@ -14,7 +14,12 @@ interface ChatHeaderProps {
   onPickVehicle: (() => void) | null;
 }
 
-export function ChatHeader({ title, chat, vehicle, onPickVehicle }: ChatHeaderProps): ReactElement {
+export const ChatHeader = memo(function ChatHeader({
+  title,
+  chat,
+  vehicle,
+  onPickVehicle,
+}: ChatHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const vehicleAction = onPickVehicle && {
@@ -42,4 +47,4 @@ export function ChatHeader({ title, chat, vehicle, onPickVehicle }: ChatHeaderPr
       }
     />
   );
-}
+});

@@ -1,9 +1,10 @@
 import { type AttachmentSummary, type Message } from '@rigwright/domain';
 import { randomUUID } from 'expo-crypto';
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 
 import { useSession } from '../../context/SessionContext';
 import { deliverMessage } from '../../services/chat/messageService';
+import { useStableCallback } from '../common/useStableCallback';
 
 export interface OutgoingMessage {
   text: string;
@@ -78,10 +79,14 @@ export function useMessageSender({ chatId, isNewChat, vehicleId, messages }: Sen
     }
   }
 
-  return {
-    pendingQuestion: delivery?.status === 'sending' || delivery?.status === 'delivered' ? delivery : null,
-    isSending: delivery?.status === 'sending',
-    error: delivery?.error ?? null,
-    send: (message) => void send(message),
-  };
+  const stableSend = useStableCallback((message: OutgoingMessage) => void send(message));
+  return useMemo(
+    () => ({
+      pendingQuestion: delivery?.status === 'sending' || delivery?.status === 'delivered' ? delivery : null,
+      isSending: delivery?.status === 'sending',
+      error: delivery?.error ?? null,
+      send: stableSend,
+    }),
+    [delivery, stableSend],
+  );
 }

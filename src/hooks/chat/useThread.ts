@@ -9,6 +9,7 @@ import { requestAnswerStop } from '../../services/chat/messageService';
 import { useLastPassed } from '../common/useHasPassed';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { usePagedLiveQuery, type PagedLiveQueryResult } from '../common/usePagedLiveQuery';
+import { useStableCallback } from '../common/useStableCallback';
 
 /** `data` is oldest first, and each answer's `state` already reflects a stop request or an expired lease. */
 export interface Thread extends PagedLiveQueryResult<Message> {
@@ -74,18 +75,19 @@ export function useThread(chatId: string): Thread {
 
   const ownAnswer = messages?.filter(isUnfinishedAnswer).find(({ createdBy }) => createdBy === member.id);
 
-  function stopAnswer(answer: Answer): void {
-    setStoppedAnswer({ ...answer, state: 'stopped' });
-    requestAnswerStop(scope, answer.id).catch((error: unknown) => {
+  const stopAnswer = useStableCallback(() => {
+    if (ownAnswer === undefined) return;
+    setStoppedAnswer({ ...ownAnswer, state: 'stopped' });
+    requestAnswerStop(scope, ownAnswer.id).catch((error: unknown) => {
       setStoppedAnswer(null);
       showError(error);
     });
-  }
+  });
 
   return {
     ...result,
     data: messages,
     outcomesByAnswerId,
-    stopAnswer: ownAnswer ? () => stopAnswer(ownAnswer) : null,
+    stopAnswer: ownAnswer ? stopAnswer : null,
   };
 }

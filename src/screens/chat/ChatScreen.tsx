@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChatHeader } from '../../components/chat/ChatHeader';
@@ -26,7 +26,8 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
   const { vehicle, selectedVehicleId, selectVehicle } = useChatVehicle(chat, initialVehicleId);
   const [isPickingVehicle, setIsPickingVehicle] = useState(false);
   const isPro = useSession().planState === 'pro';
-  const pickVehicle = isPro ? () => setIsPickingVehicle(true) : null;
+  const openVehiclePicker = useCallback(() => setIsPickingVehicle(true), []);
+  const pickVehicle = isPro ? openVehiclePicker : null;
 
   const thread = useThread(chatId);
   const sender = useMessageSender({

@@ -1,5 +1,5 @@
 import { MAX_MESSAGE_LENGTH } from '@rigwright/domain';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -24,7 +24,12 @@ interface ComposerProps {
   onStop: (() => void) | null;
 }
 
-export function Composer({ draftKey, initialText, sender, onStop }: ComposerProps): ReactElement {
+export const Composer = memo(function Composer({
+  draftKey,
+  initialText,
+  sender,
+  onStop,
+}: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const draft = useDraft(draftKey, initialText);
@@ -98,4 +103,4 @@ export function Composer({ draftKey, initialText, sender, onStop }: ComposerProp
       />
     </>
   );
-}
+});

@@ -8,11 +8,11 @@ import { useSession } from '../../../context/SessionContext';
 import { useMemberName } from '../../../hooks/account/useMembers';
 import { type PendingQuestion } from '../../../hooks/chat/useMessageSender';
 import { spacing } from '../../../theme';
-import { AppText, Button, ListSeparator, useContentPadding } from '../../common';
+import { Button, ListSeparator, useContentPadding } from '../../common';
 import { type AnswerActions } from './answerActions';
 import { AnswerCard } from './AnswerCard';
-import { PendingTurn } from './PendingTurn';
 import { QuestionBubble } from './QuestionBubble';
+import { ThreadFooter } from './ThreadFooter';
 import { useAnswerAnnouncement } from './useAnswerAnnouncement';
 import { useThreadScroll } from './useThreadScroll';
 
@@ -82,14 +82,11 @@ export function MessageList({
           )
         }
         ListFooterComponent={
-          <View style={[styles.footer, messages.length > 0 && styles.footerBelowMessages]}>
-            {pendingQuestion && <PendingTurn text={pendingQuestion.text} />}
-            {isStreaming && (
-              <AppText variant="caption" color="textSecondary" align="center">
-                {t('chat.answer.canLeave')}
-              </AppText>
-            )}
-          </View>
+          <ThreadFooter
+            hasMessages={messages.length > 0}
+            isStreaming={isStreaming}
+            pendingQuestion={pendingQuestion}
+          />
         }
         onScroll={onScroll}
         onContentSizeChange={followEnd}
@@ -113,7 +110,5 @@ export function MessageList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  footer: { gap: spacing.cardGap, paddingBottom: spacing.lg },
-  footerBelowMessages: { paddingTop: spacing.cardGap },
   jumpButton: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
 });
