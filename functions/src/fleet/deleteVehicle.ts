@@ -1,38 +1,16 @@
 import {
   AppError,
-  defectCollection,
   deleteVehicleContract,
-  readingLogCollection,
-  recallCollection,
   OPEN_JOB_STATES,
   serviceJobCollection,
-  servicePlanCollection,
-  serviceRecordCollection,
   vehicleCollection,
-  type Collection,
-  type CompanyDocument,
 } from '@rigwright/domain';
 
 import { defineCallable } from '../common/defineCallable';
-import { deleteDocuments, findCompanyDocument, getCollection } from '../common/documents';
-import { deleteAttachments } from '../media/deleteAttachments';
-import { editReceiptCollection } from '../serviceJob/editReceipts';
+import { findCompanyDocument } from '../common/documents';
+import { completeDeletion, startDeletion } from '../deletion/pendingDeletion';
 import { queryVehicleDocuments } from './vehicleState';
 
-type VehicleDocumentCollection = Collection<CompanyDocument & { vehicleId: string }>;
-
-/** Chats and outcomes are not listed: they outlive the vehicle. */
-const DEPENDENT_COLLECTIONS: VehicleDocumentCollection[] = [
-  servicePlanCollection,
-  serviceRecordCollection,
-  serviceJobCollection,
-  readingLogCollection,
-  recallCollection,
-  defectCollection,
-  editReceiptCollection,
-];
-
-/** The vehicle goes first, so that nothing new can refer to it. A repeated request deletes what is left. */
 export const deleteVehicle = defineCallable(
   deleteVehicleContract,
   { access: 'pro' },
@@ -54,14 +32,9 @@ export const deleteVehicle = defineCallable(
           `vehicle ${vehicleId} has the open job ${openJobs.docs[0]?.id}`,
         );
       }
-      transaction.delete(getCollection(context.firestore, vehicleCollection).doc(vehicleId));
+      startDeletion(context, transaction, 'vehicle', vehicleId);
     });
 
-    await Promise.all([
-      deleteAttachments(context, { vehicleId }),
-      ...DEPENDENT_COLLECTIONS.map((collection) =>
-        deleteDocuments(queryVehicleDocuments(context, collection, vehicleId)),
-      ),
-    ]);
+    await completeDeletion(context, 'vehicle', vehicleId);
   },
 );

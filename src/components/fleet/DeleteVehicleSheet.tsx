@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { getVehicleName, type Vehicle } from '@rigwright/domain';
+import { deleteVehicleContract, getVehicleName, type Vehicle } from '@rigwright/domain';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrors } from '../../context/ErrorContext';
+import { useCallable } from '../../hooks/common/useCallable';
 import { useLanguage } from '../../hooks/common/useLanguage';
 import { useHistoryExport } from '../../hooks/fleet/useHistoryExport';
-import { useVehicleDeletion, useVehicleFileCounts } from '../../hooks/fleet/useVehicleDeletion';
+import { useVehicleFileCounts } from '../../hooks/fleet/useVehicleFileCounts';
 import { Banner, ConfirmSheet, useToast } from '../common';
 
 interface DeleteVehicleSheetProps {
@@ -31,14 +32,14 @@ export function DeleteVehicleSheet({ visible, vehicle, onClose }: DeleteVehicleS
   const navigation = useNavigation();
   const { showToast } = useToast();
   const { formatError } = useErrors();
-  const deletion = useVehicleDeletion(vehicle.id);
+  const deletion = useCallable(deleteVehicleContract);
   const historyExport = useHistoryExport(vehicle);
   const vehicleName = getVehicleName(vehicle);
   const error = deletion.error ?? historyExport.error;
 
   function deleteVehicle(): void {
     // The callbacks of `mutate` would not run, because the deletion unmounts this sheet before the response.
-    deletion.mutateAsync().then(
+    deletion.mutateAsync({ vehicleId: vehicle.id }).then(
       () => {
         showToast(t('fleet.deletion.done', { vehicleName }));
         if (navigation.isFocused()) navigation.goBack();
