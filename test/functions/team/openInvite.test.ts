@@ -1,10 +1,19 @@
 import { DAY_MS, formatInviteCode, getInviteLink } from '@rigwright/domain';
 
+import { serveEndpoints } from '../../support/accessEndpoints';
 import { backend, createTestCompany } from '../../support/backend';
 import { createInviteToken, createShiftedBackend } from '../../support/team';
 
+let endpoints;
+
+beforeAll(async () => {
+  endpoints = await serveEndpoints(backend);
+});
+
+afterAll(() => endpoints.close());
+
 function openLink(token, language = 'en') {
-  return fetch(getInviteLink(backend.getFunctionsUrl(), token), { headers: { 'Accept-Language': language } });
+  return fetch(getInviteLink(endpoints.url, token), { headers: { 'Accept-Language': language } });
 }
 
 it('shows the deep link and the code, with the company name as text', async () => {
