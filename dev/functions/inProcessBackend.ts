@@ -1,8 +1,10 @@
-import { type CallableContract, type Member } from '@rigwright/domain';
+import { type AttachmentSummary, type CallableContract, type Member } from '@rigwright/domain';
 import { type CallableFunction, type CallableRequest } from 'firebase-functions/https';
 
+import { loadMemberContext } from '../../functions/src/common/memberContext';
 import { createFunctions, type CloudFunctions } from '../../functions/src/createFunctions';
 import { type FunctionDependencies } from '../../functions/src/dependencies';
+import { type ServerFile, storeAttachment } from '../../functions/src/media/storeAttachment';
 import { createDevFunctionDependencies } from './createDevFunctionDependencies';
 
 export type Caller = Pick<Member, 'id' | 'email'>;
@@ -16,6 +18,8 @@ export interface InProcessBackend extends FunctionDependencies {
     contract: CallableContract<Request, Response>,
     request: Request,
   ): Promise<Response>;
+  /** Stores `file` as a finished upload of `caller`, without the HTTP endpoint. */
+  storeFile(caller: Caller, file: ServerFile): Promise<AttachmentSummary>;
 }
 
 export function createInProcessBackend(overrides: Partial<FunctionDependencies> = {}): InProcessBackend {
@@ -36,5 +40,7 @@ export function createInProcessBackend(overrides: Partial<FunctionDependencies> 
         : undefined;
       return callable.run({ auth, data: request } as CallableRequest);
     },
+    storeFile: async (caller, file) =>
+      storeAttachment(await loadMemberContext(dependencies, caller.id), file),
   };
 }

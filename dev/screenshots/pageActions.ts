@@ -1,7 +1,7 @@
 import { type SceneContext } from './Scene';
 
 /** Presses the last button whose name contains `name`, which is the topmost one. */
-export function pressButton({ page }: SceneContext, name: string): Promise<void> {
+export function pressButton({ page }: SceneContext, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).last().click();
 }
 

@@ -33,7 +33,7 @@ async function runOrThrow(command: string, args: string[], workingDirectory?: st
   if (exitCode !== 0) throw new Error(`${command} ${args[0]} failed with exit code ${exitCode}.`);
 }
 
-/** Throws if a bundle under `directory` holds a dev source file or a test login. */
+/** Throws if a bundle under `directory` holds a dev source file or a demo user's credentials. */
 async function assertNoDevCode(directory: string): Promise<void> {
   const mapNames = (await readdir(directory, { recursive: true })).filter((name) => name.endsWith('.map'));
   if (mapNames.length === 0) throw new Error(`${directory} has no source map.`);
@@ -47,7 +47,7 @@ async function assertNoDevCode(directory: string): Promise<void> {
       .filter((source) => !source.includes('node_modules/') && DEV_SOURCE_PATTERN.test(source));
     const findings = [...devSources, ...DEV_STRINGS.filter((text) => bundle.includes(text))];
     if (findings.length > 0) throw new Error(`${bundlePath} contains ${findings.join(', ')}.`);
-    console.log(`${bundlePath}: ${sources.length} modules, no dev code, no test login.`);
+    console.log(`${bundlePath}: ${sources.length} modules, no dev code, no demo credentials.`);
   }
 }
 

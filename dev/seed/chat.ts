@@ -5,13 +5,9 @@ import {
   saveOutcomeContract,
   sendMessageContract,
   type Answer,
-  type Member,
 } from '@rigwright/domain';
 
 import { getCollection } from '../../functions/src/common/documents';
-import { loadMemberContext } from '../../functions/src/common/memberContext';
-import { storeAttachment, type ServerFile } from '../../functions/src/media/storeAttachment';
-import { type InProcessBackend } from '../functions/inProcessBackend';
 import { createManualPdf } from '../media/samplePdfs';
 import { DEMO_CHATS, type DemoChat } from './chatData';
 import { DEMO_VEHICLE_IDS } from './fleetData';
@@ -33,10 +29,6 @@ const INTERRUPTED_FIELDS: Record<'stopped' | 'failed', Partial<Answer>> = {
   failed: { state: 'failed', errorCode: 'answer-interrupted', checkFirst: [], text: '' },
 };
 
-async function storeFile(backend: InProcessBackend, member: Member, file: ServerFile): Promise<string> {
-  return (await storeAttachment(await loadMemberContext(backend, member.id), file)).id;
-}
-
 async function seedTurns({ members, getBackend }: SeedContext, chat: DemoChat): Promise<void> {
   const member = members[chat.author];
   for (const [turnIndex, { text, file, outcome, interruption }] of chat.turns.entries()) {
@@ -44,7 +36,15 @@ async function seedTurns({ members, getBackend }: SeedContext, chat: DemoChat): 
     const messageId = `${chat.id}-${turnIndex}`;
     const answerId = getAnswerId(messageId);
     const attachmentIds = file
-      ? [await storeFile(backend, member, { kind: file.kind, name: file.name, bytes: await file.getBytes() })]
+      ? [
+          (
+            await backend.storeFile(member, {
+              kind: file.kind,
+              name: file.name,
+              bytes: await file.getBytes(),
+            })
+          ).id,
+        ]
       : [];
 
     await backend.call(member, sendMessageContract, {
@@ -65,7 +65,7 @@ async function seedTurns({ members, getBackend }: SeedContext, chat: DemoChat): 
 }
 
 export async function seedChat(context: SeedContext): Promise<void> {
-  await storeFile(context.getBackend(DEMO_CHATS[0]?.ageMs), context.members.owner, {
+  await context.getBackend(DEMO_CHATS[0]?.ageMs).storeFile(context.members.owner, {
     kind: 'manual',
     name: 'R450 workshop manual.pdf',
     bytes: await createManualPdf(40, MANUAL_PAGES),

@@ -15,8 +15,6 @@ import {
 } from '@rigwright/domain';
 
 import { getCompanyDocument } from '../../functions/src/common/documents';
-import { loadMemberContext } from '../../functions/src/common/memberContext';
-import { storeAttachment } from '../../functions/src/media/storeAttachment';
 import { type InProcessBackend } from '../functions/inProcessBackend';
 import { readBrakePadPhoto } from '../media/samplePhotos';
 import { DEMO_VEHICLE_IDS, getDemoPlanId } from './fleetData';
@@ -60,8 +58,7 @@ async function createChanges(backend: InProcessBackend, job: DemoJob, item: JobI
   const isTickedByDefault = job.reading !== undefined && item.type === 'tick';
   const changes = (job.values[item.id] ?? (isTickedByDefault ? [true as const] : [])).map(createChange);
   if (item.id !== job.defectItemId) return changes;
-  const context = await loadMemberContext(backend, job.member.id);
-  const photo = await storeAttachment(context, {
+  const photo = await backend.storeFile(job.member, {
     kind: 'photo',
     name: 'Photo.jpg',
     bytes: readBrakePadPhoto(),

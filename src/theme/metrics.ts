@@ -40,7 +40,6 @@ export const sizes = {
   icon: 20,
   iconLarge: 24,
   iconExtraLarge: 32,
-  illustrationIcon: 56,
   illustration: 120,
   brandMark: 88,
   avatarSmall: 36,

@@ -3,8 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { getAnswerId, messageCollection, saveOutcomeContract, sendMessageContract } from '@rigwright/domain';
 
 import { createInProcessBackend } from '../../dev/functions/inProcessBackend';
-import { loadMemberContext } from '../../functions/src/common/memberContext';
-import { storeAttachment } from '../../functions/src/media/storeAttachment';
 import { backend, readDocument } from './backend';
 import { createScriptedModel, formatModelAnswer } from './chatModel';
 import { waitUntil } from './waitUntil';
@@ -67,5 +65,5 @@ export async function captureModelRequest(member, text, fields = {}) {
 
 /** Stores a file as a finished upload of `member`, and returns its attachment id. */
 export async function storeFile(member, file) {
-  return (await storeAttachment(await loadMemberContext(backend, member.id), file)).id;
+  return (await backend.storeFile(member, file)).id;
 }

@@ -6,7 +6,6 @@ import { loadMemberContext } from '../../functions/src/common/memberContext';
 import { getCollection } from '../../functions/src/common/documents';
 import { writeChunk } from '../../functions/src/media/chunks';
 import * as collections from '../../functions/src/media/collections';
-import { storeAttachment } from '../../functions/src/media/storeAttachment';
 import { backend, readDocument } from './backend';
 
 export function loadContext(member) {
@@ -14,8 +13,8 @@ export function loadContext(member) {
 }
 
 /** Stores `bytes` as an attachment that `member` has uploaded. */
-export async function storeTestFile(member, kind, bytes, fields = {}) {
-  return storeAttachment(await loadContext(member), { kind, name: 'Scan.pdf', bytes, ...fields });
+export function storeTestFile(member, kind, bytes, fields = {}) {
+  return backend.storeFile(member, { kind, name: 'Scan.pdf', bytes, ...fields });
 }
 
 /** Creates the least of a vehicle that a manual needs, and returns its id. */

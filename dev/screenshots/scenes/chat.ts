@@ -1,5 +1,6 @@
 import { type Localized } from '@rigwright/domain';
 
+import { pressButton, typeText } from '../pageActions';
 import { type Scene, type SceneContext } from '../Scene';
 
 const CODES_QUESTION: Localized<string> = {
@@ -11,13 +12,9 @@ const SYMPTOM_QUESTION: Localized<string> = {
   da: 'Motoren bliver for varm',
 };
 
-function pressButton({ page }: SceneContext, name: string): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
-
 async function typeInNewChat(context: SceneContext, text: string): Promise<void> {
   await pressButton(context, context.t('chat.newDiagnosis'));
-  await context.page.getByLabel(context.t('chat.composer.placeholder')).fill(text);
+  await typeText(context, context.t('chat.composer.placeholder'), text);
 }
 
 async function sendInNewChat(context: SceneContext, text: string): Promise<void> {
@@ -91,7 +88,7 @@ export const scenes: Scene[] = [
     async run(context) {
       await typeInNewChat(context, '');
       await context.capture();
-      await context.page.getByLabel(context.t('chat.composer.placeholder')).fill('spn 110 fmi 0, 3226-2');
+      await typeText(context, context.t('chat.composer.placeholder'), 'spn 110 fmi 0, 3226-2');
       await context.capture('typing');
       await pressButton(context, 'SPN 110 FMI 0');
       await context.capture('fault-code');

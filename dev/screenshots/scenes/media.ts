@@ -7,6 +7,7 @@ import {
   createScanReportPdf,
 } from '../../media/samplePdfs';
 import { readBrakePadPhoto, readDashDisplayPhoto } from '../../media/samplePhotos';
+import { pressButton, typeText } from '../pageActions';
 import { type Scene, type SceneContext } from '../Scene';
 
 const CHUNK_URL_PATTERN = '**/media/*/*';
@@ -21,10 +22,6 @@ The signal of the outlet NOx sensor is erratic.
 2. Open the sensor's plug and look for water or green pins.
 3. Measure the supply with the ignition on.
 4. Replace the sensor only if the wiring is sound.`;
-
-function pressButton({ page }: SceneContext, name: string): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
 
 async function attachFile(context: SceneContext, name: string, buffer: Buffer): Promise<void> {
   const { page, t } = context;
@@ -46,7 +43,7 @@ async function attachPhoto(context: SceneContext, bytes: Buffer, photoIndex = 0)
 }
 
 async function sendMessage(context: SceneContext, text: string): Promise<void> {
-  await context.page.getByLabel(context.t('chat.composer.placeholder')).fill(text);
+  await typeText(context, context.t('chat.composer.placeholder'), text);
   await pressButton(context, context.t('chat.composer.send'));
   await context.page.getByTestId('answer-complete').waitFor();
 }

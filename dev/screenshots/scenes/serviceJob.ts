@@ -1,3 +1,4 @@
+import { pressButton, typeText } from '../pageActions';
 import { type Scene, type SceneContext } from '../Scene';
 
 const SIGNATURE_POINTS = [
@@ -10,10 +11,6 @@ const SIGNATURE_POINTS = [
   [0.62, 0.7],
   [0.88, 0.45],
 ] as const;
-
-function pressButton({ page }: SceneContext, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
 
 async function openService(context: SceneContext): Promise<void> {
   await context.page
@@ -88,7 +85,7 @@ export const scenes: Scene[] = [
         route.fulfill({ status: 400, headers: { 'access-control-allow-origin': '*' }, json: { error } }),
       );
       await openJob(context, 'CX 48 217');
-      await page.getByLabel('Klods, venstre for', { exact: true }).fill('12,5');
+      await typeText(context, 'Klods, venstre for', '12,5');
       await page.getByRole('button', { name: t('serviceJob.refused.review') }).waitFor();
       await capture();
       await pressButton(context, t('serviceJob.refused.review'));
@@ -105,8 +102,8 @@ export const scenes: Scene[] = [
       await openJob(context, 'AB 12 345');
       await capture('resumed');
       await setOffline(true);
-      await page.getByLabel('Pad, front left', { exact: true }).fill('11');
-      await page.getByLabel('Pad, rear left', { exact: true }).fill('1.2.3');
+      await typeText(context, 'Pad, front left', '11');
+      await typeText(context, 'Pad, rear left', '1.2.3');
       await page.getByLabel('Pad, rear left', { exact: true }).blur();
       await capture('conflict');
       await scrollChecklist(context, -5000);

@@ -1,9 +1,9 @@
 import { boolean, object, string } from 'yup';
 
 import { type CallableContract } from '../common/callable';
-import { idSchema } from '../common/validation';
+import { idSchema, languageSchema } from '../common/validation';
 import { type Company } from './company';
-import { companyNameSchema, displayNameSchema, languageSchema } from './schemas';
+import { companyNameSchema, displayNameSchema } from './schemas';
 import { isTimeZone } from './timeZones';
 
 export interface CreateCompanyRequest extends Pick<Company, 'timeZone' | 'language'> {

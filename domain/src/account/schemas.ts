@@ -1,6 +1,5 @@
 import { string } from 'yup';
 
-import { LANGUAGES } from '../common/language';
 import { createRequiredTextSchema } from '../common/validation';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -9,8 +8,6 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const displayNameSchema = createRequiredTextSchema(60);
 
 export const companyNameSchema = createRequiredTextSchema(80);
-
-export const languageSchema = string().required().oneOf(LANGUAGES);
 
 /** Has no minimum length, because Firebase's password reset page applies its own. */
 export const currentPasswordSchema = string().required();

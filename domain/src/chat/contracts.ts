@@ -1,7 +1,12 @@
 import { array, boolean, number, object, string } from 'yup';
 
 import { type CallableContract } from '../common/callable';
-import { createOptionalTextSchema, createRequiredTextSchema, idSchema } from '../common/validation';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  idSchema,
+  optionalIdSchema,
+} from '../common/validation';
 import { type Chat } from './chat';
 
 export const MAX_MESSAGE_LENGTH = 8_000;
@@ -32,7 +37,7 @@ export const sendMessageContract: CallableContract<SendMessageRequest> = {
     messageId: idSchema.max(64),
     text: string().trim().default(''),
     attachmentIds: array(idSchema).default([]),
-    vehicleId: idSchema.nullable().default(null),
+    vehicleId: optionalIdSchema,
   }),
 };
 

@@ -5,5 +5,4 @@ export * from './message';
 export * from './outcome';
 export { createSearchTokens, parseSearchTerms } from './searchTokens';
 export * from './textMatcher';
-export * from './truncateText';
 export * from './workshopLanguage';

@@ -1,7 +1,7 @@
+import { truncateText } from '../common/text';
 import { formatFaultCode } from '../faultCode';
 import { type Message } from './message';
 import { getTextTokens, parseSearchTerms, type SearchTerm } from './searchTokens';
-import { truncateText } from './truncateText';
 
 const MAX_LINE_LENGTH = 140;
 const LEADING_WORD_COUNT = 3;

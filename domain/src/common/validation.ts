@@ -1,4 +1,6 @@
-import { setLocale, string, type StringSchema } from 'yup';
+import { boolean, setLocale, string, type StringSchema } from 'yup';
+
+import { LANGUAGES } from './language';
 
 /** A Yup error message. `key` is a locale key and `values` are its interpolation values. */
 export type ValidationMessage = {
@@ -41,6 +43,13 @@ setLocale({
 export const idSchema = string()
   .required()
   .matches(/^[A-Za-z0-9][\w-]{0,127}$/);
+
+export const optionalIdSchema = idSchema.nullable().default(null);
+
+/** A missing value is `false`. */
+export const flagSchema = boolean().default(false);
+
+export const languageSchema = string().required().oneOf(LANGUAGES);
 
 export const emailSchema = string()
   .trim()

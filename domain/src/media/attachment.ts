@@ -37,3 +37,10 @@ export function getAttachmentSummary(attachment: AttachmentSummary): AttachmentS
   const { id, kind, name, url, mime, sizeBytes, textStatus, pageCount, faultCodes } = attachment;
   return { id, kind, name, url, mime, sizeBytes, textStatus, pageCount, faultCodes };
 }
+
+/** Returns whether `attachment` is a PDF whose text could not be extracted. */
+export function hasUnreadableText<Summary extends AttachmentSummary>(
+  attachment: Summary,
+): attachment is Summary & { textStatus: Exclude<TextStatus, 'extracted'> } {
+  return attachment.textStatus !== null && attachment.textStatus !== 'extracted';
+}

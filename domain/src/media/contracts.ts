@@ -1,7 +1,7 @@
 import { number, object, string } from 'yup';
 
 import { type CallableContract } from '../common/callable';
-import { createRequiredTextSchema, idSchema } from '../common/validation';
+import { createRequiredTextSchema, idSchema, optionalIdSchema } from '../common/validation';
 import { type AttachmentSummary } from './attachment';
 
 const UPLOAD_KINDS = ['photo', 'pdf', 'manual'] as const;
@@ -28,13 +28,10 @@ export const startUploadContract: CallableContract<StartUploadRequest, { missing
     kind: string().oneOf(UPLOAD_KINDS).required(),
     name: attachmentNameSchema,
     sizeBytes: number().integer().min(0).required(),
-    vehicleId: idSchema
-      .nullable()
-      .default(null)
-      .test(
-        'only-for-manual',
-        (vehicleId, { parent }) => (vehicleId !== null) === (parent.kind === 'manual'),
-      ),
+    vehicleId: optionalIdSchema.test(
+      'only-for-manual',
+      (vehicleId, { parent }) => (vehicleId !== null) === (parent.kind === 'manual'),
+    ),
   }),
 };
 

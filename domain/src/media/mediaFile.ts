@@ -1,7 +1,7 @@
+import { MEBIBYTE } from '../common/bytes';
 import { AppError } from '../errors/AppError';
 import { type AttachmentKind } from './attachment';
 
-export const MEBIBYTE = 1024 * 1024;
 export const MAX_PDF_BYTES = 25 * MEBIBYTE;
 export const MAX_PDF_PAGE_COUNT = 3_000;
 export const MAX_PHOTO_BYTES = 10 * MEBIBYTE;

@@ -17,9 +17,3 @@ export function getChunkIndices(sizeBytes: number): number[] {
 export function getChunkLength(sizeBytes: number, chunkIndex: number): number {
   return Math.max(0, Math.min(CHUNK_BYTES, sizeBytes - chunkIndex * CHUNK_BYTES));
 }
-
-export function splitIntoGroups<Item>(items: readonly Item[], groupSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / groupSize) }, (_, groupIndex) =>
-    items.slice(groupIndex * groupSize, (groupIndex + 1) * groupSize),
-  );
-}

@@ -1,8 +1,8 @@
 import { array, boolean, object, string } from 'yup';
 
 import { type CallableContract } from '../common/callable';
-import { LANGUAGES, type Language } from '../common/language';
-import { idSchema } from '../common/validation';
+import { type Language } from '../common/language';
+import { flagSchema, idSchema, languageSchema, optionalIdSchema } from '../common/validation';
 import { readingSchema } from '../fleet/schemas';
 import { type EditRefusal } from './applyJobEdits';
 import { jobEditSchema, type JobEdit } from './jobEdit';
@@ -27,8 +27,8 @@ export const startJobContract: CallableContract<StartJobRequest, { jobId: string
   requestSchema: object({
     jobId: idSchema,
     vehicleId: idSchema,
-    planId: idSchema.nullable().default(null),
-    language: string().oneOf(LANGUAGES).required(),
+    planId: optionalIdSchema,
+    language: languageSchema,
   }),
 };
 
@@ -81,8 +81,8 @@ export const finishJobContract: CallableContract<FinishJobRequest, FinishJobResp
   requestSchema: object({
     jobId: idSchema,
     reading: readingSchema.nullable().default(null),
-    isJumpConfirmed: boolean().default(false),
-    reportLanguage: string().oneOf(LANGUAGES).required(),
+    isJumpConfirmed: flagSchema,
+    reportLanguage: languageSchema,
     signature: signatureSchema,
   }),
 };

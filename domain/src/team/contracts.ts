@@ -1,9 +1,9 @@
 import { object } from 'yup';
 
 import { type Member } from '../account/member';
-import { displayNameSchema, languageSchema } from '../account/schemas';
+import { displayNameSchema } from '../account/schemas';
 import { type CallableContract } from '../common/callable';
-import { emailSchema, idSchema } from '../common/validation';
+import { emailSchema, idSchema, languageSchema } from '../common/validation';
 import { inviteTokenSchema } from './inviteToken';
 
 export interface InviteRequest {

@@ -1,4 +1,4 @@
-import { DAY_MS, getPlanState, MINUTE_MS, PLAN_LIMITS } from '@rigwright/domain';
+import { DAY_MS, getPlanLimits, MINUTE_MS } from '@rigwright/domain';
 import { type Transaction } from 'firebase-admin/firestore';
 
 import { type MemberContext } from '../common/memberContext';
@@ -11,11 +11,11 @@ export async function reserveMessageQuota(
   context: MemberContext,
   transaction: Transaction,
 ): Promise<() => void> {
-  const isPro = getPlanState(await context.getCompany(), context.getTime()) === 'pro';
+  const { messagesPerDay } = getPlanLimits(await context.getCompany(), context.getTime());
   const countFunctions = await Promise.all([
     reserveQuota(context, transaction, {
       name: 'messages',
-      limit: PLAN_LIMITS[isPro ? 'pro' : 'free'].messagesPerDay,
+      limit: messagesPerDay,
       windowMs: DAY_MS,
       errorCode: 'daily-message-limit',
     }),

@@ -23,7 +23,7 @@ import { generateAnswer } from './generation/generateAnswer';
 import { reserveMessageQuota } from './messageQuota';
 import { createPendingAnswer } from './pendingAnswer';
 
-function checkLimits({ text, attachmentIds }: SendMessageRequest): void {
+function validateMessage({ text, attachmentIds }: SendMessageRequest): void {
   if (text === '' && attachmentIds.length === 0) {
     throw new AppError('message-empty', 'text and attachmentIds are both empty');
   }
@@ -89,7 +89,7 @@ export const sendMessage = defineCallable(
   sendMessageContract,
   { access: 'member', secrets: 'model', memory: '1GiB' },
   async (request, context) => {
-    checkLimits(request);
+    validateMessage(request);
     const turn = await draftTurn(context, request);
 
     // The reads overlap the transaction. Their failure matters only once `generateAnswer` can store it.

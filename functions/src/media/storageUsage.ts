@@ -1,11 +1,9 @@
-import { AppError, getPlanState, MEBIBYTE, PLAN_LIMITS } from '@rigwright/domain';
+import { AppError, getPlanLimits, GIBIBYTE } from '@rigwright/domain';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { findCompanyDocument, getCollection, type CompanyScope } from '../common/documents';
 import { type MemberContext } from '../common/memberContext';
 import { storageUsageCollection } from './collections';
-
-const GIBIBYTE = 1024 * MEBIBYTE;
 
 /** Throws `storage-full` unless the company's plan has room for `sizeBytes` more. */
 export async function requireFreeStorage(
@@ -17,8 +15,7 @@ export async function requireFreeStorage(
     context.getCompany(),
     findCompanyDocument(context, storageUsageCollection, context.companyId, transaction),
   ]);
-  const isPro = getPlanState(company, context.getTime()) === 'pro';
-  const limit = PLAN_LIMITS[isPro ? 'pro' : 'free'].storageGigabytes;
+  const limit = getPlanLimits(company, context.getTime()).storageGigabytes;
   const usedBytes = usage?.usedBytes ?? 0;
   if (usedBytes + sizeBytes > limit * GIBIBYTE) {
     const message = `usedBytes ${usedBytes} plus sizeBytes ${sizeBytes} exceeds ${limit} GiB`;

@@ -2,7 +2,7 @@ import { formatInviteCode, getInviteLink, type Language } from '@rigwright/domai
 
 import { type Email } from '../adapters/Mailer';
 import { renderInviteHtml } from './inviteHtml';
-import { INVITE_TEXT, type InviteNames } from './inviteText';
+import { INVITE_TEXTS, type InviteNames } from './inviteText';
 
 export function createInviteEmail(
   invite: InviteNames,
@@ -10,7 +10,7 @@ export function createInviteEmail(
   language: Language,
   functionsUrl: string,
 ): Email {
-  const text = INVITE_TEXT[language];
+  const text = INVITE_TEXTS[language];
   const link = getInviteLink(functionsUrl, token);
   return {
     to: invite.email,

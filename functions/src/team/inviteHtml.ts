@@ -1,6 +1,6 @@
 import { formatInviteCode, type Language } from '@rigwright/domain';
 
-import { INVITE_TEXT, type InviteNames } from './inviteText';
+import { INVITE_TEXTS, type InviteNames } from './inviteText';
 
 // Email clients drop style sheets, so each element carries its own style.
 const STYLES = {
@@ -50,7 +50,7 @@ interface InviteHtmlOptions {
 
 /** Returns the HTML of the invite's email and of its page. */
 export function renderInviteHtml({ invite, token, language, link }: InviteHtmlOptions): string {
-  const text = INVITE_TEXT[language];
+  const text = INVITE_TEXTS[language];
   return renderDocument(
     language,
     text.formatTitle(invite),

@@ -22,7 +22,7 @@ const english = {
   } satisfies Record<string, [title: string, nextStep: string]>,
 };
 
-export const INVITE_TEXT: Localized<typeof english> = {
+export const INVITE_TEXTS: Localized<typeof english> = {
   en: english,
   da: {
     formatTitle: ({ companyName }) => `Kom med i ${companyName} på Rigwright`,

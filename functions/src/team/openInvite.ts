@@ -12,7 +12,7 @@ import { error as logError } from 'firebase-functions/logger';
 import { BASE_FUNCTION_OPTIONS } from '../common/defineCallable';
 import { type FunctionDependencies } from '../dependencies';
 import { renderInviteHtml, renderMessageHtml } from './inviteHtml';
-import { INVITE_TEXT } from './inviteText';
+import { INVITE_TEXTS } from './inviteText';
 import { requirePendingToken } from './inviteTokens';
 import { readInvite } from './readInvite';
 
@@ -63,7 +63,7 @@ export function openInvite(dependencies: FunctionDependencies): HttpsFunction {
       response.send(await renderInvitePage(dependencies, request.url, language));
     } catch (error) {
       const errorCode = getPageErrorCode(error);
-      const [title, nextStep] = INVITE_TEXT[language].errors[errorCode];
+      const [title, nextStep] = INVITE_TEXTS[language].errors[errorCode];
       response.status(STATUS_BY_ERROR_CODE[errorCode]).send(renderMessageHtml(language, title, nextStep));
     }
   });

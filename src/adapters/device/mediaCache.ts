@@ -1,4 +1,4 @@
-import { MEBIBYTE } from '@rigwright/domain';
+import { GIBIBYTE, MEBIBYTE } from '@rigwright/domain';
 
 import { TEMPORARY_DIRECTORY, type FileSystem } from './FileSystem';
 
@@ -21,7 +21,7 @@ export interface MediaCache {
   clear(uid: string): void;
 }
 
-const DEFAULT_LIMITS: MediaCacheLimits = { maxBytes: 200 * MEBIBYTE, maxPinnedBytes: 1024 * MEBIBYTE };
+const DEFAULT_LIMITS: MediaCacheLimits = { maxBytes: 200 * MEBIBYTE, maxPinnedBytes: GIBIBYTE };
 
 function getDirectory(uid: string, isPinned: boolean): string {
   return `${isPinned ? 'document' : 'cache'}/media/${uid}`;

@@ -6,7 +6,7 @@ import { object } from 'yup';
 
 import { useErrors } from '../../context/ErrorContext';
 import { useAccountDeletion } from '../../hooks/account/useAccountDeletion';
-import { useErrorPlacement } from '../../hooks/account/useErrorPlacement';
+import { useErrorPlacement } from '../../hooks/common/useErrorPlacement';
 import { ConfirmSheet } from '../common';
 import { PasswordField } from './fields';
 

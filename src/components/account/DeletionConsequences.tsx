@@ -8,17 +8,17 @@ import { IconRow } from './IconRow';
 const ICONS = {
   company: 'business',
   team: 'people',
-  login: 'person',
+  user: 'person',
   work: 'chatbubbles',
   subscription: 'card',
 } satisfies Record<string, IconName>;
 
 function listConsequences(session: Session | null): (keyof typeof ICONS)[] {
-  if (session === null) return ['login'];
-  if (!session.isOwner) return ['login', 'work'];
+  if (session === null) return ['user'];
+  if (!session.isOwner) return ['user', 'work'];
   return session.planState === 'pro'
-    ? ['company', 'team', 'login', 'subscription']
-    : ['company', 'team', 'login'];
+    ? ['company', 'team', 'user', 'subscription']
+    : ['company', 'team', 'user'];
 }
 
 /** `session` is `null` for a user without a company. */

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type AttachmentSummary } from '@rigwright/domain';
+import { type AttachmentSummary, hasUnreadableText } from '@rigwright/domain';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +8,6 @@ import { createThemedStyles, radii, spacing } from '../../theme';
 import { Icon, Touchable } from '../common';
 import { PdfLabel } from './PdfLabel';
 import { PhotoThumbnail } from './PhotoThumbnail';
-import { hasUnreadableText } from './UnreadableTextBanner';
 
 const PHOTO_HEIGHT = 170;
 

@@ -1,3 +1,4 @@
+import { hasUnreadableText } from '@rigwright/domain';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -9,7 +10,7 @@ import { radii, sizes, spacing } from '../../theme';
 import { Skeleton } from '../common';
 import { ErrorBanner } from '../shell/ErrorBanner';
 import { DraftAttachmentTile } from './DraftAttachmentTile';
-import { hasUnreadableText, UnreadableTextBanner } from './UnreadableTextBanner';
+import { UnreadableTextBanner } from './UnreadableTextBanner';
 
 interface ComposerAttachmentsProps {
   attachments: ComposerAttachmentControls;

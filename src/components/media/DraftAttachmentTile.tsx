@@ -1,4 +1,4 @@
-import { PDF_MIME } from '@rigwright/domain';
+import { hasUnreadableText, PDF_MIME } from '@rigwright/domain';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -10,7 +10,6 @@ import { createThemedStyles, radii, sizes, spacing, useTheme, type Tone } from '
 import { Icon, IconButton, ProgressBar, Touchable } from '../common';
 import { PdfLabel } from './PdfLabel';
 import { PhotoThumbnail } from './PhotoThumbnail';
-import { hasUnreadableText } from './UnreadableTextBanner';
 
 interface TileProps {
   item: DraftAttachment;

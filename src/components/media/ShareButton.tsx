@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { type LocalFile } from '../../adapters/device/deviceFiles';
-import { useShareFile } from '../../hooks/media/useShareFile';
+import { useFileAction } from '../../hooks/media/useFileAction';
 import { IconButton } from '../common';
 
 interface ShareButtonProps {
@@ -14,7 +14,7 @@ interface ShareButtonProps {
 
 export function ShareButton({ file, variant }: ShareButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { shareFile, isSharing } = useShareFile();
+  const share = useFileAction('shareFile');
 
   return (
     <IconButton
@@ -22,8 +22,8 @@ export function ShareButton({ file, variant }: ShareButtonProps): ReactElement {
       variant={variant}
       accessibilityLabel={t('media.share')}
       disabled={file === null}
-      isLoading={isSharing}
-      onPress={() => file && shareFile(file)}
+      isLoading={share.isPending}
+      onPress={() => file && share.run(file)}
     />
   );
 }

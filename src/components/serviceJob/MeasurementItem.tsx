@@ -3,8 +3,9 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type KeyboardTypeOptions } from 'react-native';
 
+import { useDebouncedValue } from '../../hooks/common/useDebouncedValue';
 import { useLanguage } from '../../hooks/common/useLanguage';
-import { useDebouncedValue, useMeasurementInput } from '../../hooks/serviceJob/useItemInputs';
+import { useMeasurementInput } from '../../hooks/serviceJob/useItemInputs';
 import { sizes, spacing } from '../../theme';
 import { AppText, TextField, useAnnouncement } from '../common';
 import { useChecklist, type ItemProps } from './checklistContext';
@@ -14,6 +15,7 @@ import { ItemDetails } from './ItemDetails';
 
 /** Below this width the label takes a line of its own. */
 const MIN_LABEL_WIDTH = 104;
+const TYPING_PAUSE_MS = 700;
 
 /** The decimal pad of iOS has no minus key, which a temperature or a negative limit needs. */
 function getKeyboardType({ min, max, unit }: JobItem): KeyboardTypeOptions {
@@ -29,8 +31,9 @@ export function MeasurementItem({ item }: ItemProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const input = useMeasurementInput(item, (value) => editItem(item.id, { type: 'value', value }));
   // "1" on the way to "11.5" is not a defect, and "-" is not an error.
-  const defectReason = useDebouncedValue(getDefectReason(item), isFocused);
-  const error = useDebouncedValue(input.error, isFocused);
+  const delayMs = isFocused ? TYPING_PAUSE_MS : 0;
+  const defectReason = useDebouncedValue(getDefectReason(item), delayMs);
+  const error = useDebouncedValue(input.error, delayMs);
   const isOutsideLimits = defectReason === 'belowLimit' || defectReason === 'aboveLimit';
   const wasOutsideLimitsRef = useRef(isOutsideLimits);
   const limitsText = formatLimits(item, language);

@@ -1,20 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, type ViewStyle } from 'react-native';
 
 import { useSession } from '../../context/SessionContext';
 import { useOpenJobIds } from '../../hooks/serviceJob/useOpenJobs';
 import { Button } from '../common';
 import { StartServiceSheet } from './StartServiceSheet';
 
-interface StartServiceButtonProps {
-  vehicleId: string;
-  style?: StyleProp<ViewStyle>;
-}
-
 /** Opens the vehicle's only open job, or else a choice of its open jobs and plans. */
-export function StartServiceButton({ vehicleId, style }: StartServiceButtonProps): ReactElement {
+export function StartServiceButton({ vehicleId }: { vehicleId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { planState } = useSession();
@@ -33,7 +27,6 @@ export function StartServiceButton({ vehicleId, style }: StartServiceButtonProps
         label={t(jobId === undefined ? 'serviceJob.start.action' : 'serviceJob.start.continue')}
         disabled={jobId === undefined && planState !== 'pro'}
         onPress={openJobOrSheet}
-        style={style}
       />
       <StartServiceSheet
         visible={isSheetVisible}

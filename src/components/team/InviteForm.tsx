@@ -6,7 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { object } from 'yup';
 
 import { useIsOnline } from '../../context/ConnectivityContext';
-import { useErrorPlacement } from '../../hooks/account/useErrorPlacement';
+import { useErrorPlacement } from '../../hooks/common/useErrorPlacement';
 import { useInviteRequest } from '../../hooks/team/useInviteRequest';
 import { sizes, spacing } from '../../theme';
 import { EmailField } from '../account/fields';

@@ -11,8 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import { useAuth } from '../../context/AuthContext';
-import { useErrorPlacement } from '../../hooks/account/useErrorPlacement';
 import { useSignUpDraft } from '../../hooks/account/useSignUp';
+import { useErrorPlacement } from '../../hooks/common/useErrorPlacement';
 import { useInviteAcceptance } from '../../hooks/team/useJoin';
 import { DisplayNameField, NEXT_FIELD_PROPS, PasswordField } from '../account/fields';
 import { Button, TextField } from '../common';

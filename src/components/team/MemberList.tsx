@@ -16,8 +16,9 @@ export function MemberList({ members }: { members: Member[] }): ReactElement {
   const hasRoomForAvatar = useHasRoomForAvatar();
   const [selectedMember, setSelectedMember] = useState<Member | null>(null);
   const sortedMembers = [...members].sort(
-    (a, b) =>
-      Number(b.role === 'owner') - Number(a.role === 'owner') || a.displayName.localeCompare(b.displayName),
+    (first, second) =>
+      Number(second.role === 'owner') - Number(first.role === 'owner') ||
+      first.displayName.localeCompare(second.displayName),
   );
 
   return (

@@ -3,11 +3,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useAuth } from '../../context/AuthContext';
 import { useDependencies } from '../../context/DependenciesContext';
-import {
-  deleteAccount,
-  removeUserStorage,
-  type AccountDeletion,
-} from '../../services/account/accountService';
+import { deleteAccount, type AccountDeletion } from '../../services/account/accountService';
+import { removeUserStorage } from '../../services/common/storage';
 
 export const ACCOUNT_DELETION_KEY = ['deleteAccount'];
 

@@ -1,10 +1,10 @@
 import { useEffect, useReducer, useSyncExternalStore } from 'react';
 
+import { subscribeToNothing } from './subscribeToNothing';
+
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 /** Covers a timer that fires a few milliseconds early. */
 const TIMER_MARGIN_MS = 10;
-
-const subscribeToNothing = (): (() => void) => () => undefined;
 
 /** Returns the latest of `timestamps` that has passed, or `null`, and renders again when the next one does. */
 export function useLastPassed(timestamps: number[]): number | null {

@@ -1,9 +1,7 @@
-import { formatNumber, MEBIBYTE } from '@rigwright/domain';
+import { formatNumber, KIBIBYTE, MEBIBYTE } from '@rigwright/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '../common/useLanguage';
-
-const KIBIBYTE = 1024;
 
 /** Returns a line such as "214 pages · 3.2 MB". */
 export function useAttachmentDetails({

@@ -1,4 +1,3 @@
-import { type AttachmentSummary } from '@rigwright/domain';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
@@ -25,7 +24,7 @@ interface UploadTask {
 }
 
 /** Uploads one file at a time. */
-export function useUpload(onUploaded?: (attachment: AttachmentSummary) => void): UploadControls {
+export function useUpload(): UploadControls {
   const { mediaStore, files } = useDependencies();
   const { showError } = useErrors();
   const [progress, setProgress] = useState(0);
@@ -46,10 +45,7 @@ export function useUpload(onUploaded?: (attachment: AttachmentSummary) => void):
   } = useMutation({
     mutationFn: ({ file, meta, controller }: UploadTask) =>
       mediaStore.put(file, meta, { signal: controller.signal, onProgress: setProgress }),
-    onSuccess(attachment, { file }) {
-      files.deleteFile(file);
-      onUploaded?.(attachment);
-    },
+    onSuccess: (_attachment, { file }) => files.deleteFile(file),
     onError(uploadError, { file, controller }) {
       if (isMountedRef.current || controller.signal.aborted) return;
       files.deleteFile(file);

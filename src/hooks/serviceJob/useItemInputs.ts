@@ -1,17 +1,16 @@
 import {
   formatMeasurementInput,
+  type JobItem,
   MAX_JOB_NOTE_LENGTH,
   parseMeasurement,
-  type JobItem,
+  removeSplitSurrogate,
 } from '@rigwright/domain';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '../common/useLanguage';
 import { useValidationText } from '../common/useValidationText';
 import { getNumberMessage, getParsedNumber } from '../fleet/formValidation';
-
-const TYPING_PAUSE_MS = 700;
 
 interface ItemInput {
   inputProps: {
@@ -21,17 +20,6 @@ interface ItemInput {
     onBlur: () => void;
   };
   error: string | undefined;
-}
-
-/** Returns `value` once it has been unchanged for `TYPING_PAUSE_MS`, or at once unless `isDelayed`. */
-export function useDebouncedValue<Value>(value: Value, isDelayed: boolean): Value {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    if (value === debouncedValue) return undefined;
-    const timer = setTimeout(() => setDebouncedValue(value), isDelayed ? TYPING_PAUSE_MS : 0);
-    return () => clearTimeout(timer);
-  }, [debouncedValue, isDelayed, value]);
-  return isDelayed ? debouncedValue : value;
 }
 
 /** The field shows its own text, and not `savedText`, while it has focus or an error. */
@@ -80,8 +68,7 @@ export function useNoteInput({ note }: JobItem, saveNote: (note: string) => void
   const { t } = useTranslation();
   return useItemInput(
     note ?? '',
-    // The replacement removes half of a surrogate pair.
-    (text) => saveNote(text.slice(0, MAX_JOB_NOTE_LENGTH).replace(/[\uD800-\uDBFF]$/, '')),
+    (text) => saveNote(removeSplitSurrogate(text.slice(0, MAX_JOB_NOTE_LENGTH))),
     (text) =>
       text.length > MAX_JOB_NOTE_LENGTH
         ? t('serviceJob.item.noteLimit', { limit: MAX_JOB_NOTE_LENGTH })

@@ -4,8 +4,7 @@ import { useRef, useSyncExternalStore } from 'react';
 
 import { useJobQueue } from '../../context/JobQueueContext';
 import { type JobStore } from '../../services/serviceJob/jobStore';
-
-const subscribeToNothing = (): (() => void) => () => undefined;
+import { subscribeToNothing } from '../common/subscribeToNothing';
 
 /** Returns what `select` reads from the store. While `isActive`, it renders again when that content changes. */
 export function useJobStoreValue<Value>(select: (store: JobStore) => Value, isActive = true): Value {

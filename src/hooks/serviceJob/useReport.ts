@@ -6,13 +6,9 @@ import {
   type AttachmentSummary,
   type FinishedJob,
 } from '@rigwright/domain';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { type LocalFile } from '../../adapters/device/deviceFiles';
 import { useIsOnline } from '../../context/ConnectivityContext';
-import { useDependencies } from '../../context/DependenciesContext';
-import { useErrors } from '../../context/ErrorContext';
 import { useSession } from '../../context/SessionContext';
 import { createJobQuery } from '../../services/serviceJob/openJobStore';
 import { useCallable } from '../common/useCallable';
@@ -46,15 +42,4 @@ export function useReport(jobId: string): JobReport {
     generationError: error,
     generateReport: () => mutate({ jobId }),
   };
-}
-
-/** Opens the system's print dialog. A failure shows in a toast. */
-export function usePrintFile(): { printFile: (file: LocalFile) => void; isPrinting: boolean } {
-  const { sharing } = useDependencies();
-  const { showError } = useErrors();
-  const { mutate, isPending } = useMutation({
-    mutationFn: (file: LocalFile) => sharing.printFile(file),
-    onError: (error) => showError(error),
-  });
-  return { printFile: mutate, isPrinting: isPending };
 }

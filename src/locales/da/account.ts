@@ -90,7 +90,7 @@ export const account: typeof english.account = {
   },
   deleteAccount: {
     title: 'Slet konto',
-    login: { title: 'Dit login og din profil slettes', text: 'Du kan ikke længere logge ind som {{email}}.' },
+    user: { title: 'Dit login og din profil slettes', text: 'Du kan ikke længere logge ind som {{email}}.' },
     work: {
       title: 'Dit arbejde bliver i virksomheden',
       text: 'På chats og serviceopgaver står der “Tidligere kollega”.',

@@ -96,7 +96,7 @@ export const account = {
   },
   deleteAccount: {
     title: 'Delete account',
-    login: { title: 'Your login and profile are deleted', text: 'You can no longer sign in as {{email}}.' },
+    user: { title: 'Your login and profile are deleted', text: 'You can no longer sign in as {{email}}.' },
     work: {
       title: 'Your work stays with the company',
       text: 'Chats and service jobs will show “Former member”.',

@@ -7,7 +7,7 @@ import { NEXT_FIELD_PROPS, PasswordField } from '../../components/account/fields
 import { SettingsForm } from '../../components/account/SettingsForm';
 import { Banner } from '../../components/common';
 import { usePasswordChange } from '../../hooks/account/useCredentials';
-import { useErrorPlacement } from '../../hooks/account/useErrorPlacement';
+import { useErrorPlacement } from '../../hooks/common/useErrorPlacement';
 
 const formSchema = object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema });
 

@@ -11,7 +11,7 @@ import { Banner, Button, ButtonRow } from '../../components/common';
 import { ErrorBanner } from '../../components/shell/ErrorBanner';
 import { useAuth } from '../../context/AuthContext';
 import { useSignIn } from '../../hooks/account/useCredentials';
-import { useErrorPlacement } from '../../hooks/account/useErrorPlacement';
+import { useErrorPlacement } from '../../hooks/common/useErrorPlacement';
 import { type ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 

@@ -14,8 +14,8 @@ import {
 } from '../../components/account/fields';
 import { Button } from '../../components/common';
 import { ErrorBanner } from '../../components/shell/ErrorBanner';
-import { useErrorPlacement } from '../../hooks/account/useErrorPlacement';
 import { useCompanyCreation } from '../../hooks/account/useSignUp';
+import { useErrorPlacement } from '../../hooks/common/useErrorPlacement';
 
 const formSchema = object({
   companyName: companyNameSchema,

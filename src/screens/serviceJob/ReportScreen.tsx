@@ -8,8 +8,8 @@ import { PdfDocumentView } from '../../components/media/PdfDocumentView';
 import { ReportFallback } from '../../components/serviceJob/ReportFallback';
 import { useLanguage } from '../../hooks/common/useLanguage';
 import { useAttachmentFile } from '../../hooks/media/useAttachmentFile';
-import { useShareFile } from '../../hooks/media/useShareFile';
-import { usePrintFile, useReport } from '../../hooks/serviceJob/useReport';
+import { useFileAction } from '../../hooks/media/useFileAction';
+import { useReport } from '../../hooks/serviceJob/useReport';
 import { type ScreenProps } from '../../navigation/types';
 
 export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
@@ -17,8 +17,8 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const language = useLanguage();
   const report = useReport(route.params.jobId);
   const attachmentFile = useAttachmentFile(report.attachment);
-  const { printFile, isPrinting } = usePrintFile();
-  const { shareFile, isSharing } = useShareFile();
+  const print = useFileAction('printFile');
+  const share = useFileAction('shareFile');
   const { file } = attachmentFile;
   const completion = report.job.data?.completion;
 
@@ -37,16 +37,16 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
         variant="secondary"
         icon="print-outline"
         label={t('serviceJob.report.print')}
-        isLoading={isPrinting}
+        isLoading={print.isPending}
         disabled={file === null}
-        onPress={() => file && printFile(file)}
+        onPress={() => file && print.run(file)}
       />
       <Button
         icon="download-outline"
         label={t('serviceJob.report.download')}
-        isLoading={isSharing}
+        isLoading={share.isPending}
         disabled={file === null}
-        onPress={() => file && shareFile(file)}
+        onPress={() => file && share.run(file)}
       />
     </ButtonRow>
   );

@@ -16,7 +16,9 @@ export function TeamScreen(): ReactElement {
   const { isOwner } = useSession();
   const result = useMembers();
   const members = result.data?.filter(({ status }) => status === 'active');
-  const invites = (result.data ?? []).filter(isInvite).sort((a, b) => a.email.localeCompare(b.email));
+  const invites = (result.data ?? [])
+    .filter(isInvite)
+    .sort((first, second) => first.email.localeCompare(second.email));
 
   return (
     <Screen header={<ScreenHeader variant="large" title={t('team.title')} subtitle={t('team.subtitle')} />}>

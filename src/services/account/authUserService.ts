@@ -3,6 +3,7 @@ import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { type AppDependencies } from '../../adapters/AppDependencies';
 import { type FirebaseClient } from '../../adapters/firebaseClient';
 import { type KeyValueStorage } from '../../adapters/KeyValueStorage';
+import { readStoredJson } from '../common/storage';
 
 export interface AuthUser {
   uid: string;
@@ -13,12 +14,8 @@ const LAST_USER_KEY = 'lastUser:v1';
 
 /** A storage failure only removes the early start; the SDK still reports the user. */
 async function readLastUser(storage: KeyValueStorage): Promise<AuthUser | null> {
-  try {
-    const lastUser = JSON.parse((await storage.getItem(LAST_USER_KEY)) ?? 'null') as AuthUser | null;
-    return typeof lastUser?.uid === 'string' ? lastUser : null;
-  } catch {
-    return null;
-  }
+  const lastUser = await readStoredJson<AuthUser | null>(storage, LAST_USER_KEY);
+  return typeof lastUser?.uid === 'string' ? lastUser : null;
 }
 
 function writeLastUser(storage: KeyValueStorage, user: AuthUser | null): Promise<void> {

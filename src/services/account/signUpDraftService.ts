@@ -1,21 +1,18 @@
 import { type CreateCompanyRequest } from '@rigwright/domain';
 
 import { type KeyValueStorage } from '../../adapters/KeyValueStorage';
+import { getUserStorageKey, readStoredJson } from '../common/storage';
 
 /** What a user entered before the company was created or joined. */
 export type SignUpDraft = Partial<Pick<CreateCompanyRequest, 'companyName' | 'displayName'>>;
 
 function getDraftKey(uid: string): string {
-  return `signUpDraft:v1:${uid}:names`;
+  return getUserStorageKey('signUpDraft', uid, 'names');
 }
 
 /** The draft only prefills a form, so a storage failure reads as an empty draft. */
 export async function readSignUpDraft(storage: KeyValueStorage, uid: string): Promise<SignUpDraft> {
-  try {
-    return { ...(JSON.parse((await storage.getItem(getDraftKey(uid))) ?? '{}') as SignUpDraft) };
-  } catch {
-    return {};
-  }
+  return { ...(await readStoredJson<SignUpDraft>(storage, getDraftKey(uid))) };
 }
 
 /** Keeps `draft` on the device from the start of `operation` until it has succeeded. */

@@ -1,6 +1,6 @@
-import { AppError } from '@rigwright/domain';
-
+import { guardStorageWrite } from '../../adapters/device/guardStorageWrite';
 import { type KeyValueStorage } from '../../adapters/KeyValueStorage';
+import { getUserStorageKey } from '../common/storage';
 
 /** The unsent text of one composer. Drafts are outside the device cache and are never evicted. */
 export interface DraftStore {
@@ -10,15 +10,12 @@ export interface DraftStore {
 }
 
 export function createDraftStore(storage: KeyValueStorage, uid: string, draftKey: string): DraftStore {
-  const storageKey = `draft:v1:${uid}:${draftKey}`;
+  const storageKey = getUserStorageKey('draft', uid, draftKey);
   return {
     read: async () => (await storage.getItem(storageKey)) ?? '',
-    async write(text) {
-      try {
-        await (text === '' ? storage.removeItem(storageKey) : storage.setItem(storageKey, text));
-      } catch (error) {
-        throw new AppError('device-storage-failed', `draft ${draftKey} was not stored: ${String(error)}`);
-      }
-    },
+    write: (text) =>
+      guardStorageWrite(() =>
+        text === '' ? storage.removeItem(storageKey) : storage.setItem(storageKey, text),
+      ),
   };
 }

@@ -1,8 +1,9 @@
-import { AppError, messageCollection, sendMessageContract, type SendMessageRequest } from '@rigwright/domain';
+import { messageCollection, sendMessageContract, type SendMessageRequest } from '@rigwright/domain';
 import { doc, updateDoc } from 'firebase/firestore';
 
 import { callFunction } from '../common/callFunction';
 import { createItemQuery, type CompanyScope } from '../common/liveQuery';
+import { rejectAfterTimeout } from '../common/rejectAfterTimeout';
 
 const DELIVERY_TIMEOUT_MS = 45_000;
 
@@ -12,22 +13,16 @@ const DELIVERY_TIMEOUT_MS = 45_000;
  */
 export async function deliverMessage(scope: CompanyScope, request: SendMessageRequest): Promise<void> {
   let unsubscribe: (() => void) | undefined;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  const delivery = new Promise<void>((resolve, reject) => {
+    callFunction(scope.firebase, sendMessageContract, request).then(resolve, reject);
+    unsubscribe = createItemQuery(scope, messageCollection, request.messageId).subscribe((question) => {
+      if (question !== null) resolve();
+    }, reject);
+  });
   try {
-    await new Promise<void>((resolve, reject) => {
-      callFunction(scope.firebase, sendMessageContract, request).then(resolve, reject);
-      unsubscribe = createItemQuery(scope, messageCollection, request.messageId).subscribe((question) => {
-        if (question !== null) resolve();
-      }, reject);
-      timer = setTimeout(() => {
-        reject(
-          new AppError('timeout', `message ${request.messageId} was not stored in ${DELIVERY_TIMEOUT_MS} ms`),
-        );
-      }, DELIVERY_TIMEOUT_MS);
-    });
+    await rejectAfterTimeout(delivery, DELIVERY_TIMEOUT_MS, `the delivery of message ${request.messageId}`);
   } finally {
     unsubscribe?.();
-    clearTimeout(timer);
   }
 }
 

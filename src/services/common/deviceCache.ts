@@ -1,4 +1,5 @@
 import { type KeyValueStorage } from '../../adapters/KeyValueStorage';
+import { getUserStorageKey, readStoredJson } from './storage';
 
 /** One account's copy of server data. It can be rebuilt, so a storage failure is a cache miss. */
 export interface DeviceCache {
@@ -25,7 +26,7 @@ export const MAX_CACHE_LENGTH = 2_500_000;
 export const MAX_ENTRY_LENGTH = 900_000;
 
 export function createDeviceCache(storage: KeyValueStorage, uid: string): DeviceCache {
-  const prefix = `cache:v1:${uid}:`;
+  const prefix = getUserStorageKey('cache', uid);
   const indexKey = `${prefix}#index`;
   const pendingData = new Map<string, unknown>();
   let lastOperation: Promise<void> = Promise.resolve();
@@ -36,18 +37,9 @@ export function createDeviceCache(storage: KeyValueStorage, uid: string): Device
     return lastOperation;
   }
 
-  async function readJson<Data>(storageKey: string): Promise<Data | undefined> {
-    try {
-      const json = await storage.getItem(storageKey);
-      return json === null ? undefined : (JSON.parse(json) as Data);
-    } catch {
-      return undefined;
-    }
-  }
-
   /** Makes `entry` the newest in the index and evicts the oldest unpinned entries that no longer fit. */
   async function reserveEntry(entry: IndexEntry): Promise<void> {
-    const storedIndex = await readJson<IndexEntry[]>(indexKey);
+    const storedIndex = await readStoredJson<IndexEntry[]>(storage, indexKey);
     const olderEntries = Array.isArray(storedIndex) ? storedIndex.filter(({ key }) => key !== entry.key) : [];
     let totalLength = olderEntries.reduce((sum, { length }) => sum + length, entry.length);
     const keptEntries: IndexEntry[] = [];
@@ -64,7 +56,7 @@ export function createDeviceCache(storage: KeyValueStorage, uid: string): Device
 
   return {
     async read<Data>(key: string) {
-      const entry = await readJson<StoredEntry<Data> | null>(prefix + key);
+      const entry = await readStoredJson<StoredEntry<Data> | null>(storage, prefix + key);
       return entry?.key === key ? entry.data : undefined;
     },
 

@@ -11,6 +11,7 @@ import { array, number, object, string } from 'yup';
 import { type AppDependencies } from '../../adapters/AppDependencies';
 import { type LocalFile } from '../../adapters/device/deviceFiles';
 import { guardStorageWrite } from '../../adapters/device/guardStorageWrite';
+import { getUserStorageKey, readStoredJson } from '../common/storage';
 
 export type UploadState =
   | { status: 'waiting' }
@@ -57,7 +58,7 @@ export function createDraftAttachmentStore(
   uid: string,
   draftKey: string,
 ): DraftAttachmentStore {
-  const storageKey = `draftAttachments:v1:${uid}:${draftKey}`;
+  const storageKey = getUserStorageKey('draftAttachments', uid, draftKey);
   const listeners = new Set<() => void>();
   const activeUploads = new Map<
     string,
@@ -76,9 +77,7 @@ export function createDraftAttachmentStore(
   }
 
   async function restoreList(): Promise<void> {
-    const storedList = await storedListSchema.validate(
-      JSON.parse((await storage.getItem(storageKey)) ?? '[]'),
-    );
+    const storedList = await storedListSchema.validate((await readStoredJson(storage, storageKey)) ?? []);
     setAttachments(storedList.map((item) => ({ ...item, upload: WAITING })));
   }
 

@@ -3,6 +3,7 @@ import { number, object, string } from 'yup';
 
 import { type LocalFile } from '../../adapters/device/deviceFiles';
 import { type KeyValueStorage } from '../../adapters/KeyValueStorage';
+import { getUserStorageKey } from '../common/storage';
 
 export interface NewEdit {
   jobId: string;
@@ -56,7 +57,7 @@ export function createEditStorage(
   uid: string,
   reportError: (error: unknown) => void,
 ): EditStorage {
-  const prefix = `jobEdit:v1:${uid}:`;
+  const prefix = getUserStorageKey('jobEdit', uid);
 
   async function readEntry(key: string): Promise<StoredEdit | null> {
     const json = await storage.getItem(key);

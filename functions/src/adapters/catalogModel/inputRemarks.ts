@@ -1,8 +1,9 @@
 import {
+  type AttachmentSummary,
   diagnoseFaultCodes,
   findFaultCodeHints,
   formatFaultCode,
-  type AttachmentSummary,
+  hasUnreadableText,
 } from '@rigwright/domain';
 
 import { type DiagnosisRequest } from '../DiagnosticModel';
@@ -15,14 +16,14 @@ const PROTECTED_SYSTEM_PATTERN =
   /\b(?:ad ?blue|def|dpf|egr|scr|abs|ebs|brakes?|interlock|seat switch|limiter|partikelfilter\w*|bremse\w*|sædekontakt\w*)\b/i;
 
 function describeAttachment(
-  { kind, name, textStatus }: AttachmentSummary,
+  attachment: AttachmentSummary,
   texts: CatalogTexts,
   hasDiagnosis: boolean,
 ): string[] {
-  if (kind === 'photo') return [hasDiagnosis ? texts.photoBesideText : texts.photo];
-  return textStatus === null || textStatus === 'extracted'
-    ? []
-    : [texts.unreadableDocument[textStatus](name)];
+  if (attachment.kind === 'photo') return [hasDiagnosis ? texts.photoBesideText : texts.photo];
+  return hasUnreadableText(attachment)
+    ? [texts.unreadableDocument[attachment.textStatus](attachment.name)]
+    : [];
 }
 
 /** "Bypass valve" and "delete the code" are ordinary workshop terms. */

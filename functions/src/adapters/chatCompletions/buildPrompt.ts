@@ -2,10 +2,11 @@ import {
   diagnoseFaultCodes,
   findSymptomGuides,
   formatFaultCode,
-  normalizeFaultCodes,
-  truncateText,
+  hasUnreadableText,
   type Message,
+  normalizeFaultCodes,
   type Outcome,
+  truncateText,
 } from '@rigwright/domain';
 import { type ChatCompletionMessageParam } from 'openai/resources/chat/completions';
 
@@ -101,7 +102,7 @@ function formatCatalogFacts({ faultCodes, question, language }: DiagnosisRequest
 function formatLastTurn(request: DiagnosisRequest): string {
   const { question, make, vehicleContext, confirmedFixes, failedFixes, pages } = request;
   const unreadableDocuments = question.attachments
-    .filter(({ textStatus }) => textStatus !== null && textStatus !== 'extracted')
+    .filter(hasUnreadableText)
     .map(({ name, textStatus }) => ({ name, reason: textStatus }));
   return [
     ...(make === null ? [] : [formatData('make', make)]),

@@ -1,10 +1,11 @@
 import {
   attachmentCollection,
-  getAttachmentSummary,
-  parseFaultCodes,
   type AttachmentSummary,
   type FaultCode,
+  getAttachmentSummary,
+  MEBIBYTE,
   type Message,
+  parseFaultCodes,
   type Question,
 } from '@rigwright/domain';
 
@@ -19,7 +20,7 @@ import { detectFollowUpIntent } from '../followUp';
 const MAX_EARLIER_ATTACHMENT_COUNT = 10;
 const MAX_PHOTO_COUNT = 5;
 /** Earlier photos are added only while all photos together stay under this size. */
-const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
+const MAX_TOTAL_PHOTO_BYTES = 8 * MEBIBYTE;
 
 /** Returns the attachments of the chat that were uploaded before `question`, newest first. */
 async function readEarlierAttachments(
@@ -47,7 +48,8 @@ function readPhotos(
   const photos = attachments
     .filter(({ kind }) => kind === 'photo')
     .filter(
-      (photo) => (totalBytes += photo.sizeBytes) <= MAX_PHOTO_BYTES || question.attachments.includes(photo),
+      (photo) =>
+        (totalBytes += photo.sizeBytes) <= MAX_TOTAL_PHOTO_BYTES || question.attachments.includes(photo),
     )
     .slice(0, MAX_PHOTO_COUNT);
   return Promise.all(

@@ -1,16 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
 
+import type { Sharing } from '../../adapters/device/DeviceDependencies';
 import { type LocalFile } from '../../adapters/device/deviceFiles';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useErrors } from '../../context/ErrorContext';
 
-/** Opens the system's share sheet. A failure shows in a toast. */
-export function useShareFile(): { shareFile: (file: LocalFile) => void; isSharing: boolean } {
+interface FileAction {
+  run: (file: LocalFile) => void;
+  isPending: boolean;
+}
+
+/** Opens the system's share sheet or print dialog. A failure shows in a toast. */
+export function useFileAction(actionName: keyof Sharing): FileAction {
   const { sharing } = useDependencies();
   const { showError } = useErrors();
   const { mutate, isPending } = useMutation({
-    mutationFn: (file: LocalFile) => sharing.shareFile(file),
+    mutationFn: (file: LocalFile) => sharing[actionName](file),
     onError: (error) => showError(error),
   });
-  return { shareFile: mutate, isSharing: isPending };
+  return { run: mutate, isPending };
 }
