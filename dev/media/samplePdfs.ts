@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 
 import type PdfKit from 'pdfkit';
 
-// Node's own loader, because Jest's phone presets resolve pdfkit's browser build and replace `TextDecoder`.
+// Node's own loader, because Jest's iOS and Android presets resolve pdfkit's browser build and replace `TextDecoder`.
 const PDFDocument: typeof PdfKit = process.getBuiltinModule('node:module').createRequire(__filename)(
   'pdfkit',
 );

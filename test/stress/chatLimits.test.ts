@@ -28,7 +28,7 @@ beforeEach(() => {
   modelBackend = createModelBackend(model, { getTime: () => time });
 });
 
-function send(member, fields = {}) {
+function getSendErrorCode(member, fields = {}) {
   return getErrorCode(startMessage(member, fields, modelBackend).completion);
 }
 
@@ -40,7 +40,7 @@ function setDailyMessageCount(companyId, count) {
 it('accepts a message of the maximum length', async () => {
   const { owner } = await createTestCompany();
 
-  expect(await send(owner, { text: 'æ'.repeat(MAX_MESSAGE_LENGTH) })).toBeNull();
+  expect(await getSendErrorCode(owner, { text: 'æ'.repeat(MAX_MESSAGE_LENGTH) })).toBeNull();
 });
 
 it.each([
@@ -55,7 +55,7 @@ it.each([
 ])('refuses %s, stores nothing and does not call the model', async (_name, fields, errorCode) => {
   const { owner } = await createTestCompany();
 
-  expect(await send(owner, fields)).toBe(errorCode);
+  expect(await getSendErrorCode(owner, fields)).toBe(errorCode);
   expect(await readCompanyDocuments(messageCollection, owner.companyId)).toEqual([]);
   expect(model.calls).toEqual([]);
 });
@@ -64,13 +64,13 @@ it('accepts 20 of a member’s 200 messages in a minute, and more from a colleag
   const { owner } = await createTestCompany();
 
   const errorCodes = [];
-  for (let index = 0; index < 200; index++) errorCodes.push(await send(owner));
+  for (let index = 0; index < 200; index++) errorCodes.push(await getSendErrorCode(owner));
 
   expect(errorCodes).toEqual([...Array(20).fill(null), ...Array(180).fill('message-rate-exceeded')]);
   expect(model.calls).toHaveLength(20);
-  expect(await send(await createTestMember(owner.companyId))).toBeNull();
+  expect(await getSendErrorCode(await createTestMember(owner.companyId))).toBeNull();
   time += MINUTE_MS;
-  expect(await send(owner)).toBeNull();
+  expect(await getSendErrorCode(owner)).toBeNull();
 });
 
 it.each([
@@ -83,9 +83,12 @@ it.each([
     const { owner } = await createTestCompany(planState);
     await setDailyMessageCount(owner.companyId, limit - 1);
 
-    expect([await send(owner), await send(owner)]).toEqual([null, 'daily-message-limit']);
+    expect([await getSendErrorCode(owner), await getSendErrorCode(owner)]).toEqual([
+      null,
+      'daily-message-limit',
+    ]);
     time += DAY_MS;
-    expect(await send(owner)).toBeNull();
+    expect(await getSendErrorCode(owner)).toBeNull();
   },
 );
 
@@ -93,7 +96,7 @@ it('gives the last message of the day to one of four concurrent requests', async
   const { owner } = await createTestCompany();
   await setDailyMessageCount(owner.companyId, 299);
 
-  const errorCodes = await Promise.all(Array.from({ length: 4 }, () => send(owner)));
+  const errorCodes = await Promise.all(Array.from({ length: 4 }, () => getSendErrorCode(owner)));
 
   expect(errorCodes.filter((errorCode) => errorCode === 'daily-message-limit')).toHaveLength(3);
   expect(model.calls).toHaveLength(1);

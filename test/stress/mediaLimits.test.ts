@@ -12,6 +12,7 @@ import { createManualPdf, createScannedPdf, createScanReportPdf } from '../../de
 import { backend, createTestCompany, getErrorCode } from '../support/backend';
 import {
   buildUploadRequest,
+  getStartErrorCode,
   insertVehicleStub,
   listMediaDocuments,
   readUsedBytes,
@@ -21,10 +22,6 @@ import {
 } from '../support/mediaUploads';
 
 const GIBIBYTE = 1024 * MEBIBYTE;
-
-function getStartErrorCode(member, fields) {
-  return getErrorCode(backend.call(member, startUploadContract, buildUploadRequest(fields)));
-}
 
 describe('repeated requests', () => {
   it('counts the storage of a repeated startUpload once', async () => {
@@ -75,7 +72,7 @@ describe.each([
     [limit, null],
     [limit + 1, errorCode],
     [limit * 10, errorCode],
-  ])('answers %d bytes with %s', async (sizeBytes, expectedErrorCode) => {
+  ])('gives %d bytes the error code %s', async (sizeBytes, expectedErrorCode) => {
     const { owner } = await createTestCompany();
 
     expect(await getStartErrorCode(owner, { kind, sizeBytes })).toBe(expectedErrorCode);
@@ -111,7 +108,7 @@ describe.each([
     [limit, null],
     [limit + 1, 'storage-full'],
     [limit * 10, 'storage-full'],
-  ])('answers a total of %d bytes with %s', async (totalBytes, expectedErrorCode) => {
+  ])('gives a total of %d bytes the error code %s', async (totalBytes, expectedErrorCode) => {
     const { company, owner } = await createTestCompany(planState);
     await setUsedBytes(company.id, totalBytes - 100);
 

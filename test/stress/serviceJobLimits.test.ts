@@ -101,7 +101,7 @@ describe('limits', () => {
     [MAX_JOB_NOTE_LENGTH, null],
     [MAX_JOB_NOTE_LENGTH + 1, 'invalid-request'],
     [MAX_JOB_NOTE_LENGTH * 10, 'invalid-request'],
-  ])('answers a note of %i characters with %p', async (length, expectedCode) => {
+  ])('gives a note of %i characters the error code %p', async (length, expectedCode) => {
     const edits = [buildEdit('remarks', 'note', 'x'.repeat(length))];
 
     expect(await getErrorCode(saveEdits(await createOpenJob(), edits))).toBe(expectedCode);
@@ -111,7 +111,7 @@ describe('limits', () => {
     [MAX_EDITS_PER_REQUEST, null],
     [MAX_EDITS_PER_REQUEST + 1, 'invalid-request'],
     [MAX_EDITS_PER_REQUEST * 10, 'invalid-request'],
-  ])('answers %i edits in one request with %p', async (count, expectedCode) => {
+  ])('gives %i edits in one request the error code %p', async (count, expectedCode) => {
     expect(await getErrorCode(saveEdits(await createOpenJob(), createTicks(count)))).toBe(expectedCode);
   });
 

@@ -5,10 +5,8 @@ import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { setLogLevel, terminate } from 'firebase/firestore';
 
 import { createEmulatorClient } from '../../dev/emulatorClient';
-import { getDevPorts } from '../../dev/ports';
 import { TEST_PASSWORD } from './backend';
-
-export const emulatorPorts = getDevPorts(Number(process.env.RIGWRIGHT_PORT_OFFSET ?? 0));
+import { emulatorPorts } from './ports';
 
 // The SDK logs every reconnection attempt of a client that a test has taken offline.
 setLogLevel('silent');

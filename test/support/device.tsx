@@ -5,9 +5,10 @@ import { getReactNativePersistence } from 'firebase/auth';
 
 import { createFakeBilling } from '../../dev/billing/fakeBilling';
 import { App } from '../../src/App';
-import { closeClient, emulatorPorts, openClient, signIn } from './client';
+import { closeClient, openClient, signIn } from './client';
 import { createTestDeviceDependencies } from './createTestDeviceDependencies';
 import { createMemoryStorage } from './memoryStorage';
+import { emulatorPorts } from './ports';
 import { startTcpProxy } from './tcpProxy';
 
 const cleanups = [];
@@ -109,5 +110,12 @@ export async function createDevice(overrides = {}) {
     await device.close();
     await Promise.all(proxies.map((proxy) => proxy.close()));
   });
+  return device;
+}
+
+/** Starts the app on a new device, signed in as `member` or signed out for `null`. */
+export async function launchDevice(member, overrides = {}) {
+  const device = await createDevice(overrides);
+  await (member === null ? device.launch() : device.launchAs(member));
   return device;
 }

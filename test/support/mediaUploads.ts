@@ -6,7 +6,7 @@ import { loadMemberContext } from '../../functions/src/common/memberContext';
 import { getCollection } from '../../functions/src/common/documents';
 import { writeChunk } from '../../functions/src/media/chunks';
 import * as collections from '../../functions/src/media/collections';
-import { backend, readDocument } from './backend';
+import { backend, getErrorCode, readDocument } from './backend';
 
 export function loadContext(member) {
   return loadMemberContext(backend, member.id);
@@ -33,6 +33,10 @@ export function buildUploadRequest(fields = {}) {
     vehicleId: null,
     ...fields,
   };
+}
+
+export function getStartErrorCode(member, fields) {
+  return getErrorCode(backend.call(member, startUploadContract, buildUploadRequest(fields)));
 }
 
 /** Starts an upload and stores all its chunks in process. Returns the request for `completeUpload`. */

@@ -6,6 +6,10 @@ export async function pressButton(name) {
   fireEvent.press(buttons.at(-1));
 }
 
+export async function selectOption(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -3,14 +3,13 @@ import { randomUUID } from 'node:crypto';
 import {
   finishJobContract,
   saveJobItemsContract,
-  saveServicePlanContract,
-  saveVehicleContract,
   serviceJobCollection,
   startJobContract,
 } from '@rigwright/domain';
 
 import { readBrakePadPhoto } from '../../dev/media/samplePhotos';
-import { backend, createTestCompany, readDocument } from './backend';
+import { backend, readDocument } from './backend';
+import { addPlan, createTestFleet } from './fleet';
 import { storeTestFile } from './mediaUploads';
 import { CHECKLIST } from './serviceJobBuilders';
 
@@ -20,25 +19,9 @@ export async function createPlannedVehicle({
   vehicle = {},
   schedule = {},
 } = {}) {
-  const { company, owner } = await createTestCompany('pro');
-  const [vehicleId, planId] = [randomUUID(), randomUUID()];
-  await backend.call(owner, saveVehicleContract, {
-    vehicleId,
-    isNew: true,
-    owner: 'own',
-    make: 'Scania',
-    model: 'R450',
-    category: 'truck',
-    plate: 'AB 12 345',
-    readingUnit: 'km',
-    lastReading: 100_000,
-    ...vehicle,
-  });
-  await backend.call(owner, saveServicePlanContract, {
-    planId,
-    vehicleId,
-    isNew: true,
-    name: '30,000 km service',
+  const fleet = await createTestFleet({ plate: 'AB 12 345', ...vehicle });
+  const { company, owner } = fleet;
+  const plan = await addPlan(owner, fleet.vehicle, {
     checklistTemplate,
     schedule: {
       intervalDays: 180,
@@ -48,7 +31,7 @@ export async function createPlannedVehicle({
       ...schedule,
     },
   });
-  return { company, owner, vehicleId, planId };
+  return { company, owner, vehicleId: plan.vehicleId, planId: plan.id };
 }
 
 export async function startTestJob({ owner, vehicleId, planId }, fields = {}) {

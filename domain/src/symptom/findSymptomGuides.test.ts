@@ -26,7 +26,7 @@ describe('findSymptomGuides', () => {
     ['Danish slang', 'da', 'bremserne på hængeren slæber', 'trailer-brakes-locked'],
     ['a make and a code', 'da', 'Scania R450 SPN 102 FMI 18 har ingen trækkraft', 'engine-power-loss'],
     ['a phrase whose words mean something else', 'en', 'cranks but wont fire', 'engine-no-start'],
-  ])('copes with %s', (_, language, text, expectedId) => {
+  ])('finds the guide despite %s', (_, language, text, expectedId) => {
     expect(findIds(text, language)[0]).toBe(expectedId);
   });
 

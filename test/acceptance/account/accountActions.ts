@@ -1,17 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '../../support/backend';
-import { createDevice } from '../../support/device';
 import { pressButton, typeText } from '../../support/screenActions';
 
 export const EMPTY_CHATS_TITLE = 'Start your first diagnosis';
-
-/** Starts the app on a new device, signed in as `member` or signed out for `null`. */
-export async function launchDevice(member, overrides = {}) {
-  const device = await createDevice(overrides);
-  await (member === null ? device.launch() : device.launchAs(member));
-  return device;
-}
 
 export async function submitSignIn(email, password = TEST_PASSWORD) {
   await typeText('Email', email);

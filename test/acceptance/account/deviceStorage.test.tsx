@@ -2,13 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestCompany } from '../../support/backend';
 import { askQuestion } from '../../support/chat';
-import { createDevice } from '../../support/device';
+import { launchDevice } from '../../support/device';
 
 async function launchAndClose() {
   const { owner } = await createTestCompany();
   await askQuestion(owner, 'Door will not close');
-  const device = await createDevice();
-  await device.launchAs(owner);
+  const device = await launchDevice(owner);
   await screen.findByText('Door will not close');
   await device.close();
   return device;

@@ -5,9 +5,10 @@ import { screen } from '@testing-library/react-native';
 
 import { backend, createTestCompany } from '../../support/backend';
 import { askQuestion } from '../../support/chat';
+import { launchDevice } from '../../support/device';
 import { createTestTeam } from '../../support/team';
 import { waitUntil } from '../../support/waitUntil';
-import { EMPTY_CHATS_TITLE, launchDevice, readStoredText, signOut, submitSignIn } from './accountActions';
+import { EMPTY_CHATS_TITLE, readStoredText, signOut, submitSignIn } from './accountActions';
 
 const CHAT_TITLE = 'Tail lift is stuck';
 

@@ -1,15 +1,12 @@
 import { companyCollection, memberCollection } from '@rigwright/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestCompany, readDocument, TEST_PASSWORD } from '../../support/backend';
-import { pressButton, typeText } from '../../support/screenActions';
+import { launchDevice } from '../../support/device';
+import { pressButton, selectOption, typeText } from '../../support/screenActions';
 import { createTestTeam, hasAuthUser } from '../../support/team';
 import { waitUntil } from '../../support/waitUntil';
-import { EMPTY_CHATS_TITLE, launchDevice, openSetting, readStoredText, submitSignIn } from './accountActions';
-
-async function selectOption(name) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
+import { EMPTY_CHATS_TITLE, openSetting, readStoredText, submitSignIn } from './accountActions';
 
 async function submitDeletion(buttonName, password = TEST_PASSWORD) {
   await openSetting('Delete account');
@@ -24,7 +21,7 @@ it('saves the profile and switches the language', async () => {
 
   await openSetting(/^Profile/);
   await typeText('Your name', ' Max Møller ');
-  await selectOption('Dansk');
+  await selectOption('radio', 'Dansk');
   await pressButton('Save');
 
   expect(await screen.findByText('Indstillinger')).toBeOnTheScreen();
@@ -40,9 +37,9 @@ it('saves the company’s name, time zone and language', async () => {
 
   await openSetting(/Company details/);
   await typeText('Company name', 'Nuuk Haulage');
-  await selectOption('Dansk');
+  await selectOption('radio', 'Dansk');
   await pressButton(/Time zone/);
-  await selectOption('America / Nuuk');
+  await selectOption('radio', 'America / Nuuk');
   await pressButton('Save');
 
   await screen.findByText('Saved');

@@ -9,9 +9,10 @@ import {
   readDocument,
   TEST_PASSWORD,
 } from '../../support/backend';
+import { launchDevice } from '../../support/device';
 import { pressButton, typeText } from '../../support/screenActions';
 import { createTestUser } from '../../support/team';
-import { EMPTY_CHATS_TITLE, launchDevice, submitSignIn } from './accountActions';
+import { EMPTY_CHATS_TITLE, submitSignIn } from './accountActions';
 
 async function submitSignUp(email, password = TEST_PASSWORD) {
   await pressButton('Create a company');
@@ -75,7 +76,7 @@ describe('sign-up', () => {
     expect(await screen.findByText(EMPTY_CHATS_TITLE)).toBeOnTheScreen();
   });
 
-  it('says that an address has a login and keeps the form', async () => {
+  it('reports an address that is in use and keeps the form', async () => {
     const { owner } = await createTestCompany();
     await launchDevice(null);
 

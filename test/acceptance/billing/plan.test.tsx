@@ -3,9 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeBilling } from '../../../dev/billing/fakeBilling';
 import { storeBilling } from '../../../src/adapters/billing/storeBilling';
 import { createTestCompany } from '../../support/backend';
+import { launchDevice } from '../../support/device';
 import { createMemoryStorage } from '../../support/memoryStorage';
 import { pressButton } from '../../support/screenActions';
-import { launchDevice, openSetting } from '../account/accountActions';
+import { openSetting } from '../account/accountActions';
 
 async function launchPlanScreen(planState, overrides) {
   const { owner } = await createTestCompany(planState);

@@ -6,14 +6,14 @@ import { lightTheme } from '../../../src/theme/themes';
 import { getSeverityTone } from '../../../src/theme';
 import { backend, createTestCompany, readCompanyDocuments } from '../../support/backend';
 import { askQuestion } from '../../support/chat';
-import { createDevice } from '../../support/device';
+import { launchDevice } from '../../support/device';
 import { pressButton } from '../../support/screenActions';
 import { waitUntil } from '../../support/waitUntil';
 import { launchNewChat, sendText } from './chatActions';
 
 const NOX_FAULT = describeFaultCode({ kind: 'j1939', spn: 3226, fmi: 2 }, 'en');
 
-async function readAnswer(companyId) {
+async function readFirstAnswer(companyId) {
   return (await readCompanyDocuments(messageCollection, companyId)).find(({ role }) => role === 'assistant');
 }
 
@@ -21,7 +21,7 @@ async function openAnswerWith(fields) {
   const { owner } = await createTestCompany();
   const { id: answerId } = await askQuestion(owner, 'SPN 3226 FMI 2');
   await backend.firestore.doc(`message/${answerId}`).update(fields);
-  await (await createDevice()).launchAs(owner);
+  await launchDevice(owner);
   await pressButton(/Olivia Owner/);
 }
 
@@ -47,8 +47,8 @@ it('acceptance check 4: stops a streaming answer and keeps its partial text', as
   await pressButton('Stop');
 
   expect(within(screen.getByTestId('answer-stopped')).getByText('Stopped')).toBeOnTheScreen();
-  await waitUntil(async () => (await readAnswer(company.id)).state === 'stopped');
-  const { cause, checkFirst } = await readAnswer(company.id);
+  await waitUntil(async () => (await readFirstAnswer(company.id)).state === 'stopped');
+  const { cause, checkFirst } = await readFirstAnswer(company.id);
   expect(await screen.findByText(cause)).toBeOnTheScreen();
   expect(checkFirst).not.toEqual(NOX_FAULT.checkFirst);
 });
@@ -59,7 +59,7 @@ it('acceptance check 5: completes an answer after the app was closed', async () 
   await screen.findByTestId('answer-streaming');
 
   await device.close();
-  await waitUntil(async () => (await readAnswer(company.id)).state === 'complete');
+  await waitUntil(async () => (await readFirstAnswer(company.id)).state === 'complete');
   await device.launch();
   await pressButton(/Olivia Owner/);
 

@@ -1,13 +1,12 @@
 import { createTestCompany } from '../../support/backend';
-import { createDevice } from '../../support/device';
+import { launchDevice } from '../../support/device';
 import { pressButton, typeText } from '../../support/screenActions';
 
 export const COMPOSER_LABEL = 'Code or symptom';
 
 export async function launchNewChat(planState = 'free') {
   const { company, owner } = await createTestCompany(planState);
-  const device = await createDevice();
-  await device.launchAs(owner);
+  const device = await launchDevice(owner);
   await pressButton('New diagnosis');
   return { company, owner, device };
 }

@@ -8,7 +8,7 @@ import { screen } from '@testing-library/react-native';
 
 import { backend, createTestCompany, createTestMember } from '../../support/backend';
 import { askQuestion } from '../../support/chat';
-import { createDevice } from '../../support/device';
+import { launchDevice } from '../../support/device';
 import { pressButton, typeText, waitForTextToDisappear } from '../../support/screenActions';
 
 const SEARCH_LABEL = 'Search text or fault code';
@@ -17,8 +17,7 @@ async function launchWithChat() {
   const { company, owner } = await createTestCompany();
   const answer = await askQuestion(owner, 'SPN 3226 FMI 2 after the ferry crossing');
   await backend.call(owner, renameChatContract, { chatId: answer.chatId, title: 'Blue tipper' });
-  const device = await createDevice();
-  await device.launchAs(owner);
+  const device = await launchDevice(owner);
   await screen.findByText('Blue tipper');
   return { company, owner, device, chatId: answer.chatId, answerId: answer.id };
 }

@@ -7,8 +7,9 @@ import { createPdfOfSize } from '../../../dev/media/samplePdfs';
 import { readBrakePadPhoto } from '../../../dev/media/samplePhotos';
 import { createEndpointMediaStore } from '../../../src/adapters/device/endpointMediaStore';
 import { createTestCompany, getErrorCode } from '../../support/backend';
-import { createClient, emulatorPorts } from '../../support/client';
+import { createClient } from '../../support/client';
 import { createTestFileSystem, readLocalFile, writeLocalFile } from '../../support/mediaFiles';
+import { emulatorPorts } from '../../support/ports';
 import { startTcpProxy } from '../../support/tcpProxy';
 
 const photo = readBrakePadPhoto();

@@ -4,7 +4,7 @@ import { createManualPdf } from '../../../dev/media/samplePdfs';
 import { readBrakePadPhoto } from '../../../dev/media/samplePhotos';
 import { createTestCompany } from '../../support/backend';
 import { askQuestion } from '../../support/chat';
-import { createDevice } from '../../support/device';
+import { launchDevice } from '../../support/device';
 import { storeTestFile } from '../../support/mediaUploads';
 import { pressButton } from '../../support/screenActions';
 
@@ -13,8 +13,7 @@ async function openChatWith(kind, bytes) {
   const { owner } = await createTestCompany();
   const { id } = await storeTestFile(owner, kind, bytes, { name: 'Engine.pdf' });
   await askQuestion(owner, 'SPN 3226 FMI 2', { attachmentIds: [id] });
-  const device = await createDevice();
-  await device.launchAs(owner);
+  const device = await launchDevice(owner);
   await pressButton(/Olivia Owner/);
   await screen.findByTestId('answer-complete');
   return device;

@@ -3,14 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { createTestCompany } from '../../support/backend';
 import { askQuestion, createModelBackend, startMessage } from '../../support/chat';
 import { createScriptedModel, PARTIAL_OUTPUT } from '../../support/chatModel';
-import { createDevice } from '../../support/device';
+import { launchDevice } from '../../support/device';
 import { pressButton } from '../../support/screenActions';
 import { findRenderedText, listTextOutside } from './findRenderedText';
 
 it('renders only the streaming card when a batch arrives', async () => {
   const { owner } = await createTestCompany();
   const { chatId } = await askQuestion(owner, 'SPN 3226 FMI 2');
-  await (await createDevice()).launchAs(owner);
+  await launchDevice(owner);
   await pressButton(/Olivia Owner/);
   await screen.findByTestId('answer-complete');
   const model = createScriptedModel();

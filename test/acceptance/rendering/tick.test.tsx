@@ -4,7 +4,7 @@ import { startJobContract } from '@rigwright/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { backend } from '../../support/backend';
-import { createDevice } from '../../support/device';
+import { launchDevice } from '../../support/device';
 import { addPlan, createTestFleet } from '../../support/fleet';
 import { pressButton } from '../../support/screenActions';
 import { findRenderedText, listTextOutside } from './findRenderedText';
@@ -30,7 +30,7 @@ it('renders only the row and the progress from a tick until the server has it', 
     planId: plan.id,
     language: 'en',
   });
-  await (await createDevice()).launchAs(owner);
+  await launchDevice(owner);
   fireEvent.press(await screen.findByText('Service'));
   await pressButton(/30,000 km service/);
   // The first edit also takes the job from `draft` to `in_progress`.

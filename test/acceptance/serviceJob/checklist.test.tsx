@@ -3,7 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 
 import * as checkboxModule from '../../../src/components/common/Checkbox';
 import { createTestCompany, createTestMember, setPlanState } from '../../support/backend';
-import { createDevice } from '../../support/device';
+import { launchDevice } from '../../support/device';
 import { pressButton, typeText } from '../../support/screenActions';
 import {
   createOpenJob,
@@ -20,7 +20,7 @@ afterEach(() => jest.restoreAllMocks());
 
 it('starts a job without a plan for a chosen vehicle, and keeps the screen awake', async () => {
   const { owner } = await createPlannedVehicle();
-  await (await createDevice()).launchAs(owner);
+  await launchDevice(owner);
   await openService();
 
   await pressButton('Start service');
@@ -33,7 +33,7 @@ it('starts a job without a plan for a chosen vehicle, and keeps the screen awake
 
 it('opens a started job when the listener reports it before the response arrives', async () => {
   const { owner } = await createPlannedVehicle();
-  await (await createDevice()).launchAs(owner);
+  await launchDevice(owner);
   await openService();
   const sendRequest = globalThis.fetch;
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
@@ -154,7 +154,7 @@ it('shows a job read-only after Pro has expired', async () => {
 
 it('shows the upgrade card to a Free company', async () => {
   const { owner } = await createTestCompany('free');
-  await (await createDevice()).launchAs(owner);
+  await launchDevice(owner);
 
   await openService();
 

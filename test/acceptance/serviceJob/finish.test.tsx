@@ -2,7 +2,7 @@ import { servicePlanCollection, vehicleCollection } from '@rigwright/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { backend, readDocument } from '../../support/backend';
-import { createDevice } from '../../support/device';
+import { launchDevice } from '../../support/device';
 import { pressButton, typeText } from '../../support/screenActions';
 import { createOpenJob, createPlannedVehicle, readJob } from '../../support/serviceJob';
 import { getItem } from '../../support/serviceJobBuilders';
@@ -15,8 +15,7 @@ async function enterReading(text) {
 
 it('acceptance check 9: finishing a job records the reading, advances the plan, adds history and opens the report', async () => {
   const { owner, vehicleId, planId } = await createPlannedVehicle();
-  const device = await createDevice();
-  await device.launchAs(owner);
+  const device = await launchDevice(owner);
   await openService();
   await pressButton(/^Start 30,000 km service/);
   await tickItem('Change oil');

@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { callFunction } from '../../../src/services/common/callFunction';
 import { createClient } from '../../support/client';
-import { createDevice } from '../../support/device';
-import { pressButton } from '../../support/screenActions';
+import { launchDevice } from '../../support/device';
+import { pressButton, selectOption } from '../../support/screenActions';
 import { buildFinishRequest, readJob } from '../../support/serviceJob';
 import { getItem } from '../../support/serviceJobBuilders';
 import { waitUntil } from '../../support/waitUntil';
@@ -21,15 +21,14 @@ export async function openJobFromChats() {
 
 /** Starts a device as the fixture's owner, with the job on screen. */
 export async function launchOnJob({ owner }, overrides) {
-  const device = await createDevice(overrides);
-  await device.launchAs(owner);
+  const device = await launchDevice(owner, overrides);
   await openJobFromChats();
   await screen.findByText('Scania R450 · AB 12 345');
   return device;
 }
 
-export async function tickItem(name) {
-  fireEvent.press(await screen.findByRole('checkbox', { name }));
+export function tickItem(name) {
+  return selectOption('checkbox', name);
 }
 
 export function waitForSavedItem({ jobId }, itemId, isExpected) {

@@ -2,7 +2,7 @@ import { vehicleCollection } from '@rigwright/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestMember, readDocument } from '../../support/backend';
-import { createDevice } from '../../support/device';
+import { launchDevice } from '../../support/device';
 import { pressButton, typeText, waitForTextToDisappear } from '../../support/screenActions';
 import { createOpenJob } from '../../support/serviceJob';
 import {
@@ -37,8 +37,7 @@ it('acceptance check 10: three offline ticks survive a restart and reach a secon
 
 it('opens a job offline that was never opened on this device, and syncs it from the Chats screen', async () => {
   const fixture = await createOpenJob();
-  const device = await createDevice();
-  await device.launchAs(fixture.owner);
+  const device = await launchDevice(fixture.owner);
   await screen.findByText('1 open job');
   device.goOffline();
   await device.close();

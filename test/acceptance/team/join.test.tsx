@@ -10,6 +10,7 @@ import { Linking } from 'react-native';
 
 import { backend, createTestCompany, createTestEmail, TEST_PASSWORD } from '../../support/backend';
 import { askQuestion } from '../../support/chat';
+import { launchDevice } from '../../support/device';
 import { waitForEmail } from '../../support/mailCatcher';
 import { pressButton, typeText } from '../../support/screenActions';
 import {
@@ -20,7 +21,7 @@ import {
   createTestUser,
   readMembers,
 } from '../../support/team';
-import { EMPTY_CHATS_TITLE, launchDevice } from '../account/accountActions';
+import { EMPTY_CHATS_TITLE } from '../account/accountActions';
 
 /** Makes the next start of the app a cold start from `url`. */
 function setInitialUrl(url) {
@@ -61,7 +62,7 @@ it('acceptance check 7: a mechanic who joins from the invite email opens a colle
   expect(await screen.findByTestId('answer-complete')).toBeOnTheScreen();
 });
 
-it('joins with a typed code and an existing login', async () => {
+it('joins with a typed code and an existing user', async () => {
   const { owner } = await createTestCompany();
   const token = await createInviteToken(owner, (await createTestUser()).email);
   await launchDevice(null);

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { backend, createTestEmail } from '../../support/backend';
+import { launchDevice } from '../../support/device';
 import { waitForEmail } from '../../support/mailCatcher';
 import { pressButton, typeText, waitForTextToDisappear } from '../../support/screenActions';
 import { createInviteToken, createTestTeam, readMembers, readOwnerIds } from '../../support/team';
-import { launchDevice } from '../account/accountActions';
 
 async function launchTeamScreen() {
   const team = await createTestTeam();

@@ -20,12 +20,12 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-function search(query, member = owner) {
+function searchChats(query, member = owner) {
   return backend.call(member, searchChatsContract, { query });
 }
 
 async function findChatIds(query, member = owner) {
-  return (await search(query, member)).results.map(({ chat }) => chat.id);
+  return (await searchChats(query, member)).results.map(({ chat }) => chat.id);
 }
 
 /** Inserts `chatCount` copies of the chat `templateChatId` that are newer than it, each with one message. */
@@ -59,7 +59,7 @@ async function insertNewerChats(templateChatId, chatCount, text) {
 
 async function countSearchReads(query) {
   const spies = [Query, DocumentReference].map(({ prototype }) => jest.spyOn(prototype, 'get'));
-  await search(query);
+  await searchChats(query);
   const snapshots = await Promise.all(spies.flatMap(({ mock }) => mock.results.map(({ value }) => value)));
   jest.restoreAllMocks();
   return snapshots.reduce((readCount, snapshot) => readCount + (snapshot.size || 1), 0);
@@ -79,7 +79,7 @@ it('finds the start of a word in a later message and returns its line', async ()
   const { chatId } = await askQuestion(owner, 'SPN 3226 FMI 2');
   await askQuestion(owner, 'Hello\nIt happened near Skørping', { chatId });
 
-  expect(await search('SKØRP')).toMatchObject({
+  expect(await searchChats('SKØRP')).toMatchObject({
     results: [{ chat: { id: chatId }, matchingLine: 'It happened near Skørping' }],
     isTruncated: false,
   });
@@ -94,14 +94,14 @@ it('finds the words of an answer', async () => {
 it('finds an outcome note', async () => {
   await reportOutcome(owner, await askQuestion(owner, 'SPN 3226 FMI 2'), true, 'A marten had been at it');
 
-  expect((await search('marten')).results).toMatchObject([{ matchingLine: 'A marten had been at it' }]);
+  expect((await searchChats('marten')).results).toMatchObject([{ matchingLine: 'A marten had been at it' }]);
 });
 
 it('finds a title without a matching line', async () => {
   const { chatId } = await askQuestion(owner, 'SPN 3226 FMI 2');
   await backend.call(owner, renameChatContract, { chatId, title: 'Milk tanker' });
 
-  expect((await search('tanker')).results).toMatchObject([{ chat: { id: chatId }, matchingLine: null }]);
+  expect((await searchChats('tanker')).results).toMatchObject([{ chat: { id: chatId }, matchingLine: null }]);
 });
 
 it('narrows by words that stand in a message, a later message and a note', async () => {
@@ -129,7 +129,7 @@ it('does not find a deleted chat by the outcome that outlives it', async () => {
 });
 
 it('finds nothing for a query without words', async () => {
-  expect(await search('?!')).toEqual({ results: [], isTruncated: false });
+  expect(await searchChats('?!')).toEqual({ results: [], isTruncated: false });
 });
 
 it('finds a word in the oldest of 1,000 chats with as many reads as in one chat', async () => {
@@ -148,7 +148,7 @@ it('reports a search that its read limit cut short', async () => {
   const { chatId } = await askQuestion(owner, 'The tipper is back');
   await insertNewerChats(chatId, 400, 'The tipper is back');
 
-  const { results, isTruncated } = await search('tipper');
+  const { results, isTruncated } = await searchChats('tipper');
 
   expect(results).toHaveLength(30);
   expect(isTruncated).toBe(true);

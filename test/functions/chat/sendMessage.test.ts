@@ -52,7 +52,7 @@ describe('sendMessage', () => {
     expect((await readDocument(chatCollection, chatId)).severity).toBe('critical');
   });
 
-  it('orders the messages even if the clock stands still', async () => {
+  it('orders the messages even if getTime is constant', async () => {
     const frozenBackend = createModelBackend(createScriptedModel(formatModelAnswer()), {
       getTime: () => 1_000,
     });

@@ -18,6 +18,7 @@ import {
 } from '../../support/backend';
 import {
   buildUploadRequest,
+  getStartErrorCode,
   insertVehicleStub,
   listMediaDocuments,
   readUsedBytes,
@@ -26,10 +27,6 @@ import {
 
 async function uploadFile(member, bytes, fields) {
   return backend.call(member, completeUploadContract, await sendChunks(member, bytes, fields));
-}
-
-function getStartErrorCode(member, fields) {
-  return getErrorCode(backend.call(member, startUploadContract, buildUploadRequest(fields)));
 }
 
 describe('startUpload', () => {

@@ -48,7 +48,7 @@ async function runChat(questionTexts, { attachments = [], language = 'en', ...fi
   return messages.filter(({ role }) => role === 'assistant');
 }
 
-async function ask(text, fields = {}) {
+async function getFirstAnswer(text, fields = {}) {
   return (await runChat([text], fields))[0];
 }
 
@@ -56,25 +56,30 @@ describe('codes and symptoms', () => {
   it.each(['en', 'da'])('gives the catalog’s advice for a code in %s', async (language) => {
     const { cause, checkFirst, severity } = describeCode(CODE, language);
 
-    expect(await ask(CODE, { language })).toMatchObject({ cause, checkFirst, severity, remark: '' });
+    expect(await getFirstAnswer(CODE, { language })).toMatchObject({
+      cause,
+      checkFirst,
+      severity,
+      remark: '',
+    });
   });
 
   it('leads with the most severe code', async () => {
     const { cause } = describeCode('SPN 100 FMI 1');
 
-    expect(await ask(`${CODE}, SPN 100 FMI 1`)).toMatchObject({ severity: 'critical', cause });
+    expect(await getFirstAnswer(`${CODE}, SPN 100 FMI 1`)).toMatchObject({ severity: 'critical', cause });
   });
 
   it('gives the guide for a symptom', async () => {
     const [{ cause }] = findSymptomGuides('brakes pull to the left', 'en');
 
-    expect(await ask('brakes pull to the left')).toMatchObject({ cause });
+    expect(await getFirstAnswer('brakes pull to the left')).toMatchObject({ cause });
   });
 
   it('leads with a dangerous symptom beside a mild code, and still explains the code', async () => {
     const [{ cause, severity }] = findSymptomGuides('brakes pull to the left', 'en');
 
-    const answer = await ask('SPN 96 FMI 3 and the brakes pull to the left');
+    const answer = await getFirstAnswer('SPN 96 FMI 3 and the brakes pull to the left');
 
     expect(answer).toMatchObject({ cause, severity });
     expect(answer.remark).toContain(describeCode('SPN 96 FMI 3').cause);
@@ -83,7 +88,7 @@ describe('codes and symptoms', () => {
   it('raises the severity of a medium code for a dangerous symptom, and names the symptom’s cause', async () => {
     const [{ cause, severity }] = findSymptomGuides('brakes pull to the left', 'en');
 
-    expect(await ask(`${CODE} and the brakes pull to the left`)).toMatchObject({
+    expect(await getFirstAnswer(`${CODE} and the brakes pull to the left`)).toMatchObject({
       severity,
       cause: describeCode(CODE).cause,
       remark: expect.stringContaining(cause),
@@ -93,7 +98,7 @@ describe('codes and symptoms', () => {
   it('mentions a dangerous symptom beside a critical code', async () => {
     const [{ cause }] = findSymptomGuides('brakes pull to the left', 'en');
 
-    expect((await ask('SPN 100 FMI 1 and the brakes pull to the left')).remark).toContain(cause);
+    expect((await getFirstAnswer('SPN 100 FMI 1 and the brakes pull to the left')).remark).toContain(cause);
   });
 });
 
@@ -112,11 +117,11 @@ describe('input that the catalog cannot use', () => {
     ['', { attachments: [buildAttachmentSummary()] }, texts.documentWithoutCodes],
     ['How do I bypass the AdBlue?', {}, texts.tampering],
   ])('invents no cause for "%s" with %j', async (text, fields, remark) => {
-    expect(await ask(text, fields)).toMatchObject({ cause: null, checkFirst: [], remark });
+    expect(await getFirstAnswer(text, fields)).toMatchObject({ cause: null, checkFirst: [], remark });
   });
 
   it('does not take a bypass valve for tampering', async () => {
-    expect((await ask('EGR bypass valve sticks')).remark).not.toContain(texts.tampering);
+    expect((await getFirstAnswer('EGR bypass valve sticks')).remark).not.toContain(texts.tampering);
   });
 });
 
@@ -182,7 +187,7 @@ describe('follow-ups', () => {
 
 describe('the company’s fixes', () => {
   it('leads with the note of a confirmed fix of the same code', async () => {
-    const answer = await ask(CODE, { confirmedFixes: [buildOutcome({ note: 'Dried the plug' })] });
+    const answer = await getFirstAnswer(CODE, { confirmedFixes: [buildOutcome({ note: 'Dried the plug' })] });
 
     expect(answer.cause).toContain('Dried the plug');
     expect(answer.remark).toContain(describeCode(CODE).cause);
@@ -191,7 +196,7 @@ describe('the company’s fixes', () => {
   it('promotes a cause that was confirmed in another language', async () => {
     const { cause } = describeCode(CODE, 'da').alternatives[0];
 
-    const answer = await ask(CODE, { confirmedFixes: [buildOutcome({ cause })] });
+    const answer = await getFirstAnswer(CODE, { confirmedFixes: [buildOutcome({ cause })] });
 
     expect(answer).toMatchObject({
       cause: describeCode(CODE).alternatives[0].cause,
@@ -202,14 +207,14 @@ describe('the company’s fixes', () => {
   it('answers a code outside the catalog from a confirmed fix', async () => {
     const confirmedFixes = [buildOutcome({ faultCodeKeys: ['p0420'], severity: 'low', note: 'New gasket' })];
 
-    expect(await ask('P0420', { confirmedFixes })).toMatchObject({
+    expect(await getFirstAnswer('P0420', { confirmedFixes })).toMatchObject({
       severity: 'low',
       cause: expect.stringContaining('New gasket'),
     });
   });
 
   it('ignores the fix of a milder code beside a critical one', async () => {
-    const answer = await ask(`${CODE}, SPN 100 FMI 1`, {
+    const answer = await getFirstAnswer(`${CODE}, SPN 100 FMI 1`, {
       confirmedFixes: [buildOutcome({ note: 'Dried the plug' })],
     });
 
@@ -219,6 +224,8 @@ describe('the company’s fixes', () => {
   it('puts a cause that failed on the same vehicle last', async () => {
     const { cause, alternatives } = describeCode(CODE);
 
-    expect((await ask(CODE, { failedFixes: [buildOutcome({ cause })] })).cause).toBe(alternatives[0].cause);
+    expect((await getFirstAnswer(CODE, { failedFixes: [buildOutcome({ cause })] })).cause).toBe(
+      alternatives[0].cause,
+    );
   });
 });
