@@ -10,7 +10,10 @@ const IMPORT_ZONES = [
   { target: ['src/screens', 'src/components'], from: 'src/services' },
   { target: 'src/components', from: 'src/screens' },
   { target: 'src/hooks', from: ['src/screens', 'src/components'] },
-  { target: 'src/services', from: ['src/hooks', 'src/screens', 'src/components', 'src/context'] },
+  {
+    target: ['src/services', 'src/forms'],
+    from: ['src/hooks', 'src/screens', 'src/components', 'src/context'],
+  },
   { target: ['index.ts', 'src'], from: ['functions', 'dev', 'test', 'bench'] },
   { target: 'functions', from: ['src', 'dev', 'test', 'bench'] },
   { target: 'domain', from: ['src', 'functions', 'dev', 'test', 'bench'] },

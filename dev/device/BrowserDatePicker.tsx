@@ -5,14 +5,7 @@ import { type DatePickerProps } from '../../src/adapters/device/DeviceDependenci
 import { Button, Sheet } from '../../src/components/common';
 import { radii, spacing, useTheme } from '../../src/theme';
 
-function DateInput({
-  title,
-  initialDate,
-  minDate,
-  maxDate,
-  onSelect,
-  onClose,
-}: DatePickerProps): ReactElement {
+function DateInput({ title, initialDate, maxDate, onSelect, onClose }: DatePickerProps): ReactElement {
   const { t } = useTranslation();
   const { isDark, colors } = useTheme();
   const [input, setInput] = useState({ date: initialDate, isValid: true });
@@ -24,7 +17,6 @@ function DateInput({
         type="date"
         aria-label={title}
         value={input.date}
-        min={minDate}
         max={maxDate}
         onChange={({ target }) => setInput({ date: target.value, isValid: target.validity.valid })}
         style={{

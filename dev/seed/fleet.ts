@@ -14,8 +14,6 @@ import {
   type Member,
 } from '@rigwright/domain';
 
-import { loadMemberContext } from '../../functions/src/common/memberContext';
-import { storeAttachment } from '../../functions/src/media/storeAttachment';
 import { type InProcessBackend } from '../functions/inProcessBackend';
 import { createManualPdf } from '../media/samplePdfs';
 import {
@@ -72,8 +70,7 @@ async function fillVehicle(backend: InProcessBackend, member: Member, vehicle: D
 
   if (manual) {
     const bytes = await createManualPdf(manual.pageCount);
-    const context = await loadMemberContext(backend, member.id);
-    await storeAttachment(context, { kind: 'manual', name: manual.name, bytes, vehicleId });
+    await backend.storeFile(member, { kind: 'manual', name: manual.name, bytes, vehicleId });
   }
 
   for (const [planIndex, { name, days, reading }] of plans.entries()) {

@@ -123,7 +123,7 @@ it('leaves no email address of a mechanic who deleted their account', async () =
   expect(await findDocuments(company.id, user.email)).toEqual([]);
 });
 
-it('resumeCompanyDeletions goes on after a deletion that fails', async () => {
+it('resumeCompanyDeletions continues after a deletion that fails', async () => {
   const [first, second] = await Promise.all([createTestCompany(), createTestCompany()]);
   for (const { owner } of [first, second]) {
     await earlierBackend.call(owner, deleteAccountContract, { deletesCompany: true });

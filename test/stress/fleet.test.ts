@@ -83,7 +83,7 @@ it.each([
   [MAX_CHECKLIST_ITEM_COUNT, null],
   [MAX_CHECKLIST_ITEM_COUNT + 1, 'invalid-request'],
   [MAX_CHECKLIST_ITEM_COUNT * 10, 'invalid-request'],
-])('answers a checklist of %i items with the error code %s', async (itemCount, errorCode) => {
+])('gives a checklist of %i items the error code %s', async (itemCount, errorCode) => {
   const { owner, vehicle } = await createTestFleet();
 
   expect(await getErrorCode(addPlan(owner, vehicle, { checklistTemplate: buildChecklist(itemCount) }))).toBe(

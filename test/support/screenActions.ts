@@ -17,3 +17,7 @@ export async function typeText(label, text) {
 export function waitForTextToDisappear(text) {
   return waitFor(() => expect(screen.queryByText(text)).toBeNull());
 }
+
+export async function expectText(text) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}

@@ -1,8 +1,5 @@
+import { pressButton } from '../pageActions';
 import { type DemoUserKey, type Scene, type SceneContext } from '../Scene';
-
-function pressButton({ page }: SceneContext, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
 
 function selectTab({ page }: SceneContext, name: string | RegExp): Promise<void> {
   return page.getByRole('tab', { name }).last().click();

@@ -2,7 +2,7 @@ import { boolean, object, string } from 'yup';
 
 import { type CallableContract } from '../common/callable';
 import { type IsoDate } from '../common/date';
-import { idSchema } from '../common/validation';
+import { flagSchema, idSchema, optionalIdSchema } from '../common/validation';
 import { checklistTemplateSchema, type ChecklistTemplateItem } from './checklist';
 import { CORRECTION_REASONS, type CorrectionReason } from './reading';
 import { type Recall } from './recall';
@@ -18,9 +18,6 @@ import {
 } from './schemas';
 import { type ServiceSchedule } from './servicePlan';
 import { VEHICLE_STATUSES, type VehicleDetails, type VehicleStatus } from './vehicle';
-
-const optionalIdSchema = idSchema.nullable().default(null);
-const flagSchema = boolean().default(false);
 
 export interface SaveVehicleRequest extends VehicleDetails {
   vehicleId: string;

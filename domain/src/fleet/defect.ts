@@ -1,9 +1,9 @@
-import { type Collection, type CompanyDocument } from '../common/collection';
+import { type Collection } from '../common/collection';
 import { type AttachmentSummary } from '../media/attachment';
+import type { VehicleFinding } from './finding';
 
-/** A finding of a finished job. It stays open on the vehicle until a member closes it. */
-export interface Defect extends CompanyDocument {
-  vehicleId: string;
+/** A finding of a finished job. */
+export interface Defect extends VehicleFinding {
   jobId: string;
   label: string;
   note: string | null;
@@ -13,11 +13,6 @@ export interface Defect extends CompanyDocument {
   min: number | null;
   max: number | null;
   photos: AttachmentSummary[];
-  state: 'open' | 'closed';
-  createdBy: string;
-  createdAt: number;
-  closedBy: string | null;
-  closedAt: number | null;
 }
 
 export const defectCollection: Collection<Defect> = { name: 'defect' };

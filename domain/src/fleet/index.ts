@@ -5,6 +5,7 @@ export * from './csv';
 export * from './defect';
 export * from './dueStatus';
 export * from './errorCodes';
+export * from './finding';
 export * from './history';
 export * from './reading';
 export * from './recall';

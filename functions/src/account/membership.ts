@@ -2,7 +2,7 @@ import { AppError, memberCollection, type Member } from '@rigwright/domain';
 import { type Transaction } from 'firebase-admin/firestore';
 
 import { type UserContext } from '../common/defineCallable';
-import { getCollection } from '../common/documents';
+import { findDocument, getCollection } from '../common/documents';
 import { type MemberContext } from '../common/memberContext';
 import { type FunctionDependencies } from '../dependencies';
 
@@ -12,8 +12,7 @@ export async function findActiveMember(
   uid: string,
   transaction?: Transaction,
 ): Promise<Member | null> {
-  const reference = getCollection(firestore, memberCollection).doc(uid);
-  const member = (await (transaction ? transaction.get(reference) : reference.get())).data();
+  const member = await findDocument(firestore, memberCollection, uid, transaction);
   return member?.status === 'active' ? member : null;
 }
 

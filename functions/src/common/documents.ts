@@ -27,6 +27,17 @@ export function queryCompanyDocuments<Document extends CompanyDocument>(
   return getCollection(firestore, collection).where('companyId', '==', companyId);
 }
 
+/** Returns `null` if `id` is unused. It does not check the document's company: see `findCompanyDocument`. */
+export async function findDocument<Document>(
+  firestore: Firestore,
+  collection: Collection<Document>,
+  id: string,
+  transaction?: Transaction,
+): Promise<Document | null> {
+  const reference = getCollection(firestore, collection).doc(id);
+  return (await (transaction ? transaction.get(reference) : reference.get())).data() ?? null;
+}
+
 export async function readDocuments<Document>(
   query: Query<Document>,
   transaction?: Transaction,
@@ -42,10 +53,8 @@ export async function findCompanyDocument<Document extends CompanyDocument>(
   id: string,
   transaction?: Transaction,
 ): Promise<Document | null> {
-  const reference = getCollection(firestore, collection).doc(id);
-  const document = (await (transaction ? transaction.get(reference) : reference.get())).data();
-  if (document === undefined) return null;
-  if (document.companyId !== companyId) {
+  const document = await findDocument(firestore, collection, id, transaction);
+  if (document !== null && document.companyId !== companyId) {
     throw new AppError('not-found', `${collection.name} ${id} is not in company ${companyId}`);
   }
   return document;

@@ -8,7 +8,7 @@ import {
 } from '@rigwright/domain';
 
 import { type FunctionDependencies } from '../dependencies';
-import { getCollection } from './documents';
+import { findDocument } from './documents';
 
 export interface MemberContext extends FunctionDependencies {
   member: Member;
@@ -23,13 +23,13 @@ export async function loadMemberContext(
   uid: string,
 ): Promise<MemberContext> {
   const { firestore } = dependencies;
-  const member = (await getCollection(firestore, memberCollection).doc(uid).get()).data();
+  const member = await findDocument(firestore, memberCollection, uid);
   if (member?.status !== 'active') throw new AppError('not-a-member', `uid ${uid} is not an active member`);
   const { companyId } = member;
 
   async function readCompany(): Promise<Company> {
-    const company = (await getCollection(firestore, companyCollection).doc(companyId).get()).data();
-    if (company === undefined) throw new AppError('not-a-member', `company ${companyId} does not exist`);
+    const company = await findDocument(firestore, companyCollection, companyId);
+    if (company === null) throw new AppError('not-a-member', `company ${companyId} does not exist`);
     return company;
   }
 

@@ -11,7 +11,7 @@ import {
 } from '@rigwright/domain';
 
 import { queryOutcomes } from '../chat/context/readOutcomes';
-import { deleteDocuments, queryCompanyDocuments, type CompanyScope } from '../common/documents';
+import { type CompanyScope, deleteDocuments, queryCompanyDocuments } from '../common/documents';
 import { queryVehicleDocuments } from '../fleet/vehicleState';
 import { deleteAttachments } from '../media/deleteAttachments';
 import { editReceiptCollection } from '../serviceJob/editReceipts';

@@ -1,11 +1,10 @@
 import {
   closeDefectContract,
   closeRecallContract,
+  type Collection,
   defectCollection,
   recallCollection,
-  type Collection,
-  type Defect,
-  type Recall,
+  type VehicleFinding,
 } from '@rigwright/domain';
 
 import { defineCallable } from '../common/defineCallable';
@@ -15,7 +14,7 @@ import { type MemberContext } from '../common/memberContext';
 /** Closes a recall or a defect. One that is already closed keeps its `closedBy` and `closedAt`. */
 function closeFinding(
   context: MemberContext,
-  collection: Collection<Recall | Defect>,
+  collection: Collection<VehicleFinding>,
   id: string,
 ): Promise<void> {
   return context.firestore.runTransaction(async (transaction) => {

@@ -11,7 +11,7 @@ import {
   type Vehicle,
 } from '@rigwright/domain';
 
-import { findCompanyDocument, readDocuments, type CompanyScope } from '../common/documents';
+import { type CompanyScope, findCompanyDocument, readDocuments } from '../common/documents';
 import { queryVehicleDocuments } from './vehicleState';
 
 /** What an answer knows about a linked vehicle. Each list is newest first. */

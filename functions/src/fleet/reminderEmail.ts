@@ -12,7 +12,7 @@ import {
 
 import { type Email } from '../adapters/Mailer';
 
-const ENGLISH_TEXT = {
+const english = {
   dueSoon: 'Service due soon',
   overdue: 'Service overdue',
   vehicle: 'Vehicle',
@@ -21,12 +21,12 @@ const ENGLISH_TEXT = {
   dueDate: 'Due date',
   dueReading: 'Due at',
   lastReading: 'Last reading',
-  getFooter: (companyName: string) =>
+  formatFooter: (companyName: string) =>
     `${companyName} asked Rigwright to send this reminder. You get one for each service.`,
 };
 
-const TEXTS: Localized<typeof ENGLISH_TEXT> = {
-  en: ENGLISH_TEXT,
+const REMINDER_TEXTS: Localized<typeof english> = {
+  en: english,
   da: {
     dueSoon: 'Snart tid til service',
     overdue: 'Service er overskredet',
@@ -36,7 +36,7 @@ const TEXTS: Localized<typeof ENGLISH_TEXT> = {
     dueDate: 'Senest den',
     dueReading: 'Senest ved',
     lastReading: 'Seneste aflæsning',
-    getFooter: (companyName) =>
+    formatFooter: (companyName) =>
       `${companyName} har bedt Rigwright sende denne påmindelse. Du får én for hvert service.`,
   },
 };
@@ -48,7 +48,7 @@ export function createReminderEmail(
   { name: companyName, language }: Company,
   today: IsoDate,
 ): Omit<Email, 'to'> {
-  const text = TEXTS[language];
+  const text = REMINDER_TEXTS[language];
   const { readingUnit, lastReading } = vehicle;
   const heading = getDueStatus(plan, lastReading, today).state === 'overdue' ? text.overdue : text.dueSoon;
 
@@ -69,6 +69,6 @@ export function createReminderEmail(
 
   return {
     subject: `${heading}: ${getVehicleLabel(vehicle)} – ${plan.name}`,
-    text: [heading, lines.join('\n'), text.getFooter(companyName)].join('\n\n'),
+    text: [heading, lines.join('\n'), text.formatFooter(companyName)].join('\n\n'),
   };
 }

@@ -8,7 +8,7 @@ import {
 } from '@rigwright/domain';
 
 import { type Email } from '../adapters/Mailer';
-import { getCollection } from '../common/documents';
+import { findDocument, getCollection } from '../common/documents';
 import { type FunctionDependencies } from '../dependencies';
 import { createReminderEmail } from './reminderEmail';
 import { suspendReminder } from './reminderSuspension';
@@ -34,16 +34,10 @@ function acquireLease(
 
     // These reads take no lock, so the plans of one company do not contend with each other.
     const [company, vehicle] = await Promise.all([
-      getCollection(firestore, companyCollection)
-        .doc(plan.companyId)
-        .get()
-        .then((snapshot) => snapshot.data()),
-      getCollection(firestore, vehicleCollection)
-        .doc(plan.vehicleId)
-        .get()
-        .then((snapshot) => snapshot.data()),
+      findDocument(firestore, companyCollection, plan.companyId),
+      findDocument(firestore, vehicleCollection, plan.vehicleId),
     ]);
-    if (company === undefined || vehicle === undefined) {
+    if (company === null || vehicle === null) {
       transaction.update(planReference, { remindOn: null });
       return null;
     }

@@ -15,7 +15,7 @@ import {
 import { type Transaction } from 'firebase-admin/firestore';
 
 import { defineCallable } from '../common/defineCallable';
-import { getCollection, getCompanyDocument } from '../common/documents';
+import { findDocument, getCollection, getCompanyDocument } from '../common/documents';
 import { type MemberContext } from '../common/memberContext';
 import { recordService, type RecordedService } from '../fleet/recordService';
 import { readVehicleState } from '../fleet/vehicleState';
@@ -26,12 +26,8 @@ async function readMemberNames(
   { firestore, companyId }: MemberContext,
   memberIds: string[],
 ): Promise<string[]> {
-  const members = getCollection(firestore, memberCollection);
-  const snapshots = await Promise.all(memberIds.map((id) => members.doc(id).get()));
-  return snapshots.flatMap((snapshot) => {
-    const member = snapshot.data();
-    return member?.companyId === companyId ? [member.displayName] : [];
-  });
+  const members = await Promise.all(memberIds.map((id) => findDocument(firestore, memberCollection, id)));
+  return members.flatMap((member) => (member?.companyId === companyId ? [member.displayName] : []));
 }
 
 function describeService({

@@ -1,6 +1,6 @@
 import { AppError, companyCollection, type Company } from '@rigwright/domain';
 
-import { getCollection } from '../common/documents';
+import { findDocument } from '../common/documents';
 import { type FunctionDependencies } from '../dependencies';
 import { getTokenReference, type InviteToken } from './inviteTokens';
 
@@ -10,10 +10,8 @@ export async function readInvite(
   token: string,
 ): Promise<{ inviteToken: InviteToken; company: Company }> {
   const inviteToken = (await getTokenReference(firestore, token).get()).data();
-  const company =
-    inviteToken &&
-    (await getCollection(firestore, companyCollection).doc(inviteToken.companyId).get()).data();
-  if (inviteToken === undefined || company === undefined) {
+  const company = inviteToken && (await findDocument(firestore, companyCollection, inviteToken.companyId));
+  if (!inviteToken || !company) {
     throw new AppError('invite-not-found', 'no company has an invite with the token');
   }
   return { inviteToken, company };

@@ -36,7 +36,6 @@ export interface DatePickerProps {
   visible: boolean;
   title: string;
   initialDate: IsoDate;
-  minDate?: IsoDate;
   maxDate?: IsoDate;
   onSelect: (date: IsoDate) => void;
   /** Called after a selection too. */

@@ -15,11 +15,8 @@ function convertToIsoDate(date: Date): IsoDate {
   return dayjs(date).format('YYYY-MM-DD');
 }
 
-function getRange({ minDate, maxDate }: DatePickerProps): { minimumDate?: Date; maximumDate?: Date } {
-  return {
-    minimumDate: minDate === undefined ? undefined : dayjs(minDate).toDate(),
-    maximumDate: maxDate === undefined ? undefined : dayjs(maxDate).endOf('day').toDate(),
-  };
+function getMaximumDate({ maxDate }: DatePickerProps): Date | undefined {
+  return maxDate === undefined ? undefined : dayjs(maxDate).endOf('day').toDate();
 }
 
 /** Uses the imperative API, because the component reopens its dialog on each render with new callbacks. */
@@ -28,7 +25,7 @@ function AndroidDatePicker(props: DatePickerProps): null {
     DateTimePickerAndroid.open({
       mode: 'date',
       value: dayjs(props.initialDate).toDate(),
-      ...getRange(props),
+      maximumDate: getMaximumDate(props),
       onValueChange(_event, date) {
         props.onSelect(convertToIsoDate(date));
         props.onClose();
@@ -56,7 +53,7 @@ function IosCalendar(props: DatePickerProps): ReactElement {
         mode="date"
         display="inline"
         value={date}
-        {...getRange(props)}
+        maximumDate={getMaximumDate(props)}
         locale={language === 'da' ? 'da-DK' : 'en-GB'}
         themeVariant={isDark ? 'dark' : 'light'}
         accentColor={colors.primary}

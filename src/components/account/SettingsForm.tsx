@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type AppError } from '@rigwright/domain';
 import { FormikProvider, useFormik, type FormikValues } from 'formik';
 import { type ReactElement, type ReactNode } from 'react';
@@ -7,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { type Schema } from 'yup';
 
 import { useIsOnline } from '../../context/ConnectivityContext';
-import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
+import { useFormExit } from '../../hooks/common/useFormExit';
 import { spacing } from '../../theme';
-import { Button, Screen, ScreenHeader, useToast } from '../common';
+import { Button, Screen, ScreenHeader } from '../common';
 import { DiscardSheet } from '../shell/DiscardSheet';
 import { ErrorBanner } from '../shell/ErrorBanner';
 import { OfflineBanner } from '../shell/OfflineBanner';
@@ -36,21 +35,17 @@ export function SettingsForm<Values extends FormikValues>({
   children,
 }: SettingsFormProps<Values>): ReactElement {
   const { t, i18n } = useTranslation();
-  const navigation = useNavigation();
-  const { showToast } = useToast();
   const isOnline = useIsOnline();
   const form = useFormik({
     initialValues,
     validationSchema: schema,
     onSubmit: (values) => mutation.mutate(schema.cast(values), { onSuccess: closeForm }),
   });
-  const guard = useDiscardGuard(form.dirty);
+  const { guard, leaveForm } = useFormExit(form.dirty);
 
   function closeForm(): void {
-    guard.allowLeaving();
     // `t` is bound to the language before the save, which the form can have changed.
-    showToast(i18n.t(successMessageKey));
-    navigation.goBack();
+    leaveForm(i18n.t(successMessageKey));
   }
 
   return (

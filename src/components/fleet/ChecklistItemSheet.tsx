@@ -13,8 +13,8 @@ import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { getParsedNumber, getParsedNumbers, validateForm } from '../../forms/common/formValidation';
 import { useLanguage } from '../../hooks/common/useLanguage';
-import { getParsedNumber, getParsedNumbers, validateForm } from '../../hooks/fleet/formValidation';
 import { Button, FormChipGroup, FormTextField, Sheet } from '../common';
 import { ITEM_TYPE_ICONS } from './ChecklistSectionCard';
 
@@ -76,35 +76,35 @@ export function ChecklistItemSheet({
 }: ChecklistItemSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const formik = useFormik({
+  const form = useFormik({
     initialValues: getItemValues(item, language),
     validate: (values) => validateForm(checklistItemSchema, values, parseLimits(values, language)),
     onSubmit: (values) =>
       onSave(checklistItemSchema.cast({ ...values, ...getParsedNumbers(parseLimits(values, language)) })),
   });
-  const limits = parseLimits(formik.values, language);
+  const limits = parseLimits(form.values, language);
 
   function renderLimitField(name: 'min' | 'max'): ReactElement {
     const limit = getParsedNumber(limits[name]);
-    const reading =
-      limit === null ? null : `${formatMeasurementInput(limit, language)} ${formik.values.unit}`.trim();
+    const limitText =
+      limit === null ? null : `${formatMeasurementInput(limit, language)} ${form.values.unit}`.trim();
     return (
       <FormTextField
         name={name}
         label={t(`fleet.checklist.${name}`)}
-        hint={reading === null ? undefined : t('fleet.reading.understood', { reading })}
-        suffix={formik.values.unit}
+        hint={limitText === null ? undefined : t('fleet.reading.understood', { reading: limitText })}
+        suffix={form.values.unit}
         keyboardType={LIMIT_KEYBOARD}
       />
     );
   }
 
   return (
-    <FormikProvider value={formik}>
+    <FormikProvider value={form}>
       <Sheet
         {...sheetProps}
         title={t(`fleet.checklist.${mode}`)}
-        footer={<Button label={t('ui.done')} onPress={formik.submitForm} />}
+        footer={<Button label={t('ui.done')} onPress={form.submitForm} />}
       >
         {mode === 'addSection' && (
           <FormTextField autoFocus name="section" label={t('fleet.checklist.section')} />
@@ -119,7 +119,7 @@ export function ChecklistItemSheet({
             label: t(`fleet.checklist.type.${value}`),
           }))}
         />
-        {formik.values.type === 'measure' && (
+        {form.values.type === 'measure' && (
           <>
             <FormTextField
               name="unit"

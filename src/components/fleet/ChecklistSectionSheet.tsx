@@ -25,18 +25,18 @@ export function ChecklistSectionSheet({
   ...sheetProps
 }: ChecklistSectionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const formik = useFormik({
+  const form = useFormik({
     initialValues: { title: section.title ?? '' },
     validationSchema: sectionSchema,
     onSubmit: (values) => onRename(sectionSchema.cast(values).title),
   });
 
   return (
-    <FormikProvider value={formik}>
+    <FormikProvider value={form}>
       <Sheet
         {...sheetProps}
         title={t('fleet.checklist.editSection')}
-        footer={<Button label={t('ui.done')} onPress={formik.submitForm} />}
+        footer={<Button label={t('ui.done')} onPress={form.submitForm} />}
       >
         <FormTextField name="title" label={t('fleet.checklist.section')} />
         <Button

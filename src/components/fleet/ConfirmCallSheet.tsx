@@ -28,7 +28,7 @@ export function ConfirmCallSheet<Request>({
   const { formatError } = useErrors();
   const call = useCallable(contract);
 
-  function confirm(): void {
+  function submitRequest(): void {
     call.mutateAsync(request).then(
       () => {
         sheetProps.onClose();
@@ -44,7 +44,7 @@ export function ConfirmCallSheet<Request>({
       {...sheetProps}
       isLoading={call.isPending}
       error={call.error ? formatError(call.error) : undefined}
-      onConfirm={confirm}
+      onConfirm={submitRequest}
       onDismissed={call.reset}
     />
   );

@@ -11,9 +11,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useCallable } from '../../hooks/common/useCallable';
 import { useLanguage } from '../../hooks/common/useLanguage';
+import { useRequestId } from '../../hooks/common/useRequestId';
 import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
 import { useReadingInput } from '../../hooks/fleet/useReadingInput';
-import { useRequestId } from '../../hooks/fleet/useRequestId';
 import { AppText, Button, ChipGroup, Sheet, useToast } from '../common';
 import { OfflineBanner } from '../shell/OfflineBanner';
 import { ReadingErrorBanner } from './ReadingErrorBanner';

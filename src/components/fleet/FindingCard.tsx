@@ -1,4 +1,4 @@
-import { formatDate, type Defect, type Recall } from '@rigwright/domain';
+import { formatDate, type VehicleFinding } from '@rigwright/domain';
 import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,7 @@ import { sizes, spacing, type Tone } from '../../theme';
 import { AppText, ButtonRow, Card, IconAvatar, type IconName } from '../common';
 
 interface FindingCardProps {
-  finding: Recall | Defect;
+  finding: VehicleFinding;
   title: string;
   icon: IconName;
   tone: Tone;

@@ -38,7 +38,7 @@ interface RenameSheetProps {
 function RenameSheet({ visible, manual, onClose }: RenameSheetProps): ReactElement {
   const { t } = useTranslation();
   const rename = useCallable(renameManualContract);
-  const formik = useFormik({
+  const form = useFormik({
     initialValues: { name: manual.name },
     validationSchema: renameSchema,
     enableReinitialize: true,
@@ -46,23 +46,23 @@ function RenameSheet({ visible, manual, onClose }: RenameSheetProps): ReactEleme
   });
 
   return (
-    <FormikProvider value={formik}>
+    <FormikProvider value={form}>
       <Sheet
         visible={visible}
         title={t('fleet.manual.rename')}
         onClose={onClose}
         onDismissed={() => {
-          formik.resetForm();
+          form.resetForm();
           rename.reset();
         }}
-        footer={<Button label={t('ui.save')} isLoading={rename.isPending} onPress={formik.submitForm} />}
+        footer={<Button label={t('ui.save')} isLoading={rename.isPending} onPress={form.submitForm} />}
       >
         <ErrorBanner error={rename.error} />
         <FormTextField
           autoFocus
           name="name"
           label={t('fleet.manual.name')}
-          onSubmitEditing={formik.submitForm}
+          onSubmitEditing={form.submitForm}
         />
       </Sheet>
     </FormikProvider>

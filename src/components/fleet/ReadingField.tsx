@@ -2,8 +2,8 @@ import { formatReading, getReadingUnitSymbol, parseReading, type ReadingUnit } f
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getParsedNumber } from '../../forms/common/formValidation';
 import { useLanguage } from '../../hooks/common/useLanguage';
-import { getParsedNumber } from '../../hooks/fleet/formValidation';
 import { TextField, useFormField } from '../common';
 import { type TextFieldProps } from '../common/TextField';
 

@@ -7,10 +7,10 @@ import {
   recomputeDueReading,
   type NumberFormat,
   type ServicePlanFormValues,
-} from '../../hooks/fleet/servicePlanForm';
+} from '../../forms/fleet/servicePlanForm';
 import { useToday } from '../../hooks/fleet/useToday';
 import { AppText, FormTextField, SectionHeader } from '../common';
-import { FormDateField } from './FormDateField';
+import { FormDateField } from '../shell/FormDateField';
 import { FormReadingField } from './ReadingField';
 
 export function ScheduleFields({ format, isNew }: { format: NumberFormat; isNew: boolean }): ReactElement {

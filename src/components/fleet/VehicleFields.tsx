@@ -10,8 +10,8 @@ import { useFormikContext } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DEFAULT_METERS, type MeterOption, type VehicleFormValues } from '../../forms/fleet/vehicleForm';
 import { useVehicles } from '../../hooks/fleet/useVehicles';
-import { DEFAULT_METERS, type MeterOption, type VehicleFormValues } from '../../hooks/fleet/vehicleForm';
 import { Banner, FormChipGroup, FormTextField } from '../common';
 import { FormReadingField } from './ReadingField';
 

@@ -10,7 +10,6 @@ import { QueryFallback } from '../shell/QueryFallback';
 
 interface VehiclePickerSheetProps {
   visible: boolean;
-  title?: string;
   selectedVehicleId?: string | null;
   /** Adds a "No vehicle" row, which selects `null`. */
   hasNoneOption?: boolean;
@@ -81,9 +80,9 @@ function VehicleOptions({
 
 export function VehiclePickerSheet(props: VehiclePickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { visible, title = t('fleet.picker.title'), onClose, onDismissed } = props;
+  const { visible, onClose, onDismissed } = props;
   return (
-    <Sheet visible={visible} title={title} onClose={onClose} onDismissed={onDismissed}>
+    <Sheet visible={visible} title={t('fleet.picker.title')} onClose={onClose} onDismissed={onDismissed}>
       <VehicleOptions {...props} />
     </Sheet>
   );

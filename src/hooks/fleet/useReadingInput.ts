@@ -1,9 +1,9 @@
 import { parseReading, type ReadingUnit } from '@rigwright/domain';
 import { useState } from 'react';
 
+import { getNumberMessage, getParsedNumber } from '../../forms/common/formValidation';
 import { useLanguage } from '../common/useLanguage';
 import { useValidationText } from '../common/useValidationText';
-import { getNumberMessage, getParsedNumber } from './formValidation';
 
 export interface ReadingInput {
   text: string;

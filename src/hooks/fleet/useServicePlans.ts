@@ -4,8 +4,8 @@ import { useMemo, useState } from 'react';
 import { useIsOnline } from '../../context/ConnectivityContext';
 import { useSession } from '../../context/SessionContext';
 import { createServicePlanQuery, createServicePlansQuery } from '../../services/fleet/fleetQueries';
+import { combineResults } from '../common/combineResults';
 import { useLiveQuery, type LiveQueryResult } from '../common/useLiveQuery';
-import { combineResults } from './combineResults';
 import { useToday } from './useToday';
 import { useVehicles } from './useVehicles';
 

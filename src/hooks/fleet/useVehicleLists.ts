@@ -21,9 +21,9 @@ import {
   defineFindingsQuery,
   type VehicleQueryFactory,
 } from '../../services/fleet/fleetQueries';
+import { combineResults } from '../common/combineResults';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { usePagedLiveQuery, type PagedLiveQueryResult } from '../common/usePagedLiveQuery';
-import { combineResults } from './combineResults';
 
 const PAGE_SIZE = 25;
 

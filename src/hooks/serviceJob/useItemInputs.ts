@@ -8,9 +8,9 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getNumberMessage, getParsedNumber } from '../../forms/common/formValidation';
 import { useLanguage } from '../common/useLanguage';
 import { useValidationText } from '../common/useValidationText';
-import { getNumberMessage, getParsedNumber } from '../fleet/formValidation';
 
 interface ItemInput {
   inputProps: {

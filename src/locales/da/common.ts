@@ -1,6 +1,7 @@
 import type * as english from '../en/common';
 
 export const common: typeof english.common = {
+  chooseDate: 'Vælg en dato',
   formerMember: 'Tidligere kollega',
   offline: 'Ingen forbindelse. Du kan læse det, der er gemt på telefonen.',
   restart: 'Start forfra',

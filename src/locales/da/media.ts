@@ -7,8 +7,6 @@ export const media: typeof english.media = {
   removePhoto: 'Fjern billede',
   removeFile: 'Fjern {{name}}',
   share: 'Del',
-  clearDate: 'Ryd {{label}}',
-  chooseDate: 'Vælg en dato',
   kilobytes: '{{size}} kB',
   megabytes: '{{size}} MB',
   singlePage: '1 side',

@@ -3,6 +3,7 @@ import { type CommonErrorCode } from '@rigwright/domain';
 import { type ErrorTable } from '../errorTable';
 
 export const common = {
+  chooseDate: 'Choose a date',
   formerMember: 'Former member',
   offline: 'No connection. You can read what is saved on this phone.',
   restart: 'Start again',

@@ -9,8 +9,6 @@ export const media = {
   removePhoto: 'Remove photo',
   removeFile: 'Remove {{name}}',
   share: 'Share',
-  clearDate: 'Clear {{label}}',
-  chooseDate: 'Choose a date',
   kilobytes: '{{size}} KB',
   megabytes: '{{size}} MB',
   singlePage: '1 page',

@@ -15,16 +15,16 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { FormSelectField, FormTextField } from '../../components/common';
-import { FormDateField } from '../../components/fleet/FormDateField';
 import { FormScreen } from '../../components/fleet/FormScreen';
 import { ReadingErrorBanner } from '../../components/fleet/ReadingErrorBanner';
 import { FormReadingField } from '../../components/fleet/ReadingField';
 import { VehicleGate } from '../../components/fleet/VehicleGate';
+import { FormDateField } from '../../components/shell/FormDateField';
+import { getParsedNumber, validateForm } from '../../forms/common/formValidation';
 import { useCallable } from '../../hooks/common/useCallable';
+import { useFormExit } from '../../hooks/common/useFormExit';
 import { useLanguage } from '../../hooks/common/useLanguage';
-import { getParsedNumber, validateForm } from '../../hooks/fleet/formValidation';
-import { useFormExit } from '../../hooks/fleet/useFormExit';
-import { useRequestId } from '../../hooks/fleet/useRequestId';
+import { useRequestId } from '../../hooks/common/useRequestId';
 import { useServicePlans } from '../../hooks/fleet/useServicePlans';
 import { useToday } from '../../hooks/fleet/useToday';
 import { type ScreenProps } from '../../navigation/types';
@@ -50,12 +50,12 @@ function PastServiceForm({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { data: plans = [] } = useServicePlans(vehicle.id);
   const { getRequestId } = useRequestId();
   const save = useCallable(addServiceRecordContract);
-  const formik = useFormik<PastServiceValues>({
+  const form = useFormik<PastServiceValues>({
     initialValues: { summary: '', date: today, reading: '', planId: '' },
     validate: (values) => validateForm(formSchema, values, { reading: parseReadingText(values) }),
     onSubmit: (values) => saveService(values, false),
   });
-  const { guard, leaveForm } = useFormExit(formik.dirty);
+  const { guard, leaveForm } = useFormExit(form.dirty);
 
   function parseReadingText({ reading }: PastServiceValues): NumberParseResult {
     return parseReading(reading, language, vehicle.readingUnit ?? undefined);
@@ -74,7 +74,7 @@ function PastServiceForm({ vehicle }: { vehicle: Vehicle }): ReactElement {
   }
 
   return (
-    <FormikProvider value={formik}>
+    <FormikProvider value={form}>
       <FormScreen
         title={t('fleet.history.add')}
         subtitle={getVehicleLabel(vehicle)}
@@ -82,7 +82,7 @@ function PastServiceForm({ vehicle }: { vehicle: Vehicle }): ReactElement {
         isSaving={save.isPending}
         guard={guard}
         errorBanner={
-          <ReadingErrorBanner error={save.error} onConfirmJump={() => saveService(formik.values, true)} />
+          <ReadingErrorBanner error={save.error} onConfirmJump={() => saveService(form.values, true)} />
         }
       >
         <FormTextField multiline name="summary" label={t('fleet.history.summary')} />
@@ -94,7 +94,7 @@ function PastServiceForm({ vehicle }: { vehicle: Vehicle }): ReactElement {
           <FormSelectField
             name="planId"
             label={t('fleet.history.plan')}
-            hint={formik.values.planId === '' ? undefined : t('fleet.history.planHint')}
+            hint={form.values.planId === '' ? undefined : t('fleet.history.planHint')}
             options={[
               { value: '', label: t('fleet.history.noPlan') },
               ...plans.map(({ plan }) => ({ value: plan.id, label: plan.name })),

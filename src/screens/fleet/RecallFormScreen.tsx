@@ -8,7 +8,7 @@ import { FormTextField } from '../../components/common';
 import { FormScreen } from '../../components/fleet/FormScreen';
 import { ErrorBanner } from '../../components/shell/ErrorBanner';
 import { useCallable } from '../../hooks/common/useCallable';
-import { useFormExit } from '../../hooks/fleet/useFormExit';
+import { useFormExit } from '../../hooks/common/useFormExit';
 import { type ScreenProps } from '../../navigation/types';
 
 export function RecallFormScreen({ route }: ScreenProps<'RecallForm'>): ReactElement {
@@ -16,7 +16,7 @@ export function RecallFormScreen({ route }: ScreenProps<'RecallForm'>): ReactEle
   const { vehicleId, recall } = route.params;
   const [recallId] = useState(() => recall?.id ?? randomUUID());
   const save = useCallable(saveRecallContract);
-  const formik = useFormik({
+  const form = useFormik({
     initialValues: {
       title: recall?.title ?? '',
       reference: recall?.reference ?? '',
@@ -30,10 +30,10 @@ export function RecallFormScreen({ route }: ScreenProps<'RecallForm'>): ReactEle
       );
     },
   });
-  const { guard, leaveForm } = useFormExit(formik.dirty);
+  const { guard, leaveForm } = useFormExit(form.dirty);
 
   return (
-    <FormikProvider value={formik}>
+    <FormikProvider value={form}>
       <FormScreen
         title={t(recall === undefined ? 'fleet.recall.add' : 'fleet.recall.edit')}
         submitLabel={t('fleet.recall.save')}

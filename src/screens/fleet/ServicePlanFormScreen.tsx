@@ -20,8 +20,6 @@ import { VehicleGate } from '../../components/fleet/VehicleGate';
 import { ErrorBanner } from '../../components/shell/ErrorBanner';
 import { QueryFallback } from '../../components/shell/QueryFallback';
 import { useSession } from '../../context/SessionContext';
-import { useCallable } from '../../hooks/common/useCallable';
-import { useLanguage } from '../../hooks/common/useLanguage';
 import {
   getNewPlanValues,
   getStoredPlanValues,
@@ -29,9 +27,11 @@ import {
   parseSchedule,
   validatePlanForm,
   type ServicePlanFormValues,
-} from '../../hooks/fleet/servicePlanForm';
+} from '../../forms/fleet/servicePlanForm';
+import { useCallable } from '../../hooks/common/useCallable';
+import { useFormExit } from '../../hooks/common/useFormExit';
+import { useLanguage } from '../../hooks/common/useLanguage';
 import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
-import { useFormExit } from '../../hooks/fleet/useFormExit';
 import { useServicePlanSnapshot } from '../../hooks/fleet/useServicePlans';
 import { useToday } from '../../hooks/fleet/useToday';
 import { type ScreenProps } from '../../navigation/types';
@@ -50,17 +50,17 @@ function ServicePlanForm({ vehicle, plan }: { vehicle: Vehicle; plan: ServicePla
   const [tab, setTab] = useState<'schedule' | 'checklist'>('schedule');
   const [isDeleting, setIsDeleting] = useState(false);
   const save = useCallable(saveServicePlanContract);
-  const formik = useFormik<ServicePlanFormValues>({
+  const form = useFormik<ServicePlanFormValues>({
     initialValues: isNew
       ? getNewPlanValues(vehicle, today, member.email, language)
       : getStoredPlanValues(plan, vehicle, today, language),
     validate: (values) => validatePlanForm(values, format),
     onSubmit: (values) => savePlan(values),
   });
-  const { guard, leaveForm } = useFormExit(formik.dirty || checklist !== initialChecklist);
+  const { guard, leaveForm } = useFormExit(form.dirty || checklist !== initialChecklist);
 
   function savePlan(values: ServicePlanFormValues): void {
-    const schedule = isScheduleChanged(values, formik.initialValues) ? parseSchedule(values, format) : null;
+    const schedule = isScheduleChanged(values, form.initialValues) ? parseSchedule(values, format) : null;
     save.mutate(
       {
         planId,
@@ -77,11 +77,11 @@ function ServicePlanForm({ vehicle, plan }: { vehicle: Vehicle; plan: ServicePla
   }
 
   function showInvalidFields(): void {
-    if (Object.keys(validatePlanForm(formik.values, format)).length > 0) setTab('schedule');
+    if (Object.keys(validatePlanForm(form.values, format)).length > 0) setTab('schedule');
   }
 
   return (
-    <FormikProvider value={formik}>
+    <FormikProvider value={form}>
       <FormScreen
         title={t(isNew ? 'fleet.plan.add' : 'fleet.plan.edit')}
         subtitle={getVehicleLabel(vehicle)}
@@ -115,7 +115,7 @@ function ServicePlanForm({ vehicle, plan }: { vehicle: Vehicle; plan: ServicePla
         <ConfirmCallSheet
           destructive
           visible={isDeleting}
-          title={t('fleet.plan.deleteTitle', { name: formik.initialValues.name })}
+          title={t('fleet.plan.deleteTitle', { name: form.initialValues.name })}
           message={t('fleet.plan.deleteMessage')}
           confirmLabel={t('ui.delete')}
           contract={deleteServicePlanContract}

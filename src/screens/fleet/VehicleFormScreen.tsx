@@ -8,15 +8,15 @@ import { FormScreen } from '../../components/fleet/FormScreen';
 import { VehicleFields } from '../../components/fleet/VehicleFields';
 import { VehicleGate } from '../../components/fleet/VehicleGate';
 import { ErrorBanner } from '../../components/shell/ErrorBanner';
-import { useCallable } from '../../hooks/common/useCallable';
-import { useLanguage } from '../../hooks/common/useLanguage';
-import { useFormExit } from '../../hooks/fleet/useFormExit';
 import {
   getVehicleFormValues,
   parseVehicleForm,
   validateVehicleForm,
   type VehicleFormValues,
-} from '../../hooks/fleet/vehicleForm';
+} from '../../forms/fleet/vehicleForm';
+import { useCallable } from '../../hooks/common/useCallable';
+import { useFormExit } from '../../hooks/common/useFormExit';
+import { useLanguage } from '../../hooks/common/useLanguage';
 import { type ScreenProps } from '../../navigation/types';
 
 function VehicleForm({ vehicle }: { vehicle: Vehicle | null }): ReactElement {
@@ -24,12 +24,12 @@ function VehicleForm({ vehicle }: { vehicle: Vehicle | null }): ReactElement {
   const language = useLanguage();
   const [vehicleId] = useState(() => vehicle?.id ?? randomUUID());
   const save = useCallable(saveVehicleContract);
-  const formik = useFormik<VehicleFormValues>({
+  const form = useFormik<VehicleFormValues>({
     initialValues: getVehicleFormValues(vehicle, language),
     validate: (values) => validateVehicleForm(values, language),
     onSubmit: (values) => saveVehicle(values, false),
   });
-  const { guard, leaveForm } = useFormExit(formik.dirty);
+  const { guard, leaveForm } = useFormExit(form.dirty);
 
   function saveVehicle(values: VehicleFormValues, isDuplicateConfirmed: boolean): void {
     save.mutate(
@@ -40,10 +40,10 @@ function VehicleForm({ vehicle }: { vehicle: Vehicle | null }): ReactElement {
 
   const isDuplicate =
     hasErrorCode(save.error, 'duplicate-vin') || hasErrorCode(save.error, 'duplicate-plate');
-  const saveAnyway = { label: t('fleet.form.saveAnyway'), onPress: () => saveVehicle(formik.values, true) };
+  const saveAnyway = { label: t('fleet.form.saveAnyway'), onPress: () => saveVehicle(form.values, true) };
 
   return (
-    <FormikProvider value={formik}>
+    <FormikProvider value={form}>
       <FormScreen
         title={t(vehicle === null ? 'fleet.form.addTitle' : 'fleet.form.editTitle')}
         submitLabel={t('fleet.form.save')}

@@ -1,23 +1,22 @@
 import {
-  attachmentCollection,
-  chatCollection,
-  outcomeCollection,
-  readingLogCollection,
-  servicePlanCollection,
-  serviceRecordCollection,
-  vehicleCollection,
   type Attachment,
+  attachmentCollection,
   type Chat,
+  chatCollection,
   type Collection,
   type CompanyDocument,
-  type Defect,
   type Outcome,
+  outcomeCollection,
+  readingLogCollection,
   type ReadingLogEntry,
-  type Recall,
   type ServicePlan,
+  servicePlanCollection,
   type ServicePlanSummary,
   type ServiceRecord,
+  serviceRecordCollection,
   type Vehicle,
+  vehicleCollection,
+  type VehicleFinding,
 } from '@rigwright/domain';
 import { limit, orderBy, where, type QueryConstraint } from 'firebase/firestore';
 
@@ -68,7 +67,7 @@ function defineVehicleQuery<Item extends CompanyDocument>(
     });
 }
 
-export function defineFindingsQuery<Finding extends Recall | Defect>(
+export function defineFindingsQuery<Finding extends VehicleFinding>(
   collection: Collection<Finding>,
   state: Finding['state'],
 ): VehicleQueryFactory<Finding> {

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestCompany } from '../../support/backend';
 import { askQuestion } from '../../support/chat';
 import { launchDevice } from '../../support/device';
+import { expectText } from '../../support/screenActions';
 
 async function launchAndClose() {
   const { owner } = await createTestCompany();
@@ -20,7 +21,7 @@ it.each(['{"truncated', '{"unexpected":true}'])('starts when every cache entry i
 
   await device.launch();
 
-  expect(await screen.findByText('Door will not close')).toBeOnTheScreen();
+  await expectText('Door will not close');
 });
 
 it('starts when the storage has no room for the cache', async () => {
@@ -34,5 +35,5 @@ it('starts when the storage has no room for the cache', async () => {
 
   await device.launch();
 
-  expect(await screen.findByText('Door will not close')).toBeOnTheScreen();
+  await expectText('Door will not close');
 });

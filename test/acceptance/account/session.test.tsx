@@ -6,6 +6,7 @@ import { screen } from '@testing-library/react-native';
 import { backend, createTestCompany } from '../../support/backend';
 import { askQuestion } from '../../support/chat';
 import { launchDevice } from '../../support/device';
+import { expectText } from '../../support/screenActions';
 import { createTestTeam } from '../../support/team';
 import { waitUntil } from '../../support/waitUntil';
 import { EMPTY_CHATS_TITLE, readStoredText, signOut, submitSignIn } from './accountActions';
@@ -36,7 +37,7 @@ it('stays signed in across a restart', async () => {
   await device.close();
   await device.launch();
 
-  expect(await screen.findByText(EMPTY_CHATS_TITLE)).toBeOnTheScreen();
+  await expectText(EMPTY_CHATS_TITLE);
 });
 
 it('shows the next user of a shared tablet nothing of the previous one', async () => {
@@ -61,7 +62,7 @@ it('signs out without a network and stays signed out', async () => {
   await device.close();
   await device.launch();
 
-  expect(await screen.findByText('Forgot password?')).toBeOnTheScreen();
+  await expectText('Forgot password?');
 });
 
 it('explains a start without a network or a cache, and opens when the network returns', async () => {
@@ -76,7 +77,7 @@ it('explains a start without a network or a cache, and opens when the network re
   await screen.findByText(/not saved on this phone yet/);
   device.goOnline();
 
-  expect(await screen.findByText(CHAT_TITLE)).toBeOnTheScreen();
+  await expectText(CHAT_TITLE);
 });
 
 describe('the end of a membership', () => {
@@ -85,7 +86,7 @@ describe('the end of a membership', () => {
 
     await backend.call(owner, removeMemberContract, { memberId: mechanic.id });
 
-    expect(await screen.findByText('You were removed from the company.')).toBeOnTheScreen();
+    await expectText('You were removed from the company.');
     await expectClearedCache(device);
   });
 
@@ -94,7 +95,7 @@ describe('the end of a membership', () => {
 
     await backend.call(owner, deleteAccountContract, { deletesCompany: true });
 
-    expect(await screen.findByText('Your company or your account was deleted.')).toBeOnTheScreen();
+    await expectText('Your company or your account was deleted.');
     await expectClearedCache(device);
   });
 
@@ -107,7 +108,7 @@ describe('the end of a membership', () => {
 
     await device.launch();
 
-    expect(await screen.findByText('You were signed out.')).toBeOnTheScreen();
+    await expectText('You were signed out.');
     await expectClearedCache(device);
   });
 
@@ -118,7 +119,7 @@ describe('the end of a membership', () => {
 
     await device.launch();
 
-    expect(await screen.findByText('Your company or your account was deleted.')).toBeOnTheScreen();
+    await expectText('Your company or your account was deleted.');
     await expectClearedCache(device);
   });
 });

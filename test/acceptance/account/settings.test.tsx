@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestCompany, readDocument, TEST_PASSWORD } from '../../support/backend';
 import { launchDevice } from '../../support/device';
-import { pressButton, selectOption, typeText } from '../../support/screenActions';
+import { expectText, pressButton, selectOption, typeText } from '../../support/screenActions';
 import { createTestTeam, hasAuthUser } from '../../support/team';
 import { waitUntil } from '../../support/waitUntil';
 import { EMPTY_CHATS_TITLE, openSetting, readStoredText, submitSignIn } from './accountActions';
@@ -24,7 +24,7 @@ it('saves the profile and switches the language', async () => {
   await selectOption('radio', 'Dansk');
   await pressButton('Save');
 
-  expect(await screen.findByText('Indstillinger')).toBeOnTheScreen();
+  await expectText('Indstillinger');
   expect(await readDocument(memberCollection, mechanic.id)).toMatchObject({
     displayName: 'Max Møller',
     language: 'da',
@@ -80,7 +80,7 @@ describe('password change', () => {
     await launchDevice(null);
     await submitSignIn(owner.email, 'a-new-password');
 
-    expect(await screen.findByText(EMPTY_CHATS_TITLE)).toBeOnTheScreen();
+    await expectText(EMPTY_CHATS_TITLE);
   });
 
   it('refuses a wrong current password', async () => {
@@ -88,7 +88,7 @@ describe('password change', () => {
 
     await submitChange('wrong-password');
 
-    expect(await screen.findByText(/^Wrong password\./)).toBeOnTheScreen();
+    await expectText(/^Wrong password\./);
   });
 });
 
@@ -128,7 +128,7 @@ describe('account deletion', () => {
 
     await submitDeletion('Delete my account');
 
-    expect(await screen.findByText('Your account was deleted.')).toBeOnTheScreen();
+    await expectText('Your account was deleted.');
     fetchSpy.mockRestore();
   });
 

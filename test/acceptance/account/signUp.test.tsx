@@ -10,7 +10,7 @@ import {
   TEST_PASSWORD,
 } from '../../support/backend';
 import { launchDevice } from '../../support/device';
-import { pressButton, typeText } from '../../support/screenActions';
+import { expectText, pressButton, typeText } from '../../support/screenActions';
 import { createTestUser } from '../../support/team';
 import { EMPTY_CHATS_TITLE, submitSignIn } from './accountActions';
 
@@ -32,7 +32,7 @@ describe('sign-up', () => {
 
     await submitSignUp(` ${email.toUpperCase()} `);
 
-    expect(await screen.findByText(EMPTY_CHATS_TITLE)).toBeOnTheScreen();
+    await expectText(EMPTY_CHATS_TITLE);
     const member = await readDocument(memberCollection, (await backend.auth.getUserByEmail(email)).uid);
     expect(await readDocument(companyCollection, member.companyId)).toMatchObject({
       name: 'Test Haulage',
@@ -64,7 +64,7 @@ describe('sign-up', () => {
     expect(await screen.findByDisplayValue('Test Haulage')).toBeOnTheScreen();
     expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Mads Kjær');
     await pressButton('Create company');
-    expect(await screen.findByText(EMPTY_CHATS_TITLE)).toBeOnTheScreen();
+    await expectText(EMPTY_CHATS_TITLE);
   });
 
   it('continues with a user that a lost response has created', async () => {
@@ -73,7 +73,7 @@ describe('sign-up', () => {
 
     await submitSignUp(email);
 
-    expect(await screen.findByText(EMPTY_CHATS_TITLE)).toBeOnTheScreen();
+    await expectText(EMPTY_CHATS_TITLE);
   });
 
   it('reports an address that is in use and keeps the form', async () => {
@@ -82,7 +82,7 @@ describe('sign-up', () => {
 
     await submitSignUp(owner.email, 'another-password');
 
-    expect(await screen.findByText(/This email already has a login/)).toBeOnTheScreen();
+    await expectText(/This email already has a login/);
     expect(screen.getByLabelText('Company name')).toHaveDisplayValue('Test Haulage');
   });
 
@@ -91,7 +91,7 @@ describe('sign-up', () => {
 
     await submitSignUp('mads@example', 'short');
 
-    expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
+    await expectText(/Enter an email address/);
     expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
   });
 });
@@ -115,7 +115,7 @@ describe('sign-in', () => {
 
     await submitSignIn(createTestEmail());
 
-    expect(await screen.findByText('No connection.')).toBeOnTheScreen();
+    await expectText('No connection.');
   });
 
   it('offers Create company and Join to a user without a company', async () => {
@@ -150,6 +150,6 @@ describe('forgot password', () => {
   it('gives the same result for an unknown address', async () => {
     await requestReset(createTestEmail());
 
-    expect(await screen.findByText('Check your email')).toBeOnTheScreen();
+    await expectText('Check your email');
   });
 });

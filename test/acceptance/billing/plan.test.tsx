@@ -5,7 +5,7 @@ import { storeBilling } from '../../../src/adapters/billing/storeBilling';
 import { createTestCompany } from '../../support/backend';
 import { launchDevice } from '../../support/device';
 import { createMemoryStorage } from '../../support/memoryStorage';
-import { pressButton } from '../../support/screenActions';
+import { expectText, pressButton } from '../../support/screenActions';
 import { openSetting } from '../account/accountActions';
 
 async function launchPlanScreen(planState, overrides) {
@@ -25,7 +25,7 @@ it.each(['free', 'expired'])('subscribes a %s company to Pro', async (planState)
   await pressButton('Subscribe for €49 a month');
 
   await waitForPlan(/^Pro until/);
-  expect(await screen.findByText('Thank you. Pro is on for the whole team.')).toBeOnTheScreen();
+  await expectText('Thank you. Pro is on for the whole team.');
 });
 
 it('shows an expiry that happens while the screen is open', async () => {
@@ -47,7 +47,7 @@ it.each([
 
   await pressButton(/^Subscribe/);
 
-  expect(await screen.findByText(message)).toBeOnTheScreen();
+  await expectText(message);
   await waitForPlan('Free');
 });
 
@@ -71,12 +71,12 @@ it('says that there is nothing to restore', async () => {
 
   await pressButton('Restore purchase');
 
-  expect(await screen.findByText(/There is nothing to restore/)).toBeOnTheScreen();
+  await expectText(/There is nothing to restore/);
 });
 
 it('says that Pro cannot be bought with the release adapter', async () => {
   await launchPlanScreen('free', { billing: storeBilling });
 
-  expect(await screen.findByText('Pro cannot be bought in the app yet.')).toBeOnTheScreen();
+  await expectText('Pro cannot be bought in the app yet.');
   expect(screen.queryByRole('button', { name: /^Subscribe/ })).toBeNull();
 });

@@ -7,7 +7,7 @@ import { getSeverityTone } from '../../../src/theme';
 import { backend, createTestCompany, readCompanyDocuments } from '../../support/backend';
 import { askQuestion } from '../../support/chat';
 import { launchDevice } from '../../support/device';
-import { pressButton } from '../../support/screenActions';
+import { expectText, pressButton } from '../../support/screenActions';
 import { waitUntil } from '../../support/waitUntil';
 import { launchNewChat, sendText } from './chatActions';
 
@@ -49,7 +49,7 @@ it('acceptance check 4: stops a streaming answer and keeps its partial text', as
   expect(within(screen.getByTestId('answer-stopped')).getByText('Stopped')).toBeOnTheScreen();
   await waitUntil(async () => (await readFirstAnswer(company.id)).state === 'stopped');
   const { cause, checkFirst } = await readFirstAnswer(company.id);
-  expect(await screen.findByText(cause)).toBeOnTheScreen();
+  await expectText(cause);
   expect(checkFirst).not.toEqual(NOX_FAULT.checkFirst);
 });
 
@@ -89,7 +89,7 @@ it('retries a failed answer', async () => {
 it('shows an answer with an expired lease as interrupted', async () => {
   await openAnswerWith({ state: 'streaming', leaseExpiresAt: Date.now() - 1 });
 
-  expect(await screen.findByText('The answer was interrupted.')).toBeOnTheScreen();
+  await expectText('The answer was interrupted.');
 });
 
 it('labels unparsed output as not assessed', async () => {

@@ -9,7 +9,7 @@ import { screen } from '@testing-library/react-native';
 import { backend, createTestCompany, createTestMember } from '../../support/backend';
 import { askQuestion } from '../../support/chat';
 import { launchDevice } from '../../support/device';
-import { pressButton, typeText, waitForTextToDisappear } from '../../support/screenActions';
+import { expectText, pressButton, typeText, waitForTextToDisappear } from '../../support/screenActions';
 
 const SEARCH_LABEL = 'Search text or fault code';
 
@@ -71,7 +71,7 @@ describe('menu', () => {
     await pressButton('Delete chat');
     await pressButton('Delete');
 
-    expect(await screen.findByText('Start your first diagnosis')).toBeOnTheScreen();
+    await expectText('Start your first diagnosis');
   });
 
   it('says so when an open chat is deleted elsewhere', async () => {
@@ -80,7 +80,7 @@ describe('menu', () => {
 
     await backend.call(owner, deleteChatContract, { chatId });
 
-    expect(await screen.findByText('This chat was deleted')).toBeOnTheScreen();
+    await expectText('This chat was deleted');
   });
 });
 
@@ -95,7 +95,7 @@ describe('outcomes', () => {
     await screen.findByText('Dried the plug');
     await pressButton('Back');
 
-    expect(await screen.findByText('Fixed')).toBeOnTheScreen();
+    await expectText('Fixed');
   });
 
   it('offers the next cause after a failed fix', async () => {
@@ -132,7 +132,7 @@ describe('search', () => {
 
     await typeText(SEARCH_LABEL, 'FERRY');
 
-    expect(await screen.findByText(/after the ferry crossing/)).toBeOnTheScreen();
+    await expectText(/after the ferry crossing/);
   });
 
   it('finds a cached chat offline by another spelling of its code', async () => {
@@ -141,7 +141,7 @@ describe('search', () => {
 
     await typeText(SEARCH_LABEL, 'spn3226/fmi2');
 
-    expect(await screen.findByText('Blue tipper')).toBeOnTheScreen();
+    await expectText('Blue tipper');
   });
 
   it('names the query when nothing matches', async () => {
@@ -149,6 +149,6 @@ describe('search', () => {
 
     await typeText(SEARCH_LABEL, 'zeppelin');
 
-    expect(await screen.findByText(/Nothing matches “zeppelin”/)).toBeOnTheScreen();
+    await expectText(/Nothing matches “zeppelin”/);
   });
 });

@@ -2,7 +2,7 @@ import { describeFaultCode, messageCollection } from '@rigwright/domain';
 import { screen } from '@testing-library/react-native';
 
 import { readCompanyDocuments } from '../../support/backend';
-import { pressButton, typeText } from '../../support/screenActions';
+import { expectText, pressButton, typeText } from '../../support/screenActions';
 import { COMPOSER_LABEL, launchNewChat, sendText } from './chatActions';
 
 it('shows the question before the server has it', async () => {
@@ -68,7 +68,7 @@ it('explains a typed code offline', async () => {
   await pressButton(/SPN 110 FMI 0/);
 
   const { cause } = describeFaultCode({ kind: 'j1939', spn: 110, fmi: 0 }, 'en');
-  expect(await screen.findByText(cause)).toBeOnTheScreen();
+  await expectText(cause);
 });
 
 it('offers a symptom guide offline', async () => {

@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createDevice } from '../../support/device';
+import { launchDevice } from '../../support/device';
 import { pressButton } from '../../support/screenActions';
 
 export async function launchVehicles(member) {
-  const device = await createDevice();
-  await device.launchAs(member);
+  const device = await launchDevice(member);
   await pressButton(/^Vehicles/);
   return device;
 }
@@ -21,10 +20,6 @@ export async function launchVehicle(member) {
   return device;
 }
 
-export async function selectOption(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 export async function selectMenuAction(name) {
   await pressButton('More actions');
   await pressButton(name);
@@ -33,8 +28,4 @@ export async function selectMenuAction(name) {
 export async function selectDate(label, date) {
   await pressButton(new RegExp(`^${label}`));
   fireEvent.changeText(await screen.findByTestId('date-picker'), date);
-}
-
-export async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }

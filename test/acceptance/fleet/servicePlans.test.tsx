@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 
 import { backend, readCompanyDocuments } from '../../support/backend';
 import { addPlan, addRecord, createTestFleet, readPlan } from '../../support/fleet';
-import { pressButton, typeText } from '../../support/screenActions';
-import { expectText, launchVehicle, selectDate, selectOption } from './fleetActions';
+import { expectText, pressButton, selectOption, typeText } from '../../support/screenActions';
+import { launchVehicle, selectDate } from './fleetActions';
 
 const CHECKLIST = [
   { id: 'oil', section: 'Engine', label: 'Oil', type: 'tick' },

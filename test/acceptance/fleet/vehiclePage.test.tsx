@@ -4,9 +4,15 @@ import { screen } from '@testing-library/react-native';
 import { backend } from '../../support/backend';
 import { askQuestion } from '../../support/chat';
 import { addRecord, createTestFleet, insertDefect, readVehicle } from '../../support/fleet';
-import { pressButton, typeText, waitForTextToDisappear } from '../../support/screenActions';
+import {
+  expectText,
+  pressButton,
+  selectOption,
+  typeText,
+  waitForTextToDisappear,
+} from '../../support/screenActions';
 import { waitUntil } from '../../support/waitUntil';
-import { expectText, launchVehicle, selectDate, selectMenuAction, selectOption } from './fleetActions';
+import { launchVehicle, selectDate, selectMenuAction } from './fleetActions';
 
 const MANUAL_BYTES = Buffer.from('%PDF-1.4\n%%EOF\n');
 

@@ -8,7 +8,7 @@ import {
   readCompanyDocuments,
   setPlanState,
 } from '../../support/backend';
-import { createDevice } from '../../support/device';
+import { launchDevice } from '../../support/device';
 import {
   addPlan,
   addRecord,
@@ -17,16 +17,15 @@ import {
   createTestFleet,
   readVehicle,
 } from '../../support/fleet';
-import { pressButton, typeText, waitForTextToDisappear } from '../../support/screenActions';
-import { waitUntil } from '../../support/waitUntil';
 import {
   expectText,
-  launchVehicle,
-  launchVehicles,
-  openVehicle,
-  selectMenuAction,
+  pressButton,
   selectOption,
-} from './fleetActions';
+  typeText,
+  waitForTextToDisappear,
+} from '../../support/screenActions';
+import { waitUntil } from '../../support/waitUntil';
+import { launchVehicle, launchVehicles, openVehicle, selectMenuAction } from './fleetActions';
 
 async function fillVehicleForm() {
   await pressButton('Add vehicle');
@@ -161,7 +160,7 @@ it('counts due vehicles on the tile and filters the list to them', async () => {
   const { owner, vehicle } = await createTestFleet({ lastReading: 118_200 });
   await addPlan(owner, vehicle);
   await addVehicle(owner, { make: 'MAN', model: 'TGX' });
-  await (await createDevice()).launchAs(owner);
+  await launchDevice(owner);
 
   await pressButton('Vehicles, 2/25 · 1 due');
   await screen.findByText('MAN TGX');

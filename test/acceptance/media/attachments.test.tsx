@@ -4,7 +4,7 @@ import { screen, within } from '@testing-library/react-native';
 import { createScannedPdf, createScanReportPdf } from '../../../dev/media/samplePdfs';
 import { readCompanyDocuments } from '../../support/backend';
 import { listMediaDocuments } from '../../support/mediaUploads';
-import { pressButton, typeText } from '../../support/screenActions';
+import { expectText, pressButton, typeText } from '../../support/screenActions';
 import { waitUntil } from '../../support/waitUntil';
 import { COMPOSER_LABEL, launchNewChat } from '../chat/chatActions';
 
@@ -23,7 +23,7 @@ it('acceptance check 3: rejects a 30 MB PDF before upload with the 25 MB message
 
   await attachPdf(device, Buffer.concat([await createScanReportPdf()], 30 * MEBIBYTE));
 
-  expect(await screen.findByText('File is larger than 25 MB. Split or compress it.')).toBeOnTheScreen();
+  await expectText('File is larger than 25 MB. Split or compress it.');
   expect(screen.queryByText('Scan.pdf')).toBeNull();
   expect(await listMediaDocuments(company.id)).toEqual([]);
 });
@@ -36,7 +36,7 @@ it.each([
 
   await attachPdf(device, bytes, 'Tilbud.pdf');
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  await expectText(expectedText);
 });
 
 it('answers about the codes of a scan report that is sent without text', async () => {
@@ -56,7 +56,7 @@ it('says that the text of a scanned PDF could not be read, and keeps the file', 
 
   await attachPdf(device, await createScannedPdf());
 
-  expect(await screen.findByText('The text in “Scan.pdf” could not be read')).toBeOnTheScreen();
+  await expectText('The text in “Scan.pdf” could not be read');
   expect(screen.getByRole('button', { name: 'Remove Scan.pdf' })).toBeOnTheScreen();
 });
 
@@ -122,6 +122,6 @@ it('refuses a sixth attachment before opening the camera', async () => {
 
   await pressButton('Take a photo');
 
-  expect(await screen.findByText(/A message holds up to 5 files/)).toBeOnTheScreen();
+  await expectText(/A message holds up to 5 files/);
   expect(device.dependencies.photoPicker.takePhoto).toHaveBeenCalledTimes(5);
 });

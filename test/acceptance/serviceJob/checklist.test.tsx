@@ -4,7 +4,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import * as checkboxModule from '../../../src/components/common/Checkbox';
 import { createTestCompany, createTestMember, setPlanState } from '../../support/backend';
 import { launchDevice } from '../../support/device';
-import { pressButton, typeText } from '../../support/screenActions';
+import { expectText, pressButton, typeText } from '../../support/screenActions';
 import {
   createOpenJob,
   createPlannedVehicle,
@@ -86,7 +86,7 @@ it('explains text that is not a measurement, and saves no value for it', async (
 
   await typeText('Front pad', '1,250');
 
-  expect(await screen.findByText(/can be read in two ways/)).toBeOnTheScreen();
+  await expectText(/can be read in two ways/);
   await waitForSavedItem(fixture, 'pad', ({ value }) => value === null);
 });
 
@@ -158,6 +158,6 @@ it('shows the upgrade card to a Free company', async () => {
 
   await openService();
 
-  expect(await screen.findByText('Run services from a checklist with Pro')).toBeOnTheScreen();
+  await expectText('Run services from a checklist with Pro');
   expect(screen.queryByRole('button', { name: 'Start service' })).toBeNull();
 });

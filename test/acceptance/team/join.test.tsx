@@ -12,7 +12,7 @@ import { backend, createTestCompany, createTestEmail, TEST_PASSWORD } from '../.
 import { askQuestion } from '../../support/chat';
 import { launchDevice } from '../../support/device';
 import { waitForEmail } from '../../support/mailCatcher';
-import { pressButton, typeText } from '../../support/screenActions';
+import { expectText, pressButton, typeText } from '../../support/screenActions';
 import {
   acceptInvite,
   createInviteToken,
@@ -72,7 +72,7 @@ it('joins with a typed code and an existing user', async () => {
   await pressButton('Continue');
   await submitJoin('Your Rigwright password');
 
-  expect(await screen.findByText(EMPTY_CHATS_TITLE)).toBeOnTheScreen();
+  await expectText(EMPTY_CHATS_TITLE);
 });
 
 it('joins from a link while signed in without a company', async () => {
@@ -84,7 +84,7 @@ it('joins from a link while signed in without a company', async () => {
   openLinkInRunningApp(await createInviteToken(owner, user.email));
   await submitJoin();
 
-  expect(await screen.findByText(EMPTY_CHATS_TITLE)).toBeOnTheScreen();
+  await expectText(EMPTY_CHATS_TITLE);
 });
 
 it('joins again from a cold start after a removal while the app was closed', async () => {
@@ -99,7 +99,7 @@ it('joins again from a cold start after a removal while the app was closed', asy
   await screen.findByLabelText('Your Rigwright password');
   await submitJoin('Your Rigwright password');
 
-  expect(await screen.findByText(EMPTY_CHATS_TITLE)).toBeOnTheScreen();
+  await expectText(EMPTY_CHATS_TITLE);
 });
 
 it('explains an invite for another address, and continues after signing out', async () => {
@@ -126,7 +126,7 @@ it('explains being in another company, and opens the same link again after closi
   await screen.findByText(EMPTY_CHATS_TITLE);
   openLinkInRunningApp(token);
 
-  expect(await screen.findByText('You are already in a company.')).toBeOnTheScreen();
+  await expectText('You are already in a company.');
 });
 
 it.each([
@@ -157,7 +157,7 @@ it.each([
 
   await launchDevice(null);
 
-  expect(await screen.findByText(message)).toBeOnTheScreen();
+  await expectText(message);
 });
 
 it.each([
@@ -170,5 +170,5 @@ it.each([
   await typeText('Invite code', code);
   await pressButton('Continue');
 
-  expect(await screen.findByText(message)).toBeOnTheScreen();
+  await expectText(message);
 });

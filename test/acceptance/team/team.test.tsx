@@ -5,7 +5,7 @@ import { Share } from 'react-native';
 import { backend, createTestEmail } from '../../support/backend';
 import { launchDevice } from '../../support/device';
 import { waitForEmail } from '../../support/mailCatcher';
-import { pressButton, typeText, waitForTextToDisappear } from '../../support/screenActions';
+import { expectText, pressButton, typeText, waitForTextToDisappear } from '../../support/screenActions';
 import { createInviteToken, createTestTeam, readMembers, readOwnerIds } from '../../support/team';
 
 async function launchTeamScreen() {
@@ -53,7 +53,7 @@ it('says at the field that an address is in the team', async () => {
   await typeText("Mechanic's email", mechanic.email);
   await pressButton('Invite');
 
-  expect(await screen.findByText(/They are already in your team/)).toBeOnTheScreen();
+  await expectText(/They are already in your team/);
 });
 
 it('removes a member', async () => {
@@ -85,6 +85,6 @@ it('disables its actions without a network and says why', async () => {
 
   device.goOffline();
 
-  expect(await screen.findByText(/You can make changes here when you are online/)).toBeOnTheScreen();
+  await expectText(/You can make changes here when you are online/);
   expect(screen.getByRole('button', { name: 'Invite' })).toBeDisabled();
 });

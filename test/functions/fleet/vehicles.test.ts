@@ -11,8 +11,6 @@ import {
 } from '@rigwright/domain';
 
 import { createManualPdf } from '../../../dev/media/samplePdfs';
-import { loadMemberContext } from '../../../functions/src/common/memberContext';
-import { storeAttachment } from '../../../functions/src/media/storeAttachment';
 import { backend, createTestCompany, getErrorCode, readCompanyDocuments } from '../../support/backend';
 import {
   addPlan,
@@ -176,7 +174,7 @@ describe('deleteVehicle', () => {
     await insertDefect(vehicle, owner);
     await backend.call(owner, saveRecallContract, { recallId: randomUUID(), vehicleId, title: 'Bolt' });
     const manual = { kind: 'manual', name: 'Manual.pdf', bytes: await createManualPdf(1), vehicleId };
-    await storeAttachment(await loadMemberContext(backend, owner.id), manual);
+    await backend.storeFile(owner, manual);
     const { jobId } = await startJob(owner, vehicle);
     await backend.call(owner, finishJobContract, { jobId, reading: 101_000, reportLanguage: 'en' });
     expect(await listFilledCollections(vehicle)).toEqual(DEPENDENT_COLLECTION_NAMES);

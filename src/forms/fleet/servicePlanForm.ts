@@ -18,7 +18,7 @@ import {
 } from '@rigwright/domain';
 import { type FormikErrors } from 'formik';
 
-import { getParsedNumber, getParsedNumbers, parseCount, validateForm } from './formValidation';
+import { getParsedNumber, getParsedNumbers, parseCount, validateForm } from '../common/formValidation';
 
 export interface ServicePlanFormValues {
   name: string;

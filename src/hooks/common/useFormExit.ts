@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useToast } from '../../context/ToastContext';
-import { useDiscardGuard, type DiscardGuard } from '../common/useDiscardGuard';
+import { useDiscardGuard, type DiscardGuard } from './useDiscardGuard';
 
 interface FormExit {
   guard: DiscardGuard;

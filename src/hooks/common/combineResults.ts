@@ -1,4 +1,4 @@
-import { type LiveQueryResult } from '../common/useLiveQuery';
+import { type LiveQueryResult } from './useLiveQuery';
 
 /** Returns the result for `data` that is derived from several live queries. */
 export function combineResults<Data>(

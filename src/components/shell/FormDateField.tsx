@@ -2,7 +2,7 @@ import { type IsoDate } from '@rigwright/domain';
 import { type ReactElement } from 'react';
 
 import { useFormField } from '../common';
-import { DateField } from '../media/DateField';
+import { DateField } from './DateField';
 
 interface FormDateFieldProps {
   name: string;
@@ -22,7 +22,7 @@ export function FormDateField({ name, onChange, ...fieldProps }: FormDateFieldPr
       error={field.error}
       onChange={(date) => {
         field.setValue(date);
-        if (date !== null) onChange?.(date);
+        onChange?.(date);
       }}
     />
   );

@@ -12,7 +12,7 @@ import {
 } from '@rigwright/domain';
 import { type FormikErrors } from 'formik';
 
-import { getParsedNumbers, parseCount, validateForm } from './formValidation';
+import { getParsedNumbers, parseCount, validateForm } from '../common/formValidation';
 
 export type MeterOption = ReadingUnit | 'none';
 
