@@ -10,6 +10,7 @@ import { callRow, readAllDocuments } from '../support/accessCallers';
 import * as documents from '../support/accessDocuments';
 import { ALLOWED } from '../support/accessTable';
 import { backend, createTestCompany, readDocument } from '../support/backend';
+import { buildVehicleRequest } from '../support/fleet';
 import { listMediaDocuments, loadContext, sendChunks } from '../support/mediaUploads';
 import { acceptInvite, createInviteToken, createShiftedBackend, createTestUser } from '../support/team';
 
@@ -82,7 +83,7 @@ it('resumeDeletions keeps the documents of a vehicle that was added again', asyn
   const { company, owner } = await createTestCompany('pro');
   const vehicleId = await documents.createVehicle(owner);
   await interruptDeletion(owner, 'deleteVehicle', { vehicleId });
-  await backend.call(owner, saveVehicleContract, { ...documents.VEHICLE_DETAILS, vehicleId, isNew: true });
+  await backend.call(owner, saveVehicleContract, buildVehicleRequest({ vehicleId }));
   const planId = await documents.createPlan(owner, vehicleId);
 
   await backend.functions.resumeDeletions.run({});

@@ -50,7 +50,7 @@ export function setPlanForRole(companyId, role) {
   return setPlanState(companyId, PLAN_STATE_BY_ROLE[role] ?? 'pro');
 }
 
-/** Returns a backend whose clock stands still, and which lists each email and model request in `effects`. */
+/** Returns a backend whose `getTime` is constant, and which lists each email and model request in `effects`. */
 export function createRecordingBackend() {
   const now = Date.now();
   const effects = [];

@@ -8,17 +8,9 @@ import { readBrakePadPhoto } from '../../dev/media/samplePhotos';
 import { getInviteId } from '../../functions/src/team/inviteTokens';
 import { backend, createTestEmail, readCompanyDocuments } from './backend';
 import { askQuestion } from './chat';
+import { addVehicle } from './fleet';
 import { storeTestFile } from './mediaUploads';
 import { createInviteToken } from './team';
-
-export const VEHICLE_DETAILS = {
-  owner: 'own',
-  category: 'truck',
-  make: 'Scania',
-  model: 'R450',
-  readingUnit: 'km',
-  lastReading: 100_000,
-};
 
 export const PLAN_DETAILS = {
   name: '30,000 km service',
@@ -49,8 +41,8 @@ export async function createPhoto(author) {
   return (await storeTestFile(author, 'photo', readBrakePadPhoto())).id;
 }
 
-export function createVehicle(author) {
-  return createDocument(author, domain.saveVehicleContract, 'vehicleId', { ...VEHICLE_DETAILS, isNew: true });
+export async function createVehicle(author) {
+  return (await addVehicle(author)).id;
 }
 
 export async function createManual(author, vehicleId) {

@@ -8,6 +8,7 @@ import { readBrakePadPhoto } from '../../dev/media/samplePhotos';
 import * as documents from './accessDocuments';
 import { backend, createTestEmail, createTestMember } from './backend';
 import { buildMessageRequest, reportOutcome } from './chat';
+import { buildVehicleRequest } from './fleet';
 import { buildUploadRequest, sendChunks } from './mediaUploads';
 import { buildInviteRequest, createInviteToken } from './team';
 
@@ -88,13 +89,10 @@ export const REQUEST_BUILDERS = {
     attachmentId: await documents.createManual(author, vehicleId),
   })),
 
-  saveVehicle: () => ({ ...documents.VEHICLE_DETAILS, vehicleId: randomUUID(), isNew: true }),
-  'saveVehicle to edit': withVehicle((_author, vehicleId) => ({
-    ...documents.VEHICLE_DETAILS,
-    vehicleId,
-    isNew: false,
-    readingUnit: 'hours',
-  })),
+  saveVehicle: () => buildVehicleRequest(),
+  'saveVehicle to edit': withVehicle((_author, vehicleId) =>
+    buildVehicleRequest({ vehicleId, isNew: false, readingUnit: 'hours' }),
+  ),
   setVehicleStatus: withVehicle((_author, vehicleId) => ({ vehicleId, status: 'off_road' })),
   deleteVehicle: withVehicle((_author, vehicleId) => ({ vehicleId })),
   updateReading: withVehicle((_author, vehicleId) => ({
