@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import type { PDFDocumentProxy } from 'unpdf/pdfjs';
+import { type PDFDocumentProxy } from 'unpdf/pdfjs';
 
 import { type PdfViewerProps } from '../../src/adapters/device/DeviceDependencies';
 import { spacing, useTheme } from '../../src/theme';

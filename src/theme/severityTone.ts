@@ -1,6 +1,6 @@
-import type { Severity } from '@rigwright/domain';
+import { type Severity } from '@rigwright/domain';
 
-import type { Tone } from './colors';
+import { type Tone } from './colors';
 
 const SEVERITY_TONES: Record<Severity, Tone> = {
   info: 'neutral',

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { type TextStyle } from 'react-native';
 
 const tabularFigures: TextStyle = { fontVariant: ['tabular-nums'] };
 

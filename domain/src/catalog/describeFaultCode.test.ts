@@ -1,6 +1,6 @@
 import { describeFaultCode } from './describeFaultCode';
 import { describeFailureMode } from './failureModes';
-import type { FaultCode } from '../faultCode/types';
+import { type FaultCode } from '../faultCode/types';
 
 const buildCode = (spn: number, fmi: number | null): FaultCode => ({ kind: 'j1939', spn, fmi });
 const describeSpn = (spn: number, fmi: number | null) => describeFaultCode(buildCode(spn, fmi), 'en');

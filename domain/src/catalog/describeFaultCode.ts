@@ -1,12 +1,12 @@
-import type { Language, Localized } from '../common/language';
-import type { FaultCode } from '../faultCode/types';
+import { type Language, type Localized } from '../common/language';
+import { type FaultCode } from '../faultCode/types';
 import { NETWORK_FAULTS } from './componentTypes/common';
 import { describeFailureMode } from './failureModes';
 import { getFaultSeverity, getMinimumSeverity } from './faultSeverity';
 import { renderAdvice } from './renderAdvice';
 import { resolveFaultCode } from './resolveFaultCode';
 import { assumesTypicalFault, selectTemplates } from './selectTemplates';
-import type { AdviceTemplate, FaultCodeDescription, ResolvedFaultCode } from './types';
+import { type AdviceTemplate, type FaultCodeDescription, type ResolvedFaultCode } from './types';
 
 const MAX_ALTERNATIVE_COUNT = 2;
 

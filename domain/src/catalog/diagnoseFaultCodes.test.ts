@@ -1,4 +1,4 @@
-import type { FaultCode } from '../faultCode/types';
+import { type FaultCode } from '../faultCode/types';
 import { diagnoseFaultCodes } from './diagnoseFaultCodes';
 
 const buildCode = (spn: number, fmi: number): FaultCode => ({ kind: 'j1939', spn, fmi });

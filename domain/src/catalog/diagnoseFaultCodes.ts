@@ -1,10 +1,10 @@
-import type { Language } from '../common/language';
+import { type Language } from '../common/language';
 import { compareSeverities, getHighestSeverity } from '../common/severity';
-import type { FaultCode } from '../faultCode/types';
+import { type FaultCode } from '../faultCode/types';
 import { describeFaultCode } from './describeFaultCode';
 import { getMinimumSeverity } from './faultSeverity';
 import { findSharedCause } from './findSharedCause';
-import type { DescribedFaultCode, FaultCodeDiagnosis } from './types';
+import { type DescribedFaultCode, type FaultCodeDiagnosis } from './types';
 
 /** Describes `codes` together. Codes of equal severity keep their input order. */
 export function diagnoseFaultCodes(codes: readonly FaultCode[], language: Language): FaultCodeDiagnosis {

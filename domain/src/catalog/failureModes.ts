@@ -1,5 +1,5 @@
-import type { Language, Localized } from '../common/language';
-import type { FaultCode } from '../faultCode/types';
+import { type Language, type Localized } from '../common/language';
+import { type FaultCode } from '../faultCode/types';
 
 export const ABOVE_NORMAL = [0, 15, 16];
 export const BELOW_NORMAL = [1, 17, 18];

@@ -1,7 +1,7 @@
 import { compareSeverities, getHighestSeverity, SEVERITIES, type Severity } from '../common/severity';
 import { UNKNOWN_CAUSE } from './failureModes';
 import { assumesTypicalFault } from './selectTemplates';
-import type { Component, ResolvedFaultCode } from './types';
+import { type Component, type ResolvedFaultCode } from './types';
 
 function findListedSeverity({ fmisBySeverity }: Component, fmi: number | null): Severity | undefined {
   return SEVERITIES.find((severity) => fmi !== null && fmisBySeverity?.[severity]?.includes(fmi));

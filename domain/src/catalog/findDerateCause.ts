@@ -1,11 +1,11 @@
-import type { Language, Localized } from '../common/language';
+import { type Language, type Localized } from '../common/language';
 import { compareSeverities } from '../common/severity';
 import { DERATE } from './componentTypes/electronics';
 import { getFaultSeverity, isSevere } from './faultSeverity';
 import { renderAdvice } from './renderAdvice';
 import { selectTemplates, UNDEFINED_PAIR } from './selectTemplates';
 import { EMISSION_COMPONENTS, ENGINE_COMPONENTS, NOX_COMPONENTS, PROTECTED_COMPONENTS } from './systems';
-import type { FaultAdvice, ResolvedFaultCode } from './types';
+import { type FaultAdvice, type ResolvedFaultCode } from './types';
 
 const TORQUE_DERATE_SPN = 1569;
 

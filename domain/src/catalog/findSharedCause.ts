@@ -1,5 +1,5 @@
-import type { Language } from '../common/language';
-import type { FaultCode } from '../faultCode/types';
+import { type Language } from '../common/language';
+import { type FaultCode } from '../faultCode/types';
 import { BUS_DEVICE, CAN_NETWORK, CONTROLLER, POWER_SUPPLY } from './componentTypes/electronics';
 import { INJECTOR } from './componentTypes/outputs';
 import { ANALOG_SENSOR, POSITION_SENSOR, PRESSURE_SENSOR } from './componentTypes/sensors';
@@ -8,7 +8,7 @@ import { getFaultSeverity, isSevere } from './faultSeverity';
 import { canTriggerDerate, findDerateCause } from './findDerateCause';
 import { resolveFaultCode } from './resolveFaultCode';
 import { SHARED_CAUSES } from './sharedCauses';
-import type { AdviceTemplate, FaultAdvice, ResolvedFaultCode } from './types';
+import { type AdviceTemplate, type FaultAdvice, type ResolvedFaultCode } from './types';
 
 type CodePredicate = (code: ResolvedFaultCode) => boolean;
 

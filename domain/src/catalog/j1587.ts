@@ -1,5 +1,5 @@
-import type { Localized } from '../common/language';
-import type { J1587FaultCode } from '../faultCode/types';
+import { type Localized } from '../common/language';
+import { type J1587FaultCode } from '../faultCode/types';
 
 type SpnTable = Partial<Record<number, number>>;
 

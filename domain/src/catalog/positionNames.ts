@@ -1,5 +1,5 @@
-import type { Localized } from '../common/language';
-import type { SpnName } from './types';
+import { type Localized } from '../common/language';
+import { type SpnName } from './types';
 
 const WHEEL_POSITIONS: readonly Localized<string>[] = [1, 2, 3].flatMap((axle) => [
   { en: `axle ${axle} left`, da: `aksel ${axle} venstre` },

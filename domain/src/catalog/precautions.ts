@@ -1,4 +1,4 @@
-import type { Localized } from '../common/language';
+import { type Localized } from '../common/language';
 
 /** The first check of a standard test on a component that can injure. */
 export const PRECAUTIONS = {

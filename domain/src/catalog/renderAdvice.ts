@@ -1,6 +1,6 @@
-import type { Language, Localized } from '../common/language';
+import { type Language, type Localized } from '../common/language';
 import { needsPrecaution, UNDEFINED_PAIR } from './selectTemplates';
-import type { AdviceTemplate, FaultAdvice, HarnessLocation, ResolvedFaultCode } from './types';
+import { type AdviceTemplate, type FaultAdvice, type HarnessLocation, type ResolvedFaultCode } from './types';
 
 const INSPECTIONS: Record<HarnessLocation, Localized<string>> = {
   engine: {

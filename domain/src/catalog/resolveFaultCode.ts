@@ -1,8 +1,8 @@
-import type { FaultCode, J1587FaultCode } from '../faultCode/types';
+import { type FaultCode, type J1587FaultCode } from '../faultCode/types';
 import { getJ1939Fmi } from './failureModes';
 import { getEquivalentSpn, getMidName } from './j1587';
 import { COMPONENTS } from './systems';
-import type { ResolvedFaultCode } from './types';
+import { type ResolvedFaultCode } from './types';
 
 type CatalogEntry = Omit<ResolvedFaultCode, 'fmi'>;
 

@@ -1,6 +1,6 @@
 import { MISREAD_CODE, NETWORK_FAULTS } from './componentTypes/common';
 import { UNSPECIFIC } from './failureModes';
-import type { AdviceTemplate, Fault, ResolvedFaultCode } from './types';
+import { type AdviceTemplate, type Fault, type ResolvedFaultCode } from './types';
 
 /** The advice for an SPN/FMI pair from which no cause can be inferred. */
 export const UNDEFINED_PAIR: AdviceTemplate = {

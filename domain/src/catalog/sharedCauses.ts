@@ -1,4 +1,4 @@
-import type { AdviceTemplate } from './types';
+import { type AdviceTemplate } from './types';
 
 export const SHARED_CAUSES = {
   coolantLoss: {

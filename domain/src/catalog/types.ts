@@ -1,6 +1,6 @@
-import type { Localized } from '../common/language';
-import type { Severity } from '../common/severity';
-import type { FaultCode } from '../faultCode/types';
+import { type Localized } from '../common/language';
+import { type Severity } from '../common/severity';
+import { type FaultCode } from '../faultCode/types';
 
 export interface FaultAdvice {
   cause: string;

@@ -1,5 +1,5 @@
-import type { LabelledField } from './labelledFields';
-import type { TextSpan } from './matchTypes';
+import { type LabelledField } from './labelledFields';
+import { type TextSpan } from './matchTypes';
 import { replaceSpans } from './replaceSpans';
 
 /** The labelled fields that belong to one code, or to one list of codes. */

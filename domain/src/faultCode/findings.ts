@@ -1,5 +1,5 @@
-import type { FaultCodeHint, FaultCodeMatch, Finding, TextSpan } from './matchTypes';
-import type { J1587FaultCode } from './types';
+import { type FaultCodeHint, type FaultCodeMatch, type Finding, type TextSpan } from './matchTypes';
+import { type J1587FaultCode } from './types';
 
 const MAX_SPN = 524_287;
 export const MAX_J1939_FMI = 31;

@@ -1,5 +1,5 @@
 import { OBD_CODE } from './readManufacturerCodes';
-import type { FaultCode } from './types';
+import { type FaultCode } from './types';
 
 const OBD_CODE_PATTERN = new RegExp(`^${OBD_CODE}$`);
 

@@ -1,5 +1,5 @@
 import { MAX_J1939_FMI } from './findings';
-import type { TextSpan } from './matchTypes';
+import { type TextSpan } from './matchTypes';
 import { LETTER, LIST_SEPARATOR, UNIT, WORD_END } from './patterns';
 
 export type FieldLabel = 'spn' | 'fmi' | 'mid' | 'pid' | 'sid' | 'proprietary';

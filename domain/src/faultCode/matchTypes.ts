@@ -1,4 +1,4 @@
-import type { FaultCode, J1939FaultCode } from './types';
+import { type FaultCode, type J1939FaultCode } from './types';
 
 /** A range of UTF-16 indices; `end` is exclusive. */
 export interface TextSpan {

@@ -7,7 +7,7 @@ import {
   mergeSpans,
 } from './findings';
 import { findLabelledFields, type FieldValue } from './labelledFields';
-import type { Finding, TextSpan } from './matchTypes';
+import { type Finding, type TextSpan } from './matchTypes';
 
 interface CodeValues {
   identifier: FieldValue;

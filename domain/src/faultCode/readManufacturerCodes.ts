@@ -1,5 +1,5 @@
 import { createManufacturerMatch, getMatchSpan } from './findings';
-import type { FaultCodeMatch } from './matchTypes';
+import { type FaultCodeMatch } from './matchTypes';
 import { CODE_WORD, CODE_WORD_GAP, NUMBER_END, UNIT, WORD_START } from './patterns';
 
 /** SAE J2012, with an optional failure type byte: "P0420", "P229F-62", "C100025". */

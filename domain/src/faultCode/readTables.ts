@@ -1,5 +1,5 @@
 import { createJ1587Match, createJ1939Finding, isHint, mergeSpans } from './findings';
-import type { Finding, TextSpan } from './matchTypes';
+import { type Finding, type TextSpan } from './matchTypes';
 
 interface Cell extends TextSpan {
   text: string;

@@ -1,4 +1,4 @@
-import type { TextSpan } from './matchTypes';
+import { type TextSpan } from './matchTypes';
 
 /** Returns `text` with each of `spans` replaced. `spans` must be ordered and must not overlap. */
 export function replaceSpans<Span extends TextSpan>(

@@ -1,6 +1,6 @@
 import { type Collection } from '../common/collection';
 import { type AttachmentSummary } from '../media/attachment';
-import type { VehicleFinding } from './finding';
+import { type VehicleFinding } from './finding';
 
 /** A finding of a finished job. */
 export interface Defect extends VehicleFinding {

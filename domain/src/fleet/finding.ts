@@ -1,4 +1,4 @@
-import type { CompanyDocument } from '../common/collection';
+import { type CompanyDocument } from '../common/collection';
 
 /** What recalls and defects share. A finding stays open on its vehicle until a member closes it. */
 export interface VehicleFinding extends CompanyDocument {

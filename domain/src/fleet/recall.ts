@@ -1,5 +1,5 @@
 import { type Collection } from '../common/collection';
-import type { VehicleFinding } from './finding';
+import { type VehicleFinding } from './finding';
 
 /** A recall notice that a member has recorded. */
 export interface Recall extends VehicleFinding {

@@ -1,4 +1,4 @@
-import type { Language } from '../common/language';
+import { type Language } from '../common/language';
 
 /** With the seven digits of `MAX_NUMBER`, this is the 15 digits that a double holds exactly. */
 export const MAX_FRACTION_DIGITS = 8;

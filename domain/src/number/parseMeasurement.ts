@@ -1,6 +1,6 @@
-import type { Language, Localized } from '../common/language';
+import { type Language, type Localized } from '../common/language';
 import { MAX_FRACTION_DIGITS } from './formatNumber';
-import type { NumberParseError, NumberParseResult } from './numberParseResult';
+import { type NumberParseError, type NumberParseResult } from './numberParseResult';
 import { MAX_NUMBER, normalizeUnit, splitNumberText } from './splitNumberText';
 
 const DECIMAL_SEPARATORS: Localized<string> = { en: '.', da: ',' };

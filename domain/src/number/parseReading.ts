@@ -1,5 +1,5 @@
-import type { Language } from '../common/language';
-import type { NumberParseResult } from './numberParseResult';
+import { type Language } from '../common/language';
+import { type NumberParseResult } from './numberParseResult';
 import { MAX_NUMBER, splitNumberText, type NumberParts } from './splitNumberText';
 
 const UNIT_PATTERNS = {

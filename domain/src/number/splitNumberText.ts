@@ -1,4 +1,4 @@
-import type { NumberParseError } from './numberParseResult';
+import { type NumberParseError } from './numberParseResult';
 
 /** A typed number whose `separator` has not yet been read as a decimal or a thousands separator. */
 export interface NumberParts {

@@ -1,8 +1,8 @@
-import type { Collection } from '@rigwright/domain';
+import { type Collection } from '@rigwright/domain';
 import { error as logError } from 'firebase-functions/logger';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
-import type { FunctionDependencies } from '../dependencies';
+import { type FunctionDependencies } from '../dependencies';
 import { BASE_FUNCTION_OPTIONS } from './defineCallable';
 import { getCollection } from './documents';
 

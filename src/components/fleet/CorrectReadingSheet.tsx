@@ -9,12 +9,13 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useToast } from '../../context/ToastContext';
 import { useCallable } from '../../hooks/common/useCallable';
 import { useLanguage } from '../../hooks/common/useLanguage';
 import { useRequestId } from '../../hooks/common/useRequestId';
 import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
 import { useReadingInput } from '../../hooks/fleet/useReadingInput';
-import { AppText, Button, ChipGroup, Sheet, useToast } from '../common';
+import { AppText, Button, ChipGroup, Sheet } from '../common';
 import { OfflineBanner } from '../shell/OfflineBanner';
 import { ReadingErrorBanner } from './ReadingErrorBanner';
 import { ReadingField } from './ReadingField';

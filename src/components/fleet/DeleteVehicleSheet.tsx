@@ -4,11 +4,12 @@ import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrors } from '../../context/ErrorContext';
+import { useToast } from '../../context/ToastContext';
 import { useCallable } from '../../hooks/common/useCallable';
 import { useLanguage } from '../../hooks/common/useLanguage';
 import { useHistoryExport } from '../../hooks/fleet/useHistoryExport';
 import { useVehicleFileCounts } from '../../hooks/fleet/useVehicleFileCounts';
-import { Banner, ConfirmSheet, useToast } from '../common';
+import { Banner, ConfirmSheet } from '../common';
 
 interface DeleteVehicleSheetProps {
   visible: boolean;

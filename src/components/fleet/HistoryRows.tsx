@@ -10,6 +10,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useToast } from '../../context/ToastContext';
 import { useMemberName } from '../../hooks/account/useMembers';
 import { useLanguage } from '../../hooks/common/useLanguage';
 import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
@@ -21,7 +22,6 @@ import {
   IconButton,
   ListGroup,
   ListRow,
-  useToast,
   type SheetAction,
 } from '../common';
 import { ConfirmCallSheet } from './ConfirmCallSheet';

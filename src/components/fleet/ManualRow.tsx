@@ -10,20 +10,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
+import { useToast } from '../../context/ToastContext';
 import { useCallable } from '../../hooks/common/useCallable';
 import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
 import { useAttachmentDetails } from '../../hooks/media/useAttachmentDetails';
 import { sizes } from '../../theme';
-import {
-  ActionSheet,
-  Button,
-  FormTextField,
-  IconAvatar,
-  IconButton,
-  ListRow,
-  Sheet,
-  useToast,
-} from '../common';
+import { ActionSheet, Button, FormTextField, IconAvatar, IconButton, ListRow, Sheet } from '../common';
 import { ErrorBanner } from '../shell/ErrorBanner';
 import { ConfirmCallSheet } from './ConfirmCallSheet';
 

@@ -3,8 +3,9 @@ import { closeRecallContract, type Recall } from '@rigwright/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useToast } from '../../context/ToastContext';
 import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
-import { AppText, Badge, Button, useToast } from '../common';
+import { AppText, Badge, Button } from '../common';
 import { ConfirmCallSheet } from './ConfirmCallSheet';
 import { FindingCard } from './FindingCard';
 

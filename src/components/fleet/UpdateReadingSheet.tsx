@@ -2,12 +2,13 @@ import { formatReading, updateReadingContract, type Vehicle } from '@rigwright/d
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useToast } from '../../context/ToastContext';
 import { useCallable } from '../../hooks/common/useCallable';
 import { useLanguage } from '../../hooks/common/useLanguage';
 import { useRequestId } from '../../hooks/common/useRequestId';
 import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
 import { useReadingInput } from '../../hooks/fleet/useReadingInput';
-import { Button, Sheet, useToast } from '../common';
+import { Button, Sheet } from '../common';
 import { OfflineBanner } from '../shell/OfflineBanner';
 import { ReadingErrorBanner } from './ReadingErrorBanner';
 import { ReadingField } from './ReadingField';

@@ -3,12 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { useToast } from '../../context/ToastContext';
 import { useLanguage } from '../../hooks/common/useLanguage';
 import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
 import { useReadingInput } from '../../hooks/fleet/useReadingInput';
 import { useFinishDraft, useFinishJob } from '../../hooks/serviceJob/useFinishJob';
 import { type JobOutline } from '../../hooks/serviceJob/useJob';
-import { Button, Sheet, useToast } from '../common';
+import { Button, Sheet } from '../common';
 import { CorrectReadingSheet } from '../fleet/CorrectReadingSheet';
 import { ReadingErrorBanner } from '../fleet/ReadingErrorBanner';
 import { ReadingField } from '../fleet/ReadingField';

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../context/ConnectivityContext';
 import { useErrors } from '../../context/ErrorContext';
+import { useToast } from '../../context/ToastContext';
 import { useDiscardJob } from '../../hooks/serviceJob/useDiscardJob';
 import { type JobOutline } from '../../hooks/serviceJob/useJob';
-import { ActionSheet, ConfirmSheet, IconButton, useToast, type SheetAction } from '../common';
+import { ActionSheet, ConfirmSheet, IconButton, type SheetAction } from '../common';
 
 interface JobMenuProps {
   jobId: string;

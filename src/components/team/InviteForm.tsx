@@ -6,11 +6,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { object } from 'yup';
 
 import { useIsOnline } from '../../context/ConnectivityContext';
+import { useToast } from '../../context/ToastContext';
 import { useErrorPlacement } from '../../hooks/common/useErrorPlacement';
 import { useInviteRequest } from '../../hooks/team/useInviteRequest';
 import { sizes, spacing } from '../../theme';
 import { EmailField } from '../account/fields';
-import { Button, useToast } from '../common';
+import { Button } from '../common';
 import { ErrorBanner } from '../shell/ErrorBanner';
 
 const formSchema = object({ email: emailSchema });

@@ -3,8 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrors } from '../../context/ErrorContext';
+import { useToast } from '../../context/ToastContext';
 import { useCallable } from '../../hooks/common/useCallable';
-import { ActionSheet, ConfirmSheet, useToast } from '../common';
+import { ActionSheet, ConfirmSheet } from '../common';
 
 const CONTRACTS = { remove: removeMemberContract, transfer: transferOwnershipContract };
 

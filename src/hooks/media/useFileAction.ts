@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import type { Sharing } from '../../adapters/device/DeviceDependencies';
+import { type Sharing } from '../../adapters/device/DeviceDependencies';
 import { type LocalFile } from '../../adapters/device/deviceFiles';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useErrors } from '../../context/ErrorContext';

@@ -1,4 +1,4 @@
-import type { ui as englishUi } from '../en/ui';
+import { type ui as englishUi } from '../en/ui';
 
 export const ui: typeof englishUi = {
   add: 'Tilføj',

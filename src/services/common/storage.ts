@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../adapters/KeyValueStorage';
+import { type KeyValueStorage } from '../../adapters/KeyValueStorage';
 
 /** Returns `<name>:v1:<uid>:<suffix>`. Without `suffix`, it is the prefix of all the user's keys of `name`. */
 export function getUserStorageKey(name: string, uid: string, suffix = ''): string {

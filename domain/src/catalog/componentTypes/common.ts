@@ -1,5 +1,5 @@
 import { NETWORK } from '../failureModes';
-import type { AdviceTemplate, Fault } from '../types';
+import { type AdviceTemplate, type Fault } from '../types';
 
 const MISSING_NETWORK_DATA: Fault = {
   fmis: NETWORK,

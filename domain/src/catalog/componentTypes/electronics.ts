@@ -7,7 +7,7 @@ import {
   OUT_OF_RANGE,
   UNSPECIFIC,
 } from '../failureModes';
-import type { ComponentType, Fault } from '../types';
+import { type ComponentType, type Fault } from '../types';
 import { HIDDEN_WIRE_BREAK, MISREAD_CODE, NETWORK_FAULTS, OUTDATED_SOFTWARE } from './common';
 
 const FAILED_ELECTRONICS: Fault = {

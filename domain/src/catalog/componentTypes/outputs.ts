@@ -1,5 +1,5 @@
 import { CONDITION_PRESENT, OUT_OF_RANGE } from '../failureModes';
-import type { AdviceTemplate, ComponentType, Fault } from '../types';
+import { type AdviceTemplate, type ComponentType, type Fault } from '../types';
 import { NETWORK_FAULTS } from './common';
 
 const FAILED_DRIVER: Fault = {

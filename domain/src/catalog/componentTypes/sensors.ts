@@ -1,5 +1,5 @@
 import { CONDITION_PRESENT, DRIFTED, ERRATIC, OUT_OF_RANGE, UNKNOWN_CAUSE } from '../failureModes';
-import type { ComponentType, Fault } from '../types';
+import { type ComponentType, type Fault } from '../types';
 import { HIDDEN_WIRE_BREAK, NETWORK_FAULTS } from './common';
 
 const FAILED_SENSOR: Fault = {

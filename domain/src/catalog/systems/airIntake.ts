@@ -15,7 +15,7 @@ import {
   ERRATIC,
   OUT_OF_RANGE,
 } from '../failureModes';
-import type { Component, Fault } from '../types';
+import { type Component, type Fault } from '../types';
 
 const BLOCKED_AIR_FILTER: Fault = {
   fmis: [...ABOVE_NORMAL, CONDITION_PRESENT],

@@ -19,7 +19,7 @@ import {
 } from '../failureModes';
 import { nameWheels } from '../positionNames';
 import { PRECAUTIONS } from '../precautions';
-import type { Component, Fault } from '../types';
+import { type Component, type Fault } from '../types';
 
 const WORN_PADS: Fault = {
   fmis: OUT_OF_RANGE,

@@ -12,7 +12,7 @@ import {
   OUT_OF_RANGE,
 } from '../failureModes';
 import { PRECAUTIONS } from '../precautions';
-import type { Component, Fault } from '../types';
+import { type Component, type Fault } from '../types';
 
 const FAILED_LAMP: Fault = {
   fmis: [3, 5],

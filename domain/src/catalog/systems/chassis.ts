@@ -11,7 +11,7 @@ import {
   OUT_OF_RANGE,
 } from '../failureModes';
 import { PRECAUTIONS } from '../precautions';
-import type { Component, Fault } from '../types';
+import { type Component, type Fault } from '../types';
 
 const INVALID_TYRE_READING: Fault = {
   fmis: [...ERRATIC, ...CIRCUIT, ...NETWORK, 12, 13],

@@ -3,7 +3,7 @@ import { ACTUATOR } from '../componentTypes/outputs';
 import { LEVEL_SENSOR, PRESSURE_SENSOR, SPEED_SENSOR, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
 import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, OUT_OF_RANGE } from '../failureModes';
 import { PRECAUTIONS } from '../precautions';
-import type { Component, Fault } from '../types';
+import { type Component, type Fault } from '../types';
 
 const LEAKING_THERMOSTAT: Fault = {
   fmis: [7, ...BELOW_NORMAL, CONDITION_PRESENT],

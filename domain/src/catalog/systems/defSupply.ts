@@ -3,7 +3,7 @@ import { ACTUATOR, HEATER, RELAY, SOLENOID } from '../componentTypes/outputs';
 import { LEVEL_SENSOR, PRESSURE_SENSOR, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
 import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, NETWORK } from '../failureModes';
 import { PRECAUTIONS } from '../precautions';
-import type { Component, Fault } from '../types';
+import { type Component, type Fault } from '../types';
 
 const FROZEN_DEF: Fault = {
   fmis: [7, ...BELOW_NORMAL, CONDITION_PRESENT],

@@ -2,7 +2,7 @@ import { MONITOR } from '../componentTypes/electronics';
 import { ACTUATOR } from '../componentTypes/outputs';
 import { POSITION_SENSOR, PRESSURE_SENSOR, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
 import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, DRIFTED, OUT_OF_RANGE } from '../failureModes';
-import type { Component, Fault } from '../types';
+import { type Component, type Fault } from '../types';
 
 const EGR_FLOW_FAULT: Fault = {
   en: [

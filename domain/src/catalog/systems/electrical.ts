@@ -16,7 +16,7 @@ import {
   NETWORK,
   OUT_OF_RANGE,
 } from '../failureModes';
-import type { Component } from '../types';
+import { type Component } from '../types';
 
 export const ELECTRICAL: readonly Component[] = [
   {

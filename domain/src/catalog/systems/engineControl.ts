@@ -11,7 +11,7 @@ import {
   UNSPECIFIC,
 } from '../failureModes';
 import { PRECAUTIONS } from '../precautions';
-import type { Component } from '../types';
+import { type Component } from '../types';
 
 export const ENGINE_CONTROL: readonly Component[] = [
   {

@@ -21,7 +21,7 @@ import {
 } from '../failureModes';
 import { nameCylinders } from '../positionNames';
 import { PRECAUTIONS } from '../precautions';
-import type { Component, Fault } from '../types';
+import { type Component, type Fault } from '../types';
 
 const UNSTABLE_RAIL_PRESSURE: Fault = {
   en: [

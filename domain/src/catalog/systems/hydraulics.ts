@@ -19,7 +19,7 @@ import {
   OUT_OF_RANGE,
 } from '../failureModes';
 import { PRECAUTIONS } from '../precautions';
-import type { Component, Fault } from '../types';
+import { type Component, type Fault } from '../types';
 
 const HITCH_FAULT: Fault = {
   fmis: [7],

@@ -1,4 +1,4 @@
-import type { Component } from '../types';
+import { type Component } from '../types';
 import { AIR_INTAKE } from './airIntake';
 import { BRAKES } from './brakes';
 import { CAB } from './cab';

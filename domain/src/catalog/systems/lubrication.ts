@@ -2,7 +2,7 @@ import { DATA_VALUE, MONITOR } from '../componentTypes/electronics';
 import { ACTUATOR, SOLENOID } from '../componentTypes/outputs';
 import { LEVEL_SENSOR, PRESSURE_SENSOR, SPEED_SENSOR, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
 import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, OUT_OF_RANGE } from '../failureModes';
-import type { Component } from '../types';
+import { type Component } from '../types';
 
 export const LUBRICATION: readonly Component[] = [
   {

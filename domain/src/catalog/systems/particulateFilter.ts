@@ -2,7 +2,7 @@ import { BUS_DEVICE, MONITOR } from '../componentTypes/electronics';
 import { ACTUATOR, HEATER, SOLENOID } from '../componentTypes/outputs';
 import { PRESSURE_SENSOR, SWITCH, TEMPERATURE_SENSOR } from '../componentTypes/sensors';
 import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, ERRATIC, OUT_OF_RANGE } from '../failureModes';
-import type { Component } from '../types';
+import { type Component } from '../types';
 
 export const PARTICULATE_FILTER: readonly Component[] = [
   {

@@ -8,7 +8,7 @@ import {
   OUT_OF_RANGE,
   UNSPECIFIC,
 } from '../failureModes';
-import type { Component, Fault } from '../types';
+import { type Component, type Fault } from '../types';
 
 const OXYGEN_SIGNAL_FAULT: Fault = {
   fmis: [2, 10, ...OUT_OF_RANGE, 20, 21],

@@ -10,7 +10,7 @@ import {
 } from '../componentTypes/sensors';
 import { ABOVE_NORMAL, BELOW_NORMAL, CONDITION_PRESENT, OUT_OF_RANGE } from '../failureModes';
 import { PRECAUTIONS } from '../precautions';
-import type { Component, Fault } from '../types';
+import { type Component, type Fault } from '../types';
 
 const OVERHEATED_OIL: Fault = {
   fmis: ABOVE_NORMAL,
