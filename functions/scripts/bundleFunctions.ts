@@ -6,9 +6,12 @@ import functionsManifest from '../package.json';
 const LOCKFILE_PATH = path.resolve(__dirname, '../../package-lock.json');
 const NODE_RUNTIME_VERSION = '24';
 
-/** Cloud Functions installs these from the registry. Workspace packages are not there, so they are bundled. */
+/** The workspace package is not in the registry, and loading the many files of `openai` delays a cold answer. */
+const BUNDLED_PACKAGES = ['@rigwright/domain', 'openai'];
+
+/** Cloud Functions installs these from the registry. */
 const EXTERNAL_PACKAGES = Object.keys(functionsManifest.dependencies).filter(
-  (name) => !name.startsWith('@rigwright/'),
+  (name) => !BUNDLED_PACKAGES.includes(name),
 );
 
 interface Lockfile {
