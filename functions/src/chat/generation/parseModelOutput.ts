@@ -1,4 +1,4 @@
-import { isSeverity } from '@rigwright/domain';
+import { isSeverity, removeSplitSurrogate } from '@rigwright/domain';
 import { parse as parsePartialJson } from 'partial-json';
 
 import { MAX_CHECK_COUNT, type ModelAnswer } from '../../adapters/DiagnosticModel';
@@ -16,7 +16,7 @@ const OBJECT_START_PATTERN = /\{\s*(?:"|$)/;
 
 function readText(value: unknown): string {
   // A chunk can end between the two halves of a surrogate pair.
-  return typeof value === 'string' ? value.replace(/[\ud800-\udbff]$/, '').trim() : '';
+  return typeof value === 'string' ? removeSplitSurrogate(value).trim() : '';
 }
 
 function readList(value: unknown): unknown[] {
