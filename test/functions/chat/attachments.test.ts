@@ -68,7 +68,9 @@ it('answers about the codes of a scan report that is sent without text', async (
     cause: describeFaultCode(criticalCode, 'en').cause,
     faultCodes: [criticalCode, { spn: 3226, fmi: 2 }],
   });
-  expect(await readDocument(chatCollection, answer.chatId)).toMatchObject({ title: 'Scan.pdf' });
+  expect(await readDocument(chatCollection, answer.chatId)).toMatchObject({
+    title: 'Outlet NOx sensor · SPN 3226 FMI 2 +1',
+  });
 });
 
 it('does not take the codes of a manual for the machine’s faults', async () => {
