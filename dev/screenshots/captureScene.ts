@@ -5,6 +5,7 @@ import { type Browser, type Page } from 'playwright-core';
 
 import { DEMO_USERS } from '../demoUsers';
 import { openDevicePage, type StorageState } from './browser';
+import { enlargeText } from './enlargeText';
 import { type AreaScene } from './loadScenes';
 import { type DemoUserKey } from './Scene';
 import { type Variant } from './variants';
@@ -65,6 +66,10 @@ export async function captureScene(run: VariantRun, scene: AreaScene): Promise<S
 
   async function capture(suffix?: string): Promise<void> {
     await page.waitForTimeout(TRANSITION_DELAY_MS);
+    if (variant.hasLargeText) {
+      await enlargeText(page);
+      await page.waitForTimeout(TRANSITION_DELAY_MS);
+    }
     await page.screenshot({ path: getImagePath(suffix) });
     result.imagePaths.push(getImagePath(suffix));
   }

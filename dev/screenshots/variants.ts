@@ -7,6 +7,7 @@ export interface Variant {
   colorScheme: 'light' | 'dark';
   language: Language;
   isMainOnly: boolean;
+  hasLargeText?: boolean;
 }
 
 const PHONE = { viewport: { width: 390, height: 844 }, safeAreaInsets: { top: 47, bottom: 34 } };
@@ -19,6 +20,14 @@ const VARIANTS: Variant[] = [
   // The narrowest screen gets the longer Danish labels.
   { name: 'small', ...SMALL_PHONE, colorScheme: 'light', language: 'da', isMainOnly: true },
   { name: 'tablet', ...TABLET, colorScheme: 'light', language: 'en', isMainOnly: true },
+  {
+    name: 'large-text',
+    ...PHONE,
+    colorScheme: 'light',
+    language: 'da',
+    isMainOnly: true,
+    hasLargeText: true,
+  },
 ];
 
 /** Returns the variants named in `names`, or all of them if `names` is empty. */
