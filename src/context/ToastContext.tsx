@@ -18,6 +18,7 @@ interface ToastContextValue {
 }
 
 const ToastContext = createContext<ToastContextValue | null>(null);
+const CurrentToastContext = createContext<ToastContent | null>(null);
 
 const READING_MILLISECONDS_PER_CHARACTER = 70;
 
@@ -38,10 +39,17 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ToastContext value={value}>
-      {children}
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
       {toast !== null && <Toast {...toast} />}
     </ToastContext>
   );
+}
+
+/** Repeats the toasts that appear while it is mounted, because a modal covers the provider's own. */
+export function ModalToast(): ReactElement | null {
+  const toast = useContext(CurrentToastContext);
+  const [earlierToast] = useState(toast);
+  return toast === null || toast === earlierToast ? null : <Toast {...toast} />;
 }
 
 export function useToast(): ToastContextValue {

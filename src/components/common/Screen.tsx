@@ -22,6 +22,8 @@ interface ScreenProps {
    * `false` lets `children` fill the screen without padding, for a list or a viewer.
    */
   scrollable?: boolean;
+  /** Set it if the list of a screen that is not `scrollable` avoids the keyboard itself. The footer then stays down. */
+  ignoresKeyboard?: boolean;
   /** Uses the wider content limit on a tablet. */
   wide?: boolean;
   /** Draws under the status bar, for a screen that starts with a `GradientHeader`. */
@@ -38,6 +40,7 @@ export function Screen({
   header,
   footer,
   scrollable = true,
+  ignoresKeyboard = false,
   wide = false,
   edgeToEdge = false,
   isScrolled = false,
@@ -88,7 +91,12 @@ export function Screen({
         </>
       ) : (
         // The negative offset lets the keyboard cover the bottom safe area.
-        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
+        <KeyboardAvoidingView
+          enabled={!ignoresKeyboard}
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.fill}
+        >
           <View style={[styles.fill, contentStyle]}>{children}</View>
           {footerView}
         </KeyboardAvoidingView>

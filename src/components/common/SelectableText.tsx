@@ -16,8 +16,16 @@ interface SelectableTextProps {
 export function SelectableText({ style, testID, ...textProps }: SelectableTextProps): ReactElement {
   if (Platform.OS !== 'ios') return <AppText selectable style={style} testID={testID} {...textProps} />;
 
+  // An iOS TextInput measures its previous children after a change, so each text gets a new one.
   return (
-    <TextInput multiline editable={false} scrollEnabled={false} style={[styles.input, style]} testID={testID}>
+    <TextInput
+      key={textProps.children}
+      multiline
+      editable={false}
+      scrollEnabled={false}
+      style={[styles.input, style]}
+      testID={testID}
+    >
       <AppText {...textProps} />
     </TextInput>
   );

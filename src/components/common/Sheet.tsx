@@ -1,6 +1,7 @@
 import { memo, type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 import { Modal } from 'react-native';
 
+import { ModalToast } from '../../context/ToastContext';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { useReducedMotion } from './useReducedMotion';
 
@@ -39,6 +40,7 @@ export function Sheet({ onDismissed, ...props }: SheetProps): ReactElement {
       onRequestClose={() => props.onClose()}
     >
       <RetainedSheetPanel {...props} isMotionReduced={isMotionReduced} onUnmount={reportDismissal} />
+      {props.visible && <ModalToast />}
     </Modal>
   );
 }

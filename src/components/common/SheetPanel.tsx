@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Easing, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,6 +24,8 @@ export interface SheetPanelProps {
 }
 
 const ENTRY_OFFSET = 120;
+/** Below this height, as in landscape or with large text, a fixed header leaves no room above the keyboard. */
+const MIN_HEIGHT_FOR_FIXED_HEADER = 500;
 
 /** The content of a `Sheet`'s modal. */
 export function SheetPanel({
@@ -39,6 +41,8 @@ export function SheetPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = height / fontScale < MIN_HEIGHT_FOR_FIXED_HEADER;
   const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET));
   const { scrollViewRef, contentRef, onLayout } = useScrollToFocusedInput();
 
@@ -55,11 +59,34 @@ export function SheetPanel({
     return () => animation.stop();
   }, [translateY]);
 
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="section">
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="secondary" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      <IconButton icon="close" color="textSecondary" accessibilityLabel={t('ui.close')} onPress={onClose} />
+    </View>
+  );
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={[styles.backdrop, { paddingTop: insets.top + spacing.xxl }]}
+      style={[
+        styles.backdrop,
+        {
+          paddingTop: insets.top + (isShortWindow ? spacing.sm : spacing.xxl),
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
     >
       <Pressable
         aria-hidden
@@ -73,24 +100,7 @@ export function SheetPanel({
         style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg, transform: [{ translateY }] }]}
         testID={testID}
       >
-        <View style={styles.header}>
-          <View style={styles.titles}>
-            <AppText role="heading" variant="section">
-              {title}
-            </AppText>
-            {subtitle ? (
-              <AppText variant="secondary" color="textSecondary">
-                {subtitle}
-              </AppText>
-            ) : null}
-          </View>
-          <IconButton
-            icon="close"
-            color="textSecondary"
-            accessibilityLabel={t('ui.close')}
-            onPress={onClose}
-          />
-        </View>
+        {!isShortWindow && header}
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
@@ -98,8 +108,9 @@ export function SheetPanel({
           ref={scrollViewRef}
           onLayout={onLayout}
         >
-          <View ref={contentRef} collapsable={false} style={styles.content}>
-            {children}
+          <View ref={contentRef} collapsable={false}>
+            {isShortWindow && header}
+            <View style={styles.content}>{children}</View>
           </View>
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}

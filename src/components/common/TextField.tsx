@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   type StyleProp,
@@ -15,6 +15,7 @@ import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { useAutoFocus } from './useAutoFocus';
 import { useInputFrameStyle } from './useInputFrameStyle';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -29,7 +30,6 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   /** Shows the error border without an `error` message. */
   isInvalid?: boolean;
   inputStyle?: StyleProp<TextStyle>;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -45,6 +45,7 @@ export function TextField({
   isInvalid = Boolean(error),
   inputStyle,
   secureTextEntry = false,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -54,6 +55,7 @@ export function TextField({
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const autoFocusProps = useAutoFocus(autoFocus);
   const frameStyle = useInputFrameStyle({ isFocused, isInvalid, disabled: inputProps.editable === false });
 
   return (
@@ -92,6 +94,7 @@ export function TextField({
             { color: colors.text },
             inputStyle,
           ]}
+          {...autoFocusProps}
           {...inputProps}
         />
         {suffix ? (

@@ -64,7 +64,7 @@ export function ComposerSuggestions({ text, onChangeText }: ComposerSuggestionsP
 
   return (
     <ScrollView
-      style={{ maxHeight }}
+      style={[styles.list, { maxHeight }]}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
     >
@@ -84,4 +84,8 @@ export function ComposerSuggestions({ text, onChangeText }: ComposerSuggestionsP
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  // A ScrollView grows by default, and Yoga would extend the footer to `maxHeight` for a single row.
+  list: { flexGrow: 0 },
+  content: { gap: spacing.sm },
+});
