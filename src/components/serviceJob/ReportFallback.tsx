@@ -15,7 +15,9 @@ export function ReportFallback({ job, generationError, generateReport }: JobRepo
   const { colors } = useTheme();
   const { formatError } = useErrors();
   const isOnline = useIsOnline();
-  const spinner = <ActivityIndicator aria-label={t('ui.loading')} size="large" color={colors.primary} />;
+  const spinner = (
+    <ActivityIndicator accessible accessibilityLabel={t('ui.loading')} size="large" color={colors.primary} />
+  );
 
   if (job.data === undefined) return <QueryFallback result={job} skeleton={spinner} />;
   if (job.data === null) {

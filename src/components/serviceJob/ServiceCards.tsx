@@ -10,7 +10,6 @@ import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useErrors } from '../../context/ErrorContext';
 import { useLanguage } from '../../hooks/common/useLanguage';
 import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
 import { useSaveStatus } from '../../hooks/serviceJob/useEditStatus';
@@ -19,6 +18,7 @@ import { type JobStart } from '../../hooks/serviceJob/useStartJob';
 import { spacing } from '../../theme';
 import { AppText, Badge, Button, Card, IconAvatar, ProgressBar } from '../common';
 import { PlanProgress } from '../fleet/PlanProgress';
+import { ErrorBanner } from '../shell/ErrorBanner';
 import { SaveStatusBadge } from './JobProgressHeader';
 
 interface CardHeadingProps {
@@ -93,7 +93,6 @@ export function DuePlanCard({
   jobStart: JobStart;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatError } = useErrors();
   const canStart = useCanEditFleet();
   const { startJob, isStarting, error, lastPlanId } = jobStart;
   const { plan, vehicle } = duePlan;
@@ -119,11 +118,7 @@ export function DuePlanCard({
         />
       </CardHeading>
       <PlanProgress {...duePlan} />
-      {error !== null && lastPlanId === plan.id && (
-        <AppText role="alert" variant="secondary" color="danger">
-          {formatError(error)}
-        </AppText>
-      )}
+      {lastPlanId === plan.id && <ErrorBanner error={error} />}
     </Card>
   );
 }

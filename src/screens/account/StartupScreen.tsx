@@ -32,7 +32,7 @@ export function StartupScreen({ error, onRetry }: StartupScreenProps): ReactElem
       <BrandBackdrop>
         <View style={styles.center}>
           <BrandHero />
-          <ActivityIndicator aria-label={t('ui.loading')} color={colors.onGradient} />
+          <ActivityIndicator accessible accessibilityLabel={t('ui.loading')} color={colors.onGradient} />
         </View>
       </BrandBackdrop>
     );

@@ -4,7 +4,6 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import {
   Badge,
@@ -38,7 +37,6 @@ export function ServiceJobScreen({ navigation, route }: ScreenProps<'ServiceJob'
   const { t } = useTranslation();
   const { planState } = useSession();
   const isFocused = useIsFocused();
-  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const getMemberName = useMemberName();
   const result = useJobOutline(jobId);
   const job = result.data;
@@ -102,7 +100,7 @@ export function ServiceJobScreen({ navigation, route }: ScreenProps<'ServiceJob'
     );
 
   return (
-    <Screen wide scrollable={false} header={header} footer={!isKeyboardVisible && footer}>
+    <Screen wide ignoresKeyboard scrollable={false} header={header} footer={footer}>
       {isEditable && isFocused && <WakeLock />}
       <JobChecklist job={job} vehicle={vehicle} isEditable={isEditable} />
       {vehicle && (
