@@ -69,8 +69,7 @@ export function InviteCard({ invite: { id, email, expiresAt } }: { invite: Invit
           icon="share-outline"
           label={t('team.shareLink')}
           disabled={!isOnline}
-          isLoading={linkCreation.isPending}
-          onPress={() => linkCreation.mutate(email, { onError: showError })}
+          onPress={() => linkCreation.mutate(email)}
         />
         <Button
           compact
@@ -81,7 +80,7 @@ export function InviteCard({ invite: { id, email, expiresAt } }: { invite: Invit
           onPress={sendAgain}
         />
       </ButtonRow>
-      <InviteLinkSheet email={email} inviteLink={linkCreation.data} onClose={linkCreation.reset} />
+      <InviteLinkSheet email={email} linkCreation={linkCreation} />
       <ConfirmSheet
         destructive
         visible={isCancelVisible}
