@@ -7,6 +7,10 @@ it('returns the date in the given time zone', () => {
   expect(getIsoDate(timestamp, 'America/Chicago')).toBe('2027-01-11');
 });
 
+it("returns the runtime's own date for a time zone that it does not know", () => {
+  expect(getIsoDate(new Date(2027, 0, 11, 23, 30).getTime(), 'Mars/Olympus')).toBe('2027-01-11');
+});
+
 it('adds days across a leap day', () => {
   expect(addDays('2028-02-27', 3)).toBe('2028-03-01');
 });

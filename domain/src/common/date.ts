@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/da';
 
+import { isTimeZone } from '../account/timeZones';
 import { type Language, type Localized } from './language';
 
 /** A calendar date as `YYYY-MM-DD`. */
@@ -17,11 +18,27 @@ export function isIsoDate(text: string): boolean {
   return /^\d{4}-\d{2}-\d{2}$/.test(text) && dayjs(text).format(ISO_DATE_FORMAT) === text;
 }
 
-/** Returns the calendar date in `timeZone` at `timestamp`. */
+const dateFormatByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getDateFormat(timeZone: string): Intl.DateTimeFormat {
+  const dateFormat =
+    dateFormatByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone: isTimeZone(timeZone) ? timeZone : undefined,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+  dateFormatByTimeZone.set(timeZone, dateFormat);
+  return dateFormat;
+}
+
+/**
+ * Returns the calendar date in `timeZone` at `timestamp`. Hermes knows only the zones of the device's system,
+ * which on an older one lacks names such as America/Nuuk. The device's own zone applies then.
+ */
 export function getIsoDate(timestamp: number, timeZone: string): IsoDate {
-  const [month, day, year] = new Date(timestamp)
-    .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
-    .split('/');
+  const [month, day, year] = getDateFormat(timeZone).format(timestamp).split('/');
   return `${year}-${month}-${day}`;
 }
 
