@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export interface Connectivity {
   /** Calls `listener` with the current state and with each change. Returns the unsubscribe function. */
@@ -9,6 +10,16 @@ export function createNetInfoConnectivity(): Connectivity {
   // The reachability probe would call a third-party host; a failed request already reports a dead link.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    subscribe: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    subscribe(listener) {
+      const unsubscribe = NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+      // iOS does not report a change that happens while the app is in the background.
+      const appStateSubscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') void NetInfo.refresh();
+      });
+      return () => {
+        unsubscribe();
+        appStateSubscription.remove();
+      };
+    },
   };
 }
