@@ -5,11 +5,16 @@ import {
   onSnapshot,
   query,
   where,
+  type DocumentSnapshot,
   type QueryConstraint,
+  type QuerySnapshot,
+  type SnapshotListenOptions,
+  type SnapshotMetadata,
 } from 'firebase/firestore';
 
 import { type FirebaseClient } from '../../adapters/firebaseClient';
 import { convertToAppError } from './appError';
+import { startStallTimer } from './startStallTimer';
 
 export interface CompanyScope {
   firebase: FirebaseClient;
@@ -28,30 +33,57 @@ export interface LiveQuery<Data> extends CacheOptions {
   subscribe(onData: (data: Data) => void, onError: (error: AppError) => void): () => void;
 }
 
-// Offline, the SDK raises empty or partial `fromCache` snapshots, which must not replace cached data.
-// Metadata changes are needed to see the snapshot that the server then confirms unchanged.
-const LISTEN_OPTIONS = { includeMetadataChanges: true };
+/** Starts a listener through `listen` and passes on the snapshots that the server has confirmed. */
+function subscribeToServer<Snapshot extends { metadata: SnapshotMetadata }>(
+  firebase: FirebaseClient,
+  listen: (
+    options: SnapshotListenOptions,
+    observer: { next: (snapshot: Snapshot) => void; error: (error: Error) => void },
+  ) => () => void,
+  onConfirmed: (snapshot: Snapshot) => void,
+  onError: (error: AppError) => void,
+): () => void {
+  const cancelStallTimer = startStallTimer(firebase);
+  // Metadata changes are needed to see a cached snapshot that the server then confirms unchanged.
+  const unsubscribe = listen(
+    { includeMetadataChanges: true },
+    {
+      next(snapshot) {
+        // Offline, the SDK raises empty or partial `fromCache` snapshots, which must not replace cached data.
+        if (snapshot.metadata.fromCache) return;
+        cancelStallTimer();
+        onConfirmed(snapshot);
+      },
+      error(error) {
+        cancelStallTimer();
+        onError(convertToAppError(error));
+      },
+    },
+  );
+  return () => {
+    cancelStallTimer();
+    unsubscribe();
+  };
+}
 
 export function createListQuery<Document extends CompanyDocument>(
   { firebase, companyId }: CompanyScope,
   collection: Collection<Document>,
   { constraints = [], ...cacheOptions }: CacheOptions & { constraints?: QueryConstraint[] },
 ): LiveQuery<Document[]> {
+  const listQuery = query(
+    getCollectionReference(firebase.firestore, collection.name),
+    where('companyId', '==', companyId),
+    ...constraints,
+  );
   return {
     ...cacheOptions,
     subscribe: (onData, onError) =>
-      onSnapshot(
-        query(
-          getCollectionReference(firebase.firestore, collection.name),
-          where('companyId', '==', companyId),
-          ...constraints,
-        ),
-        LISTEN_OPTIONS,
-        (snapshot) => {
-          if (!snapshot.metadata.fromCache)
-            onData(snapshot.docs.map((document) => document.data() as Document));
-        },
-        (error) => onError(convertToAppError(error)),
+      subscribeToServer<QuerySnapshot>(
+        firebase,
+        (options, observer) => onSnapshot(listQuery, options, observer),
+        (snapshot) => onData(snapshot.docs.map((document) => document.data() as Document)),
+        onError,
       ),
   };
 }
@@ -75,7 +107,7 @@ export function createItemQuery<Document extends CompanyDocument>(
 
 /** Returns a pinned query for a document that the rules grant by its id: the user's member or company. */
 export function createAccountQuery<Document>(
-  { firestore }: FirebaseClient,
+  firebase: FirebaseClient,
   collection: Collection<Document>,
   id: string,
 ): LiveQuery<Document | null> {
@@ -83,13 +115,11 @@ export function createAccountQuery<Document>(
     key: `${collection.name}/${id}`,
     isPinned: true,
     subscribe: (onData, onError) =>
-      onSnapshot(
-        doc(firestore, collection.name, id),
-        LISTEN_OPTIONS,
-        (snapshot) => {
-          if (!snapshot.metadata.fromCache) onData((snapshot.data() as Document | undefined) ?? null);
-        },
-        (error) => onError(convertToAppError(error)),
+      subscribeToServer<DocumentSnapshot>(
+        firebase,
+        (options, observer) => onSnapshot(doc(firebase.firestore, collection.name, id), options, observer),
+        (snapshot) => onData((snapshot.data() as Document | undefined) ?? null),
+        onError,
       ),
   };
 }
