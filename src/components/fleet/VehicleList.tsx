@@ -14,6 +14,7 @@ import {
   SegmentedControl,
   useListContentStyle,
 } from '../common';
+import { ListCell } from '../list/ListCell';
 import { VehicleCard } from './VehicleCard';
 
 interface VehicleListProps {
@@ -38,6 +39,7 @@ export function VehicleList({ vehicles, banners }: VehicleListProps): ReactEleme
       data={rows}
       keyExtractor={({ vehicle }) => vehicle.id}
       renderItem={({ item }) => <VehicleCard {...item} />}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={ListSeparator}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

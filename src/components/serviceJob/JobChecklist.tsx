@@ -13,6 +13,7 @@ import { useJobEditor } from '../../hooks/serviceJob/useJobEditor';
 import { sizes } from '../../theme';
 import { ConfirmSheet, useListContentStyle } from '../common';
 import { ReadOnlyBanner } from '../fleet/ReadOnlyBanner';
+import { ListCell } from '../list/ListCell';
 import { AttachmentSourceSheet } from '../media/AttachmentSourceSheet';
 import { ChecklistContext, type Checklist, type ConfirmedEdit } from './checklistContext';
 import { ChecklistRowView } from './ChecklistRowView';
@@ -68,6 +69,7 @@ export function JobChecklist({ job, vehicle, isEditable }: JobChecklistProps): R
       <FlashList
         data={rows}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         keyExtractor={getRowKey}
         initialScrollIndex={isEditable ? initialIndex : undefined}
         ListHeaderComponent={ReadOnlyBanner}

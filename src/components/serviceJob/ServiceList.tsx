@@ -7,6 +7,7 @@ import { useMemberName } from '../../hooks/account/useMembers';
 import { type OpenJobSummary } from '../../hooks/serviceJob/useOpenJobs';
 import { useStartJob } from '../../hooks/serviceJob/useStartJob';
 import { ListSeparator, SectionHeader, useListContentStyle } from '../common';
+import { ListCell } from '../list/ListCell';
 import { DuePlanCard, OpenJobCard } from './ServiceCards';
 
 interface ServiceListProps {
@@ -58,6 +59,7 @@ export function ServiceList({ jobs, plans, vehicles, header, emptyState }: Servi
     <FlashList
       data={entries}
       renderItem={renderEntry}
+      CellRendererComponent={ListCell}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       maintainVisibleContentPosition={{ disabled: true }}

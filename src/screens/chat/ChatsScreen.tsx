@@ -16,6 +16,7 @@ import {
   useListContentStyle,
   useScrollState,
 } from '../../components/common';
+import { ListCell } from '../../components/list/ListCell';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { QueryFallback } from '../../components/shell/QueryFallback';
 import { useChats } from '../../hooks/chat/useChats';
@@ -67,6 +68,7 @@ export function ChatsScreen({ navigation }: ScreenProps<'Chats'>): ReactElement 
         data={query === '' ? allRows : search.results}
         keyExtractor={({ chat }) => chat.id}
         renderItem={renderChat}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={
           <>
             <ChatsHeader />
