@@ -19,6 +19,11 @@ export function findDuplicateVehicle(
   return vehicles.find((vehicle) => normalizeText(vehicle[field]) === normalizedValue);
 }
 
+/** Returns the texts by which the chats of `vehicle` are found. The plate matches with and without spaces. */
+export function getVehicleSearchTexts({ make, model, plate, vin, customerName }: Vehicle): string[] {
+  return [make, model, plate, normalizeText(plate), vin, customerName].map((text) => text ?? '');
+}
+
 /** Returns whether every word of `query` occurs in the vehicle's name, plate, VIN or customer. */
 export function matchesVehicleQuery(vehicle: Vehicle, query: string): boolean {
   const fields = [vehicle.make + vehicle.model, vehicle.plate, vehicle.vin, vehicle.customerName].map(

@@ -1,6 +1,7 @@
 import {
   createTextMatcher,
   formatFaultCode,
+  getVehicleSearchTexts,
   searchChatsContract,
   type Chat,
   type ChatSearchResult,
@@ -13,7 +14,9 @@ import { useIsOnline } from '../../context/ConnectivityContext';
 import { useDependencies } from '../../context/DependenciesContext';
 import { readCachedChatTexts } from '../../services/chat/chatQueries';
 import { callFunction } from '../../services/common/callFunction';
+import { useMemberName } from '../account/useMembers';
 import { useDebouncedValue } from '../common/useDebouncedValue';
+import { useVehicles } from '../fleet/useVehicles';
 
 export interface ChatSearch {
   /** Newest first. */
@@ -28,6 +31,8 @@ const SERVER_SEARCH_DELAY_MS = 300;
 
 function useCachedResults(query: string, chats: Chat[]): ChatSearchResult[] {
   const { deviceCache } = useAuth();
+  const { data: vehicles } = useVehicles();
+  const getMemberName = useMemberName();
   const chatIds = useMemo(() => chats.map(({ id }) => id), [chats]);
   const { data: textsByChatIndex } = useQuery({
     queryKey: ['cachedChatTexts', chatIds],
@@ -42,10 +47,18 @@ function useCachedResults(query: string, chats: Chat[]): ChatSearchResult[] {
     const matcher = createTextMatcher(query);
     return chats.flatMap((chat, chatIndex) => {
       const texts = textsByChatIndex?.[chatIndex] ?? [];
-      const isMatch = matcher.matchesAll([chat.title, ...chat.faultCodes.map(formatFaultCode), ...texts]);
+      const vehicle = vehicles?.find(({ id }) => id === chat.vehicleId);
+      const isMatch = matcher.matchesAll([
+        chat.title,
+        chat.make ?? '',
+        getMemberName(chat.createdBy),
+        ...(vehicle ? getVehicleSearchTexts(vehicle) : []),
+        ...chat.faultCodes.map(formatFaultCode),
+        ...texts,
+      ]);
       return isMatch ? [{ chat, matchingLine: matcher.findMatchingLine(texts) }] : [];
     });
-  }, [chats, query, textsByChatIndex]);
+  }, [chats, getMemberName, query, textsByChatIndex, vehicles]);
 }
 
 /** Matches `loadedChats` on the device as `query` is typed, and adds the server's matches among all chats. */

@@ -1,6 +1,7 @@
 import {
   deleteChatContract,
   describeFaultCode,
+  linkChatVehicleContract,
   renameChatContract,
   saveOutcomeContract,
 } from '@rigwright/domain';
@@ -9,6 +10,7 @@ import { screen } from '@testing-library/react-native';
 import { backend, createTestCompany, createTestMember } from '../../support/backend';
 import { askQuestion } from '../../support/chat';
 import { launchDevice } from '../../support/device';
+import { createTestFleet } from '../../support/fleet';
 import { expectText, pressButton, typeText, waitForTextToDisappear } from '../../support/screenActions';
 
 const SEARCH_LABEL = 'Search text or fault code';
@@ -143,6 +145,23 @@ describe('search', () => {
 
     await expectText('Blue tipper');
   });
+
+  it.each(['volvo', 'ab12345', 'AB 12 345', 'olivia 3226'])(
+    'finds a listed chat by its vehicle or author with the query %j',
+    async (query) => {
+      const { owner, vehicle } = await createTestFleet({ make: 'Volvo', plate: 'AB 12 345' });
+      const { chatId } = await askQuestion(owner, 'SPN 3226 FMI 2 after the ferry crossing');
+      await backend.call(owner, linkChatVehicleContract, { chatId, vehicleId: vehicle.id });
+      await askQuestion(owner, 'Door rattles');
+      await launchDevice(owner);
+      await screen.findByText('Door rattles');
+
+      await typeText(SEARCH_LABEL, query);
+
+      await waitForTextToDisappear('Door rattles');
+      await expectText(/^Volvo/);
+    },
+  );
 
   it('names the query when nothing matches', async () => {
     await launchWithChat();
