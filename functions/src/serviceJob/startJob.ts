@@ -1,15 +1,16 @@
 import {
   AppError,
   createJobItem,
+  DEFAULT_JOB_TITLES,
   getStarterChecklist,
   OPEN_JOB_STATES,
   serviceJobCollection,
   servicePlanCollection,
   startJobContract,
   vehicleCollection,
+  WORK_NOTE_LABELS,
   type ChecklistTemplateItem,
   type Language,
-  type Localized,
   type ServiceJob,
   type ServicePlan,
   type Vehicle,
@@ -20,8 +21,6 @@ import { findCompanyDocument, getCollection, getCompanyDocument, readDocuments }
 import { queryVehicleDocuments } from '../fleet/vehicleState';
 
 const PREVIOUS_JOB_COUNT = 6;
-const DEFAULT_TITLES: Localized<string> = { en: 'General service', da: 'Almindeligt eftersyn' };
-const WORK_NOTE_LABELS: Localized<string> = { en: 'Work done', da: 'Udført arbejde' };
 
 /** A plan without a checklist gets one note, so that its report can say what was done. */
 function getChecklist(
@@ -81,7 +80,7 @@ export const startJob = defineCallable(
         companyId,
         vehicleId,
         planId,
-        title: plan?.name ?? DEFAULT_TITLES[language],
+        title: plan?.name ?? DEFAULT_JOB_TITLES[language],
         state: 'draft',
         items: getChecklist(vehicle, plan, language).map((item) =>
           createJobItem(item, findPreviousValue(item, planId, previousJobs)),

@@ -40,6 +40,14 @@ it('uses Danish words, dates and numbers', async () => {
   );
 });
 
+it('translates the items of a ready checklist and keeps the workshop’s own', async () => {
+  const items = [buildItem('Check air filter', { section: 'Engine' }), buildItem('Wash the crane')];
+
+  const text = await renderText({ reportLanguage: 'da', title: 'General service', items });
+
+  expect(text).toMatch(/Almindeligt eftersyn.*MOTOR Kontrollér luftfilter.*Wash the crane/);
+});
+
 it('keeps Danish and Polish letters', async () => {
   const name = 'Łukasz Żółć-Gęślą Søæå';
 

@@ -1,12 +1,26 @@
 import { buffer as readStream } from 'node:stream/consumers';
 
-import { getVehicleLabel, type FinishedJob } from '@rigwright/domain';
+import { getVehicleLabel, translateStarterText, type FinishedJob } from '@rigwright/domain';
 
 import { drawClosing, drawFooters } from './drawClosing';
 import { drawChecklist, drawDefects } from './drawItems';
 import { drawOverview } from './drawOverview';
 import { MARGINS, type Report } from './layout';
 import { REPORT_TEXTS } from './reportText';
+
+/** A job has the language of the member who started it, which can differ from `reportLanguage`. */
+function translateJob(job: FinishedJob): FinishedJob {
+  const translateText = (text: string): string => translateStarterText(text, job.reportLanguage);
+  return {
+    ...job,
+    title: translateText(job.title),
+    items: job.items.map((item) => ({
+      ...item,
+      section: item.section && translateText(item.section),
+      label: translateText(item.label),
+    })),
+  };
+}
 
 /** Returns the A4 report of `job`. `photos` holds JPEG bytes by attachment id. */
 export async function renderReport(job: FinishedJob, photos: Report['photos']): Promise<Buffer> {
@@ -29,7 +43,7 @@ export async function renderReport(job: FinishedJob, photos: Report['photos']): 
   });
   pdf.registerFont('regular', regularFontPath).registerFont('bold', boldFontPath);
 
-  const report: Report = { pdf, job, language, text, photos };
+  const report: Report = { pdf, job: translateJob(job), language, text, photos };
   drawOverview(report);
   drawDefects(report);
   drawChecklist(report);
