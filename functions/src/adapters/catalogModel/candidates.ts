@@ -22,6 +22,8 @@ export interface Candidate extends FaultAdvice {
   translations: string[];
   /** Says where the cause comes from, if that is the company's history. */
   remark?: string;
+  /** The `translations` of the candidate whose checks this one includes. */
+  includedCauses?: string[];
 }
 
 export interface Assessment {
@@ -76,7 +78,8 @@ function createFixCandidate(fix: Outcome, candidates: readonly Candidate[], lang
     cause: getCause(language),
     checkFirst: [texts.confirmedFixCheck, ...(catalogCandidate?.checkFirst ?? [])].slice(0, MAX_CHECK_COUNT),
     translations: LANGUAGES.map(getCause),
-    remark: catalogCandidate && texts.usualCause(catalogCandidate.cause),
+    remark: catalogCandidate && texts.coveredCause(catalogCandidate.cause),
+    includedCauses: catalogCandidate?.translations,
   };
 }
 
@@ -134,14 +137,17 @@ export function assessFault(request: DiagnosisRequest, symptomText: string): Ass
   };
 }
 
-/** Returns the first candidate that is not rejected. A cause that once failed on the vehicle comes last. */
+/** Returns the first candidate whose checks are not done. A cause that once failed on the vehicle comes last. */
 export function selectCandidate(
   candidates: readonly Candidate[],
   rejectedCauses: readonly string[],
   failedFixes: readonly Outcome[],
 ): Candidate | undefined {
+  const testedCauses = candidates
+    .filter(({ translations }) => translations.some((cause) => rejectedCauses.includes(cause)))
+    .flatMap(({ translations, includedCauses = [] }) => [...translations, ...includedCauses]);
   const openCandidates = candidates.filter(
-    ({ translations }) => !translations.some((cause) => rejectedCauses.includes(cause)),
+    ({ translations }) => !translations.some((cause) => testedCauses.includes(cause)),
   );
   return (
     openCandidates.find(

@@ -193,6 +193,14 @@ describe('the company’s fixes', () => {
     expect(answer.remark).toContain(describeCode(CODE).cause);
   });
 
+  it('does not repeat the checks of a confirmed fix after it has failed', async () => {
+    const confirmedFixes = [buildOutcome({ note: 'Dried the plug' })];
+
+    const [, nextAnswer] = await runChat([CODE, NEXT_CAUSE.en], { confirmedFixes });
+
+    expect(nextAnswer.cause).toBe(describeCode(CODE).alternatives[0].cause);
+  });
+
   it('promotes a cause that was confirmed in another language', async () => {
     const { cause } = describeCode(CODE, 'da').alternatives[0];
 

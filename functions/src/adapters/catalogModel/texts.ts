@@ -4,7 +4,7 @@ export interface CatalogTexts {
   confirmedFixCause(note: string): string;
   confirmedFixCheck: string;
   confirmedBefore: string;
-  usualCause(cause: string): string;
+  coveredCause(cause: string): string;
   nextCause: string;
   noOtherCause: string;
   separateCode(code: string, cause: string): string;
@@ -32,18 +32,22 @@ const UNREADABLE_NEXT_STEP: Localized<string> = {
   da: 'Skriv fejlkoderne, eller gem PDF’en igen fra testeren.',
 };
 
+function endSentence(text: string): string {
+  return text.endsWith('.') ? text : `${text}.`;
+}
+
 export const CATALOG_TEXTS: Localized<CatalogTexts> = {
   en: {
     confirmedFixCause: (note) => `Probably the same fault as last time. The fix then: “${note}”`,
     confirmedFixCheck: 'Inspect the part that was repaired last time before you replace anything.',
     confirmedBefore: 'Your workshop has confirmed this cause before.',
-    usualCause: (cause) => `If it is not that, the usual cause is: ${cause}`,
+    coveredCause: (cause) => `The checks also cover this cause: ${endSentence(cause)}`,
     nextCause: 'This is the next most likely cause.',
     noOtherCause:
       'The built-in catalog has no other cause for this fault. Read the codes again and send any new ones, describe what you measured, or follow the maker’s test procedure.',
-    separateCode: (code, cause) => `Deal with the symptom first. Then ${code}: ${cause}`,
+    separateCode: (code, cause) => `Deal with the symptom first. Then ${code}: ${endSentence(cause)}`,
     dangerousSymptom: ({ title, cause }) =>
-      `The symptom “${title}” is serious in itself. Also rule out: ${cause}`,
+      `The symptom “${title}” is serious in itself. Also rule out: ${endSentence(cause)}`,
     unknownCodes: (codes) =>
       `The built-in catalog does not know ${codes}. Send the SPN and FMI from the tool’s J1939 view, or describe the symptom.`,
     ambiguousCode: (code) => `Did you mean ${code}? Send it written that way, and it will be explained.`,
@@ -88,13 +92,13 @@ export const CATALOG_TEXTS: Localized<CatalogTexts> = {
     confirmedFixCause: (note) => `Sandsynligvis samme fejl som sidst. Løsningen dengang: “${note}”`,
     confirmedFixCheck: 'Undersøg den del, der blev repareret sidst, før du skifter noget.',
     confirmedBefore: 'Værkstedet har bekræftet denne årsag før.',
-    usualCause: (cause) => `Er det ikke det, er den typiske årsag: ${cause}`,
+    coveredCause: (cause) => `Tjekkene dækker også denne årsag: ${endSentence(cause)}`,
     nextCause: 'Dette er den næste sandsynlige årsag.',
     noOtherCause:
       'Det indbyggede katalog har ikke flere årsager til denne fejl. Udlæs koderne igen og send eventuelle nye, beskriv hvad du har målt, eller følg producentens fejlsøgning.',
-    separateCode: (code, cause) => `Tag symptomet først. Derefter ${code}: ${cause}`,
+    separateCode: (code, cause) => `Tag symptomet først. Derefter ${code}: ${endSentence(cause)}`,
     dangerousSymptom: ({ title, cause }) =>
-      `Symptomet “${title}” er alvorligt i sig selv. Udeluk også: ${cause}`,
+      `Symptomet “${title}” er alvorligt i sig selv. Udeluk også: ${endSentence(cause)}`,
     unknownCodes: (codes) =>
       `Det indbyggede katalog kender ikke ${codes}. Send SPN og FMI fra testerens J1939-visning, eller beskriv symptomet.`,
     ambiguousCode: (code) => `Mente du ${code}? Send koden skrevet sådan, så bliver den forklaret.`,
@@ -112,8 +116,8 @@ export const CATALOG_TEXTS: Localized<CatalogTexts> = {
     documentWithoutCodes:
       'PDF’en er gemt i chatten, men den ligner ikke en fejlrapport. Send en kode eller et symptom, så bliver de rette sider slået op.',
     photo:
-      'Det indbyggede katalog kan ikke se på fotos. Fotoet er gemt til holdet. Skriv den kode, det viser, eller beskriv, hvad du ser.',
-    photoBesideText: 'Det indbyggede katalog kan ikke se på fotos, så dit indgår ikke i svaret.',
+      'Det indbyggede katalog kan ikke se på billeder. Billedet er gemt til holdet. Skriv den kode, det viser, eller beskriv, hvad du ser.',
+    photoBesideText: 'Det indbyggede katalog kan ikke se på billeder, så dit indgår ikke i svaret.',
     foreignLanguage:
       'Det indbyggede katalog læser kun dansk og engelsk. Send fejlkoden, eller beskriv symptomet på et af de to sprog.',
     noMatch:
