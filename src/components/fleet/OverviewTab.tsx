@@ -10,6 +10,7 @@ import { Card, EmptyState, SectionHeader } from '../common';
 import { QueryFallback } from '../shell/QueryFallback';
 import { DefectCard } from './DefectCard';
 import { HistoryRows } from './HistoryRows';
+import { OffRoadBanner } from './OffRoadBanner';
 import { PlanCard } from './PlanCard';
 import { ReadingConflictBanner } from './ReadingConflictBanner';
 import { RecallCard } from './RecallCard';
@@ -38,6 +39,7 @@ export function OverviewTab({
 
   return (
     <>
+      <OffRoadBanner vehicleId={vehicle.id} />
       <ReadingConflictBanner vehicle={vehicle} history={history} />
       <SectionHeader
         title={t('fleet.plan.section')}

@@ -290,6 +290,7 @@ export const fleet: typeof english.fleet = {
     open: 'Åbne mangler',
     none: 'Ingen åbne mangler',
     noneMessage: 'Mangler, der findes under et service, står her, indtil nogen lukker dem.',
+    stillOffRoad: 'Der er ingen åbne mangler, men køretøjet er stadig ude af drift.',
     measured: 'Målt til {{value}}',
     close: 'Luk mangel',
     closeMessage: '“{{name}}” markeres som udbedret og indgår ikke i nye svar.',

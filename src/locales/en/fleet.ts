@@ -293,6 +293,7 @@ export const fleet = {
     open: 'Open defects',
     none: 'No open defects',
     noneMessage: 'Defects that are found during a service stay here until someone closes them.',
+    stillOffRoad: 'No defect is open, but the vehicle is still off road.',
     measured: 'Measured {{value}}',
     close: 'Close defect',
     closeMessage: '“{{name}}” is marked as repaired and is left out of new answers.',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components/common';
 import { DefectCard } from '../../components/fleet/DefectCard';
 import { FindingList } from '../../components/fleet/FindingList';
+import { OffRoadBanner } from '../../components/fleet/OffRoadBanner';
 import { VehicleSubheader } from '../../components/fleet/VehicleSubheader';
 import { useDefects } from '../../hooks/fleet/useVehicleLists';
 import { type ScreenProps } from '../../navigation/types';
@@ -14,6 +15,7 @@ export function DefectsScreen({ route }: ScreenProps<'Defects'>): ReactElement {
 
   return (
     <Screen header={<VehicleSubheader vehicleId={vehicleId} title={t('fleet.defect.title')} />}>
+      <OffRoadBanner vehicleId={vehicleId} />
       <FindingList
         openFindings={useDefects(vehicleId, 'open')}
         closedFindings={useDefects(vehicleId, 'closed')}

@@ -1,4 +1,4 @@
-import { linkChatVehicleContract, saveOutcomeContract } from '@rigwright/domain';
+import { linkChatVehicleContract, setVehicleStatusContract, saveOutcomeContract } from '@rigwright/domain';
 import { screen } from '@testing-library/react-native';
 
 import { backend } from '../../support/backend';
@@ -162,6 +162,22 @@ it('shows an open defect with its limit until it is closed', async () => {
   await pressButton('Defects, 0');
 
   await expectText(/^Closed .* · Olivia Owner/);
+});
+
+it('offers a status change when the last defect of an off-road vehicle is closed', async () => {
+  const { owner, vehicle } = await createTestFleet();
+  await insertDefect(vehicle, owner);
+  await backend.call(owner, setVehicleStatusContract, { vehicleId: vehicle.id, status: 'off_road' });
+  await launchVehicle(owner);
+  await pressButton('Close defect');
+  await screen.findByText(/is marked as repaired/);
+  await pressButton('Close defect');
+
+  await pressButton('Change status');
+  await selectOption('radio', /^Active/);
+
+  await waitForTextToDisappear(/still off road/);
+  expect((await readVehicle(vehicle)).status).toBe('active');
 });
 
 it('lists the chats that are linked to the vehicle', async () => {
