@@ -82,7 +82,7 @@ const HYDRAULICS: StarterSection = {
   items: [
     createTick('hydraulic-oil', 'Check oil level and filter', 'Kontrollér oliestand og filter'),
     createTick('hoses', 'Inspect hoses and cylinders', 'Efterse slanger og cylindre'),
-    createMeasurement('hydraulic-pressure', 'bar', 'System pressure', 'Systemtryk'),
+    createMeasurement('hydraulic-pressure', 'bar', 'Hydraulic pressure', 'Hydrauliktryk'),
   ],
 };
 
@@ -160,7 +160,11 @@ export const STARTER_SECTIONS: Record<VehicleCategory, StarterSection[]> = {
           'Kontrollér nødudgange og nødhamre',
         ),
         createTick('extinguisher', 'Check fire extinguishers', 'Kontrollér brandslukkere'),
-        createTick('seats', 'Inspect seats, belts and handrails', 'Efterse sæder, seler og holdestænger'),
+        createTick(
+          'seats',
+          'Inspect seats, seat belts and handrails',
+          'Efterse sæder, seler og holdestænger',
+        ),
         createTick('ramp', 'Test ramp and kneeling', 'Afprøv rampe og knæling'),
       ],
     },

@@ -58,10 +58,18 @@ export function createJobItem(templateItem: ChecklistTemplateItem, previousValue
 }
 
 /** Returns why `item` is a defect, or `null` if it is not one. A value on a limit is within it. */
-export function getDefectReason({ value, min, max, isFlagged }: JobItem): DefectReason | null {
-  if (value !== null && min !== null && value < min) return 'belowLimit';
-  if (value !== null && max !== null && value > max) return 'aboveLimit';
-  return isFlagged ? 'flagged' : null;
+export function getDefectReason(item: JobItem): DefectReason | null {
+  return getLimitViolation(item) ?? (item.isFlagged ? 'flagged' : null);
+}
+
+export function getLimitViolation({
+  value,
+  min,
+  max,
+}: Pick<JobItem, 'value' | 'min' | 'max'>): DefectReason | null {
+  if (value === null) return null;
+  if (min !== null && value < min) return 'belowLimit';
+  return max !== null && value > max ? 'aboveLimit' : null;
 }
 
 export function hasDefect(item: JobItem): boolean {

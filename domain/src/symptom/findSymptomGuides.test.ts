@@ -25,9 +25,35 @@ describe('findSymptomGuides', () => {
     ['English slang', 'en', 'tranny pops out of 5th', 'gearbox-jumps-out'],
     ['Danish slang', 'da', 'bremserne på hængeren slæber', 'trailer-brakes-locked'],
     ['a make and a code', 'da', 'Scania R450 SPN 102 FMI 18 har ingen trækkraft', 'engine-power-loss'],
+    ['the position of a worn part', 'en', 'front left brake pads worn', 'brake-linings-worn'],
+    ['the position of a noise', 'en', 'noise from the rear left brake', 'brakes-noise'],
+    ['a speed in place of a part', 'en', 'vibration at 80 km/h', 'steering-vibration'],
+    ['a machine in place of a part', 'da', 'gravemaskinen er langsom når olien er varm', 'hydraulics-weak'],
     ['a phrase whose words mean something else', 'en', 'cranks but wont fire', 'engine-no-start'],
   ])('finds the guide despite %s', (_, language, text, expectedId) => {
     expect(findIds(text, language)[0]).toBe(expectedId);
+  });
+
+  it.each([
+    ['en', 'Pad, front left\nBelow limit', 'brake-linings-worn'],
+    ['da', 'Klods, højre bag\nUnder grænsen', 'brake-linings-worn'],
+    ['en', 'Lowest tread depth\nBelow limit', 'tyre-wear'],
+    ['da', 'Mindste mønsterdybde\nUnder grænsen', 'tyre-wear'],
+    ['en', 'Battery voltage at rest\nBelow limit', 'battery-drains'],
+    ['da', 'Kongeboltens diameter\nUnder grænsen', 'fifth-wheel-fault'],
+    ['en', 'Coolant frost protection\nAbove limit', 'coolant-diluted'],
+    ['da', 'Hydrauliktryk\nUnder grænsen', 'hydraulics-weak'],
+  ])('finds the guide for the %s checklist measurement %j', (language, text, expectedId) => {
+    expect(findIds(text, language)[0]).toBe(expectedId);
+  });
+
+  it.each([
+    ['da', 'har ikke fundet fejlen'],
+    ['da', 'manglende data fra styreboksen'],
+    ['en', 'fuel gauge not working'],
+    ['en', 'seat belt is damaged'],
+  ])('finds no guide for the %s text %j, which only resembles a symptom', (language, text) => {
+    expect(findIds(text, language)).toEqual([]);
   });
 
   it('returns a guide for each of two symptoms', () => {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { closeDefectContract, formatLimits, formatMeasurement, type Defect } from '@rigwright/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../hooks/common/useLanguage';
 import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
+import { useDefectDiagnosis } from '../../hooks/fleet/useDefectDiagnosis';
 import { sizes, spacing } from '../../theme';
 import { AppText, Button, useToast } from '../common';
 import { PhotoThumbnail } from '../media/PhotoThumbnail';
@@ -15,7 +15,6 @@ import { FindingCard } from './FindingCard';
 export function DefectCard({ defect }: { defect: Defect }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const navigation = useNavigation();
   const { showToast } = useToast();
   const disabled = !useCanEditFleet();
   const limitsText = formatLimits(defect, language);
@@ -24,13 +23,7 @@ export function DefectCard({ defect }: { defect: Defect }): ReactElement {
   const valueText =
     value !== null && t('fleet.defect.measured', { value: formatMeasurement(value, unit, language) });
   const measurementText = valueText && [valueText, limitsText].filter(Boolean).join(' · ');
-
-  function startDiagnosis(): void {
-    navigation.navigate('Chat', {
-      vehicleId,
-      draftText: [label, measurementText, note].filter(Boolean).join('\n'),
-    });
-  }
+  const openDiagnosis = useDefectDiagnosis(vehicleId, defect);
 
   return (
     <>
@@ -46,7 +39,7 @@ export function DefectCard({ defect }: { defect: Defect }): ReactElement {
             variant="secondary"
             label={t('fleet.vehicle.diagnose')}
             disabled={disabled}
-            onPress={startDiagnosis}
+            onPress={openDiagnosis}
           />,
           <Button
             key="close"

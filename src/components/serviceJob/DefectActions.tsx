@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { formatLimits, formatMeasurement, type DefectReason } from '@rigwright/domain';
+import { type DefectReason } from '@rigwright/domain';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLanguage } from '../../hooks/common/useLanguage';
+import { useDefectDiagnosis } from '../../hooks/fleet/useDefectDiagnosis';
 import { useIsOffRoadQueued } from '../../hooks/serviceJob/useEditStatus';
 import { spacing } from '../../theme';
 import { Badge, Banner, Button, IconButton } from '../common';
@@ -15,22 +14,9 @@ export function DefectActions({
   defectReason,
 }: ItemProps & { defectReason: DefectReason }): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const navigation = useNavigation();
   const { vehicleId, isEditable, requestPhoto } = useChecklist();
-  const { section, label, value, unit, note } = item;
-
-  function openDiagnosis(): void {
-    const limitsText = formatLimits(item, language);
-    const measuredText =
-      value === null ? null : t('fleet.defect.measured', { value: formatMeasurement(value, unit, language) });
-    const lines = [
-      t('serviceJob.defect.finding', { item: section === null ? label : `${section} – ${label}` }),
-      measuredText !== null && limitsText !== null ? `${measuredText} (${limitsText})` : measuredText,
-      note,
-    ];
-    navigation.navigate('Chat', { vehicleId, draftText: lines.filter((line) => line !== null).join('\n') });
-  }
+  const openDiagnosis = useDefectDiagnosis(vehicleId, item);
+  const { label } = item;
 
   return (
     <View style={styles.row}>

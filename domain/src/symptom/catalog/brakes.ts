@@ -5,7 +5,7 @@ export const BRAKES_GUIDES: readonly SymptomGuideDefinition[] = [
     id: 'brakes-weak',
     severity: 'critical',
     rules: ['brake low|not|fault|slow|wear|hard'],
-    context: 'pedal',
+    context: 'pedal side',
     en: {
       title: 'Weak brakes',
       cause: 'Worn or contaminated linings, or too much stroke at the chambers.',
@@ -35,6 +35,51 @@ export const BRAKES_GUIDES: readonly SymptomGuideDefinition[] = [
         {
           cause: 'En ventil giver for lavt tryk.',
           checkFirst: ['Mål trykket på hver aksels prøveudtag med pedalen i bund.'],
+        },
+      ],
+    },
+  },
+  {
+    id: 'brake-linings-worn',
+    severity: 'high',
+    rules: ['lining wear|belowLimit|damage'],
+    context: 'brake side',
+    en: {
+      title: 'Worn pads or discs',
+      cause: 'Normal wear if both sides of the axle match; a caliper that does not slide if they differ.',
+      checkFirst: [
+        'Measure the inner and outer pad on both sides of the axle.',
+        'With the pads out, check that the caliper slides by hand and that its boots are whole.',
+        'Measure the disc, and look for cracks and heat marks.',
+        'Replace the pads on the whole axle, set the clearance and run a roller brake test.',
+      ],
+      alternatives: [
+        {
+          cause: 'The brake does not release fully, or this axle brakes more than its share.',
+          checkFirst: [
+            'Check the adjuster, and that no pressure stays in the chamber with the pedal released.',
+            'Compare the axles on a roller brake tester, and the tractor unit with its trailer.',
+          ],
+        },
+      ],
+    },
+    da: {
+      title: 'Slidte klodser eller skiver',
+      cause:
+        'Almindeligt slid, hvis akslens to sider er ens; en kaliber, der ikke glider, hvis de er forskellige.',
+      checkFirst: [
+        'Mål inderste og yderste klods i begge sider af akslen.',
+        'Tag klodserne ud, og tjek, at kaliberen kan skubbes med hånden, og at manchetterne er hele.',
+        'Mål skiven, og se efter revner og varmepletter.',
+        'Skift klodser på hele akslen, indstil spillerummet, og kør en bremseprøve på rullefelt.',
+      ],
+      alternatives: [
+        {
+          cause: 'Bremsen slipper ikke helt, eller akslen bremser mere end sin del.',
+          checkFirst: [
+            'Tjek justeringen, og at der ikke står tryk i cylinderen, når pedalen er sluppet.',
+            'Sammenlign akslerne på rullefelt, og trækkeren med traileren.',
+          ],
         },
       ],
     },
@@ -87,7 +132,7 @@ export const BRAKES_GUIDES: readonly SymptomGuideDefinition[] = [
       'brake|wheel smell burnt',
       'brake hot|overheat|stuck wheel',
     ],
-    context: 'wheel',
+    context: 'wheel side',
     en: {
       title: 'Brake drags or runs hot',
       cause:
@@ -133,7 +178,7 @@ export const BRAKES_GUIDES: readonly SymptomGuideDefinition[] = [
     id: 'brakes-noise',
     severity: 'high',
     rules: ['brake squeal|grind|noise|whine|knock'],
-    context: 'wheel',
+    context: 'wheel side',
     en: {
       title: 'Brakes squeal or grind',
       cause: 'Linings worn to the backing plate, or glazed.',

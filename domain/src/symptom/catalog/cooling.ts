@@ -173,6 +173,42 @@ export const COOLING_GUIDES: readonly SymptomGuideDefinition[] = [
     },
   },
   {
+    id: 'coolant-diluted',
+    severity: 'medium',
+    rules: ['frostProtection aboveLimit|belowLimit|low|not'],
+    context: 'coolant',
+    en: {
+      title: 'Poor frost protection',
+      cause: 'The coolant has been topped up with plain water, often because of a leak.',
+      checkFirst: [
+        'Measure again with a refractometer, on a cold engine.',
+        'Ask how often it is topped up, and pressure-test the system.',
+        'Drain some off and add concentrate of the same specification; run it warm and measure again.',
+      ],
+      alternatives: [
+        {
+          cause: 'The coolant is too old, or two types have been mixed.',
+          checkFirst: ['Look for sludge or a wrong colour; if so, flush and refill the system.'],
+        },
+      ],
+    },
+    da: {
+      title: 'Dårlig frostsikring',
+      cause: 'Der er efterfyldt med rent vand, ofte på grund af en utæthed.',
+      checkFirst: [
+        'Mål igen med refraktometer på kold motor.',
+        'Spørg, hvor tit der efterfyldes, og trykprøv systemet.',
+        'Tap noget af, og fyld koncentrat af samme type på; kør motoren varm, og mål igen.',
+      ],
+      alternatives: [
+        {
+          cause: 'Kølervæsken er for gammel, eller to typer er blandet.',
+          checkFirst: ['Se efter slam eller forkert farve; skyl i så fald systemet, og fyld ny væske på.'],
+        },
+      ],
+    },
+  },
+  {
     id: 'engine-runs-cold',
     severity: 'low',
     rules: ['engine temperature low|not', 'engine hot not', 'temperature low'],

@@ -9,6 +9,7 @@ export const ELECTRICAL_GUIDES: readonly SymptomGuideDefinition[] = [
       'battery dead|low|empty overnight',
       'battery hold not',
       'battery hold alternator not',
+      'battery belowLimit',
     ],
     context: 'overnight',
     en: {
@@ -90,7 +91,12 @@ export const ELECTRICAL_GUIDES: readonly SymptomGuideDefinition[] = [
   {
     id: 'overcharging',
     severity: 'high',
-    rules: ['voltage|alternator high', 'battery overheat|hot|smell|bubble|leak', 'alternator voltage high'],
+    rules: [
+      'voltage|alternator high',
+      'battery overheat|hot|smell|bubble|leak',
+      'alternator voltage high',
+      'voltage aboveLimit',
+    ],
     context: 'battery',
     en: {
       title: 'Charging voltage is too high or a battery boils',

@@ -10,6 +10,9 @@ export const HYDRAULICS_GUIDES: readonly SymptomGuideDefinition[] = [
       'boom|hydraulics lift not|slow|low',
       'hydraulics slow|low hot',
       'hydraulics|boom slow|low oil hot',
+      'excavator slow',
+      'excavator slow|low oil hot',
+      'hydraulics belowLimit',
     ],
     context: 'hill pump',
     en: {

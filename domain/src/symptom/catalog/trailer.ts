@@ -163,6 +163,7 @@ export const TRAILER_GUIDES: readonly SymptomGuideDefinition[] = [
     rules: [
       'fifthWheel play|knock|wear|not|stuck|fault|damage|warning|noise',
       'fifthWheel engage|stuck|release not',
+      'fifthWheel belowLimit',
     ],
     context: 'trailer',
     en: {

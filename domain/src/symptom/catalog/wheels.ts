@@ -119,7 +119,7 @@ export const WHEELS_GUIDES: readonly SymptomGuideDefinition[] = [
   {
     id: 'tyre-wear',
     severity: 'high',
-    rules: ['tyre wear|rough|consume', 'tyre wear rough|side'],
+    rules: ['tyre wear|rough|consume', 'tyre wear rough|side', 'tyre belowLimit'],
     context: 'side steering',
     en: {
       title: 'Uneven tyre wear',

@@ -34,6 +34,7 @@ export const COMPONENT_TERMS: Record<string, Localized<string>> = {
     en: 'coolant, antifreeze, radiator, rad, header tank, expansion tank, water pump, cooling system',
     da: 'kølervæske, kølevæske, kølervand, kølevand, køler, ekspansionsbeholder, vandpumpe, kølesystem, frostvæske',
   },
+  frostProtection: { en: 'frost protection, freezing point', da: 'frostsikring, frysepunkt' },
   headGasket: { en: 'head gasket, headgasket', da: 'toppakning' },
   fan: { en: 'fan, viscous', da: 'blæser, ventilator, visco, viskokobling' },
   fuel: { en: 'fuel, diesel, derv, injector', da: 'brændstof, diesel, solar, dyse, indsprøjtning' },
@@ -51,6 +52,10 @@ export const COMPONENT_TERMS: Record<string, Localized<string>> = {
   brake: {
     en: 'brake, caliper, calliper, pad, disc, rotor, drum, lining, anchors, break',
     da: 'bremse, bremsning, opbremsning, nedbremsning, kaliber, bremsekaliber, klods, bremseklods, bremseskive, bremsetromle, belægning',
+  },
+  lining: {
+    en: 'pad, disc, rotor, drum, lining',
+    da: 'klods, bremseklods, bremseskive, bremsetromle, belægning, bremsebelægning',
   },
   parkBrake: {
     en: 'handbrake, hand brake, park brake, parking brake, spring brake, maxi',
@@ -72,7 +77,7 @@ export const COMPONENT_TERMS: Record<string, Localized<string>> = {
   wheel: { en: 'wheel, rim, front end', da: 'hjul, fælg, forhjul, baghjul, forvogn' },
   hub: { en: 'hub, bearing, wheel bearing, wheel end, wheel seal', da: 'nav, leje, hjulleje, hjulnav' },
   wheelNut: { en: 'nut, lug, stud, wheel bolt', da: 'møtrik, hjulbolt, hjulmøtrik' },
-  tyre: { en: 'tyre, tire, tread, sidewall', da: 'dæk, slidbane, fordæk, bagdæk' },
+  tyre: { en: 'tyre, tire, tread, sidewall', da: 'dæk, slidbane, mønsterdybde, fordæk, bagdæk' },
   suspension: {
     en: 'suspension, airbag, air bag, bellows, ecas, ride height, air suspension, air spring, sit low, sitting low, sit down',
     da: 'affjedring, luftaffjedring, luftbælg, bælg, luftpude, kørehøjde, niveauregulering, undervogn, står skævt, står lavt, hænger skævt, hænger i side',
@@ -140,7 +145,7 @@ export const COMPONENT_TERMS: Record<string, Localized<string>> = {
   },
   fifthWheel: {
     en: 'fifth wheel, 5th wheel, kingpin, king pin, drawbar, towing eye',
-    da: 'skammel, drejeskammel, sættevognsskammel, kongetap, kongebolt, trækstang, trækøje, skamle',
+    da: 'skammel, drejeskammel, sættevognsskammel, kongetap, kongebolt, kongeboltens, trækstang, trækøje, skamle',
   },
   liftAxle: {
     en: 'lift axle, tag axle, lifting axle, midlift, pusher',
@@ -214,7 +219,7 @@ export const COMPONENT_TERMS: Record<string, Localized<string>> = {
     en: 'quick hitch, quickhitch, quick coupler, tiltrotator, rototilt',
     da: 'hurtigskift, hurtigskifte',
   },
-  pin: { en: 'pin, bushing', da: 'bolt, bøsning' },
+  pin: { en: 'pin, bush, bushing', da: 'bolt, bøsning' },
   telehandler: {
     en: 'telehandler, overload, load moment, lmi',
     da: 'teleskoplæsser, overlast, lastmoment, overbelastning',

@@ -20,6 +20,7 @@ export const GENERIC_CONCEPTS: readonly string[] = [
   'move',
   'frequent',
   'idle',
+  'side',
 ];
 
 /** Symptoms that people also mention to rule them out: "no smoke", "ingen lækage". */
@@ -52,5 +53,6 @@ export const NON_TERMS: readonly string[] = (
   'bare, eller, efter, eksempel, hvordan, hvorfor, hvornår, hvilken, skal, skulle, kunne, ville, bliver, blev, kommer, ' +
   'virker, skiftet, skifte, lastbil, maskine, kunde, mange, meget, noget, nogle, siger, står, sidder, stadig, under, ' +
   'over, lave, laver, lavet, hedder, tager, gange, morgenmad, godmorgen, ' +
+  'fundet, spejl, styreboks, styreenhed, styremodul, seat belt, seat heater, fuel gauge, ' +
   'air filter, luftfilter, where to start, should use, to use, do i use, skal bruge, skal bruges, i morgen, good morning'
 ).split(', ');
