@@ -35,3 +35,9 @@ it('titles a photo alone without its file name', () => {
 
   expect(createChatTitle(buildQuestion('', { attachments: [photo] }))).toBe('Photo');
 });
+
+it('titles several codes with the most severe', () => {
+  expect(createChatTitle(buildQuestion('SPN 3226 FMI 2, SPN 100 FMI 1'))).toBe(
+    'Engine oil pressure · SPN 100 FMI 1 +1',
+  );
+});

@@ -1,6 +1,6 @@
 import {
   createSearchTokens,
-  describeFaultCode,
+  diagnoseFaultCodes,
   formatFaultCode,
   getFaultCodeKey,
   normalizeFaultCodes,
@@ -28,11 +28,13 @@ function hasWords(text: string): boolean {
   return /\p{L}{2}/u.test(removeFaultCodes(text));
 }
 
-function describeCodes([code, ...otherCodes]: readonly FaultCode[], language: Language): string | undefined {
+/** Names the most severe of `codes` and counts the others. */
+function describeCodes(codes: FaultCode[], language: Language): string | undefined {
+  const [mostSevere] = diagnoseFaultCodes(codes, language).describedCodes;
+  const code = mostSevere?.code ?? codes[0];
   if (code === undefined) return undefined;
-  const codeText = formatFaultCode(code) + (otherCodes.length > 0 ? ` +${otherCodes.length}` : '');
-  const component = describeFaultCode(code, language)?.component;
-  return component === undefined ? codeText : `${component} · ${codeText}`;
+  const codeText = formatFaultCode(code) + (codes.length > 1 ? ` +${codes.length - 1}` : '');
+  return mostSevere ? `${mostSevere.description.component} · ${codeText}` : codeText;
 }
 
 /** A photo's file name is only its timestamp, so it is not used. */
@@ -52,7 +54,7 @@ function getFirstSentence(text: string): string {
   return sentence.replace(/[.,;:!]$/, '').replace(/^\p{Ll}(?=\p{Ll})/u, (letter) => letter.toUpperCase());
 }
 
-/** Returns the first sentence of `question`, or else its first code with the component, or else its file. */
+/** Returns the first sentence of `question`, or else its most severe code with the component, or else its file. */
 export function createChatTitle({ text, attachments, language }: Question): string {
   const codes = [...parseFaultCodes(text), ...attachments.flatMap(({ faultCodes }) => faultCodes)];
   const codeTitle = hasWords(removeMakeNames(text)) ? undefined : describeCodes(codes, language);

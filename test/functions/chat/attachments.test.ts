@@ -69,7 +69,7 @@ it('answers about the codes of a scan report that is sent without text', async (
     faultCodes: [criticalCode, { spn: 3226, fmi: 2 }],
   });
   expect(await readDocument(chatCollection, answer.chatId)).toMatchObject({
-    title: 'Outlet NOx sensor · SPN 3226 FMI 2 +1',
+    title: 'Engine oil pressure · SPN 100 FMI 1 +1',
   });
 });
 
