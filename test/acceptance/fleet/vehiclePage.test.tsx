@@ -1,4 +1,4 @@
-import { linkChatVehicleContract, setVehicleStatusContract, saveOutcomeContract } from '@rigwright/domain';
+import { linkChatVehicleContract, saveOutcomeContract, setVehicleStatusContract } from '@rigwright/domain';
 import { screen } from '@testing-library/react-native';
 
 import { backend } from '../../support/backend';
@@ -11,6 +11,7 @@ import {
   typeText,
   waitForTextToDisappear,
 } from '../../support/screenActions';
+import { createOpenJob } from '../../support/serviceJob';
 import { waitUntil } from '../../support/waitUntil';
 import { launchVehicle, selectDate, selectMenuAction } from './fleetActions';
 
@@ -178,6 +179,17 @@ it('offers a status change when the last defect of an off-road vehicle is closed
 
   await waitForTextToDisappear(/still off road/);
   expect((await readVehicle(vehicle)).status).toBe('active');
+});
+
+it('offers no status change while an off-road vehicle has an open job', async () => {
+  const { owner, vehicleId } = await createOpenJob();
+  await backend.call(owner, setVehicleStatusContract, { vehicleId, status: 'off_road' });
+
+  await launchVehicle(owner);
+  await screen.findByRole('button', { name: 'Continue job' });
+  await screen.findByRole('button', { name: 'Defects, 0' });
+
+  expect(screen.queryByText(/still off road/)).toBeNull();
 });
 
 it('lists the chats that are linked to the vehicle', async () => {
