@@ -45,7 +45,7 @@ export const account: typeof english.account = {
     submit: 'Opret virksomheden',
   },
   createCompany: {
-    title: 'Opret en virksomhed, eller kom med i en',
+    title: 'Du mangler en virksomhed',
     subtitle: 'Du er logget ind som {{email}}, men er ikke med i en virksomhed.',
   },
   forgotPassword: {
@@ -64,7 +64,7 @@ export const account: typeof english.account = {
     teamSubtitle: 'Kolleger og invitationer',
     version: 'Rigwright {{version}}',
     unsyncedEdits:
-      'Ændringer i serviceopgaver, som ikke er sendt: {{editCount}}. De bliver på telefonen og sendes, når du logger ind her igen.',
+      'Ændringer i servicejob, som ikke er sendt: {{editCount}}. De bliver på telefonen og sendes, når du logger ind her igen.',
     signOutTitle: 'Vil du logge ud?',
     signOutMessage: 'Chats og køretøjer fjernes fra telefonen. Det hele er der igen, når du logger ind.',
   },
@@ -93,7 +93,7 @@ export const account: typeof english.account = {
     user: { title: 'Dit login og din profil slettes', text: 'Du kan ikke længere logge ind som {{email}}.' },
     work: {
       title: 'Dit arbejde bliver i virksomheden',
-      text: 'På chats og serviceopgaver står der “Tidligere kollega”.',
+      text: 'På chats og servicejob står der “Tidligere kollega”.',
     },
     company: {
       title: '{{companyName}} slettes',

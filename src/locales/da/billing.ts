@@ -7,7 +7,7 @@ export const billing: typeof english.billing = {
   summary: { pro: 'Pro til {{date}}', expired: 'Pro udløb {{date}}' },
   description: {
     free: 'Fejlsøgning til hele teamet. Med Pro får I også vognparken og dens servicehistorik.',
-    pro: 'Vognpark, påmindelser og serviceopgaver er slået til for hele teamet.',
+    pro: 'Vognpark, påmindelser og servicejob er slået til for hele teamet.',
     expired: 'Køretøjer og rapporter er gemt, men kan kun læses, indtil Pro slås til igen.',
   },
   compare: 'Det får I',

@@ -73,7 +73,7 @@ export const chat: typeof english.chat = {
     failedNote: 'Hvad prøvede du? (valgfrit)',
     noteHint: 'Dine kolleger kan se det, og senere svar bruger det.',
     withdraw: 'Træk tilbage',
-    saved: 'Gemt til hele holdet',
+    saved: 'Gemt til hele teamet',
     askNext: 'Spørg om næste mulige årsag',
     nextCauseQuestion: 'Det løste det ikke. Hvad er den næstmest sandsynlige årsag?',
   },

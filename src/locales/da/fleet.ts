@@ -129,7 +129,7 @@ export const fleet: typeof english.fleet = {
     action: 'Slet køretøj',
     title: 'Slet {{vehicleName}}?',
     message:
-      'Servicehistorik, planer, tilbagekaldelser, mangler og fotos fra service slettes for altid. Chats bevares. Vil du beholde det hele, så sæt status til Udgået i stedet.',
+      'Servicehistorik, planer, tilbagekaldelser, mangler og billeder fra service slettes for altid. Chats bevares. Vil du beholde det hele, så sæt status til Udgået i stedet.',
     files: 'Servicerapporter og manualer slettes også',
     reports_one: '{{count}} servicerapport slettes også',
     reports_other: '{{count}} servicerapporter slettes også',
@@ -306,7 +306,7 @@ export const fleet: typeof english.fleet = {
     name: 'Navn',
     delete: 'Slet manual',
     deleteTitle: 'Slet {{name}}?',
-    deleteMessage: 'Den slettes for hele holdet, og svar henviser ikke længere til den.',
+    deleteMessage: 'Den slettes for hele teamet, og svar henviser ikke længere til den.',
     deleted: 'Manualen er slettet',
   },
 };

@@ -39,7 +39,7 @@ export const team: typeof english.team = {
   remove: {
     action: 'Fjern fra teamet',
     title: 'Fjern {{name}}?',
-    message: '{{name}} mister adgangen med det samme. Chats og serviceopgaver bliver i virksomheden.',
+    message: '{{name}} mister adgangen med det samme. Chats og servicejob bliver i virksomheden.',
     confirm: 'Fjern',
     done: '{{name}} er fjernet',
   },

@@ -80,7 +80,7 @@ export const serviceJob = {
     notePlaceholder: 'Describe the defect',
     diagnose: 'Diagnose',
     diagnoseItem: 'Diagnose {{label}}',
-    finding: 'Found during service: {{item}}',
+    finding: 'Found during service: {{item}}.',
     isOffRoad: 'The vehicle is off road.',
     offRoadQueued: 'The vehicle is set off road as soon as this phone has a connection.',
   },

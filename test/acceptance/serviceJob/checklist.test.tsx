@@ -74,7 +74,7 @@ it('flags a value below its limit, and Diagnose opens a chat with the finding', 
 
   expect(
     await screen.findByDisplayValue(
-      /Found during service: Front pad\sBelow limit · Measured 3.2 mm · At least 4 mm\sWorn unevenly/,
+      /Found during service: Front pad\.\sBelow limit · Measured 3.2 mm · At least 4 mm\sWorn unevenly/,
     ),
   ).toBeOnTheScreen();
 });

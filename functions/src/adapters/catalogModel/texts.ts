@@ -116,7 +116,7 @@ export const CATALOG_TEXTS: Localized<CatalogTexts> = {
     documentWithoutCodes:
       'PDF’en er gemt i chatten, men den ligner ikke en fejlrapport. Send en kode eller et symptom, så bliver de rette sider slået op.',
     photo:
-      'Det indbyggede katalog kan ikke se på billeder. Billedet er gemt til holdet. Skriv den kode, det viser, eller beskriv, hvad du ser.',
+      'Det indbyggede katalog kan ikke se på billeder. Billedet er gemt til teamet. Skriv den kode, det viser, eller beskriv, hvad du ser.',
     photoBesideText: 'Det indbyggede katalog kan ikke se på billeder, så dit indgår ikke i svaret.',
     foreignLanguage:
       'Det indbyggede katalog læser kun dansk og engelsk. Send fejlkoden, eller beskriv symptomet på et af de to sprog.',
@@ -129,7 +129,7 @@ export const CATALOG_TEXTS: Localized<CatalogTexts> = {
     tampering:
       'Rigwright hjælper ikke med at omgå bremser, emissionsudstyr eller sikkerhedsafbrydere. Send fejlkoden eller symptomet, så finder vi den rigtige reparation.',
     fixed:
-      'Godt. Markér på svaret, at løsningen virkede, og skriv hvad du reparerede, så holdet finder det næste gang.',
+      'Godt. Markér på svaret, at løsningen virkede, og skriv hvad du reparerede, så teamet finder det næste gang.',
     thanks: 'Velbekomme. Markér på svaret, om løsningen virkede, når reparationen er færdig.',
     severityAdvice: {
       critical: 'Kør ikke videre. Stands maskinen sikkert, og udbedr fejlen først.',
