@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getVehicleName, type Chat } from '@rigwright/domain';
+import { formatFaultCode, getVehicleName, type Chat } from '@rigwright/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +10,6 @@ import { useLanguage } from '../../hooks/common/useLanguage';
 import { useVehicle } from '../../hooks/fleet/useVehicles';
 import { getSeverityTone, spacing } from '../../theme';
 import { AppText, Badge, Card, IconAvatar, SeverityChip } from '../common';
-import { FaultCodeBadge } from './FaultCodeBadge';
 import { formatAge } from './formatAge';
 
 interface ChatCardProps {
@@ -50,7 +49,7 @@ export const ChatCard = memo(function ChatCard({ chat, matchingLine }: ChatCardP
         <View style={styles.badges}>
           <SeverityChip severity={chat.severity} />
           {chat.isFixed && <Badge tone="primary" icon="checkmark-done" label={t('chat.list.fixed')} />}
-          {firstCode && <FaultCodeBadge code={firstCode} />}
+          {firstCode && <Badge variant="code" label={formatFaultCode(firstCode)} />}
         </View>
       </View>
     </Card>

@@ -9,6 +9,7 @@ import { useMemberName } from '../../../hooks/account/useMembers';
 import { type PendingQuestion } from '../../../hooks/chat/useMessageSender';
 import { spacing } from '../../../theme';
 import { Button, ListSeparator, useContentPadding } from '../../common';
+import { ListCell } from '../../list/ListCell';
 import { type AnswerActions } from './answerActions';
 import { AnswerCard } from './AnswerCard';
 import { QuestionBubble } from './QuestionBubble';
@@ -44,12 +45,13 @@ export function MessageList({
   // A finished thread opens at its last question, where the severity and the cause are in view.
   const [initialScrollIndex] = useState(messages.length > 2 ? messages.length - 2 : undefined);
   const { listRef, isFarFromEnd, jumpToEnd, onScroll, followEnd } = useThreadScroll(
-    isStreaming || pendingQuestion !== null,
+    pendingQuestion !== null,
+    isStreaming ? messages.length - 1 : null,
   );
   const showPendingQuestion = useEffectEvent(jumpToEnd);
   const pendingId = pendingQuestion?.id;
   useEffect(() => {
-    if (pendingId !== undefined) showPendingQuestion();
+    if (pendingId !== undefined) showPendingQuestion('answerTop');
   }, [pendingId]);
 
   const renderMessage = useCallback(
@@ -74,6 +76,7 @@ export function MessageList({
         keyExtractor={({ id }) => id}
         getItemType={({ role }) => role}
         renderItem={renderMessage}
+        CellRendererComponent={ListCell}
         initialScrollIndex={initialScrollIndex}
         ItemSeparatorComponent={ListSeparator}
         ListHeaderComponent={
@@ -100,7 +103,7 @@ export function MessageList({
           compact
           icon="arrow-down"
           label={t('chat.thread.jumpToLatest')}
-          onPress={jumpToEnd}
+          onPress={() => jumpToEnd('end')}
           style={styles.jumpButton}
         />
       )}

@@ -22,7 +22,13 @@ export const QuestionBubble = memo(function QuestionBubble({
   return (
     <View style={styles.container}>
       {(text !== '' || attachments.length > 0) && (
-        <View style={[styles.bubble, attachments.length > 0 && styles.bubbleWithAttachments]}>
+        <View
+          style={[
+            styles.bubble,
+            text !== '' && styles.bubbleWithText,
+            attachments.length > 0 && styles.bubbleWithAttachments,
+          ]}
+        >
           {attachments.map((attachment) => (
             <AttachmentPreview key={attachment.id} attachment={attachment} />
           ))}
@@ -49,9 +55,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxWidth: '85%',
     padding: spacing.xs,
     borderRadius: radii.card,
-    borderBottomRightRadius: radii.small,
     backgroundColor: colors.primary,
   },
+  bubbleWithText: { borderBottomRightRadius: radii.small },
   bubbleWithAttachments: { width: 300 },
   text: { marginHorizontal: spacing.md, marginVertical: spacing.sm },
 }));
