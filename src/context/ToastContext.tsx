@@ -11,6 +11,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { Toast, type ToastContent } from '../components/common/Toast';
 import { durations } from '../theme';
+import { useRequiredContext } from './useRequiredContext';
 
 interface ToastContextValue {
   /** Shows and announces `message`, replacing the current toast. `tone` defaults to `success`. */
@@ -53,7 +54,5 @@ export function ModalToast(): ReactElement | null {
 }
 
 export function useToast(): ToastContextValue {
-  const value = useContext(ToastContext);
-  if (value === null) throw new Error('useToast must be called inside a ToastProvider');
-  return value;
+  return useRequiredContext(ToastContext, 'ToastProvider');
 }

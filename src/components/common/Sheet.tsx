@@ -2,6 +2,7 @@ import { memo, type ReactElement, useCallback, useLayoutEffect, useRef } from 'r
 import { Modal } from 'react-native';
 
 import { ModalToast } from '../../context/ToastContext';
+import { SheetEditContext, useSheetDiscardGuard } from './SheetDiscardGuard';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { useReducedMotion } from './useReducedMotion';
 
@@ -9,6 +10,8 @@ export interface SheetProps extends Omit<SheetPanelProps, 'isMotionReduced' | 'o
   visible: boolean;
   /** Called once the sheet has left the screen. iOS cannot present another modal or a picker before that. */
   onDismissed?: () => void;
+  /** Closes without the discard question, for a sheet that stores its text as it is typed. */
+  keepsInput?: boolean;
 }
 
 /** Skips updates while `visible` is false, so that a closing sheet keeps its content until it has faded out. */
@@ -18,8 +21,9 @@ const RetainedSheetPanel = memo<SheetProps & SheetPanelProps>(
 );
 
 /** A modal bottom sheet. Keep it mounted and toggle `visible`; its children mount each time that it opens. */
-export function Sheet({ onDismissed, ...props }: SheetProps): ReactElement {
+export function Sheet({ onDismissed, keepsInput = false, ...props }: SheetProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const { registerEdit, requestClose, question } = useSheetDiscardGuard(props.onClose);
   const onDismissedRef = useRef(onDismissed);
 
   useLayoutEffect(() => {
@@ -37,9 +41,17 @@ export function Sheet({ onDismissed, ...props }: SheetProps): ReactElement {
       animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       visible={props.visible}
-      onRequestClose={() => props.onClose()}
+      onRequestClose={requestClose}
     >
-      <RetainedSheetPanel {...props} isMotionReduced={isMotionReduced} onUnmount={reportDismissal} />
+      <SheetEditContext value={keepsInput ? null : registerEdit}>
+        <RetainedSheetPanel
+          {...props}
+          footer={question ?? props.footer}
+          isMotionReduced={isMotionReduced}
+          onClose={requestClose}
+          onUnmount={reportDismissal}
+        />
+      </SheetEditContext>
       {props.visible && <ModalToast />}
     </Modal>
   );

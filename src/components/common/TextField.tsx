@@ -15,6 +15,7 @@ import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { useSheetEditReport } from './SheetDiscardGuard';
 import { useAutoFocus } from './useAutoFocus';
 import { useInputFrameStyle } from './useInputFrameStyle';
 
@@ -56,6 +57,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const autoFocusProps = useAutoFocus(autoFocus);
+  useSheetEditReport(secureTextEntry || inputProps.role === 'searchbox' ? undefined : inputProps.value);
   const frameStyle = useInputFrameStyle({ isFocused, isInvalid, disabled: inputProps.editable === false });
 
   return (

@@ -1,3 +1,5 @@
+import { normalizeSearchText } from '@rigwright/domain';
+
 import type { IconName } from './Icon';
 
 export interface ChoiceOption<Value extends string> {
@@ -17,7 +19,7 @@ export interface ChoiceProps<Value extends string> {
   disabled?: boolean;
 }
 
-/** Returns the options whose label or description contains `query`, ignoring case, spaces and hyphens. */
+/** Returns the options whose label or description contains `query`, ignoring case and separators. */
 export function filterOptions<Value extends string>(
   options: readonly ChoiceOption<Value>[],
   query: string,
@@ -26,8 +28,4 @@ export function filterOptions<Value extends string>(
   return options.filter(({ label, description = '' }) =>
     normalizeSearchText(label + description).includes(normalizedQuery),
   );
-}
-
-function normalizeSearchText(text: string): string {
-  return text.toLowerCase().replace(/[\s-]/g, '');
 }

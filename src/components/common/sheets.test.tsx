@@ -4,7 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { Modal } from 'react-native';
 
 import { createI18n } from '../../locales/createI18n';
-import { ActionSheet, ConfirmSheet, SelectField, Sheet } from '.';
+import { ActionSheet, ConfirmSheet, SearchField, SelectField, Sheet, TextField } from '.';
 
 const i18n = createI18n('en');
 const wrapper = ({ children }) => <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
@@ -28,6 +28,53 @@ describe('Sheet', () => {
     );
 
     expect(onDismissed).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('closing a Sheet with typed text', () => {
+  function NoteSheet({ Input = TextField, ...sheetProps }) {
+    const [text, setText] = useState('');
+    return (
+      <Sheet visible title="Outcome" {...sheetProps}>
+        <Input label="Note" placeholder="Note" value={text} onChangeText={setText} />
+      </Sheet>
+    );
+  }
+
+  function typeAndClose(texts, props) {
+    const onClose = jest.fn();
+    render(<NoteSheet onClose={onClose} {...props} />, { wrapper });
+    for (const text of texts) fireEvent.changeText(screen.getByLabelText('Note'), text);
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+    return onClose;
+  }
+
+  it('closes on Discard', () => {
+    const onClose = typeAndClose(['New sensor']);
+    expect(onClose).not.toHaveBeenCalled();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the text on Keep editing, and asks again on Android Back', () => {
+    const onClose = typeAndClose(['New sensor']);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Keep editing' }));
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('New sensor');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['text that was deleted again', ['New', ''], {}],
+    ['a search', ['Volvo'], { Input: SearchField }],
+    ['a sheet that keeps its input', ['120000'], { keepsInput: true }],
+  ])('does not ask for %s', (_description, texts, props) => {
+    expect(typeAndClose(texts, props)).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -103,6 +103,7 @@ export function FinishSheet({ visible, job, vehicle, onClose, onFinished }: Fini
   return (
     <>
       <Sheet
+        keepsInput
         visible={visible && isJobOpen && (step === 'form' || isSigning)}
         title={t(isSigning ? 'serviceJob.finish.signature' : 'serviceJob.finish.action')}
         subtitle={isSigning ? t('serviceJob.finish.signatureHint') : undefined}
