@@ -9,10 +9,10 @@ const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'tab'];
 /** An icon's glyph is neither a letter nor a digit. */
 const NAME_PATTERN = /[\p{L}\d]/u;
 
-/** A read-only input without a label is selectable text. Every pressable host view has `onClick`. */
+/** A read-only input is selectable text, and a pressable that is not `accessible` only extends a touch target. */
 function isControl({ type, props }) {
   if (type === 'TextInput') return props.onChangeText !== undefined;
-  return type === 'View' && props.onClick !== undefined;
+  return type === 'View' && props.onClick !== undefined && props.accessible !== false;
 }
 
 /** Returns the component path of each control on screen that lacks a role or a name. */

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatFaultCode, getVehicleName, type Chat } from '@rigwright/domain';
+import { getVehicleName, type Chat } from '@rigwright/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useMemberName } from '../../hooks/account/useMembers';
 import { useCurrentMinute } from '../../hooks/common/useCurrentMinute';
 import { useLanguage } from '../../hooks/common/useLanguage';
 import { useVehicle } from '../../hooks/fleet/useVehicles';
-import { getSeverityTone, spacing } from '../../theme';
-import { AppText, Badge, Card, IconAvatar, SeverityChip } from '../common';
+import { getSeverityTone, sizes, spacing } from '../../theme';
+import { AppText, Badge, Card, IconAvatar, SeverityChip, Touchable } from '../common';
+import { FaultCodeBadge } from './FaultCodeBadge';
 import { formatAge } from './formatAge';
 
 interface ChatCardProps {
@@ -25,41 +26,52 @@ export const ChatCard = memo(function ChatCard({ chat, matchingLine }: ChatCardP
   const authorName = useMemberName()(chat.createdBy);
   const vehicle = useVehicle(chat.vehicleId).data;
   const [firstCode] = chat.faultCodes;
+  const openChat = (): void => navigation.navigate('Chat', { chatId: chat.id });
 
   return (
-    <Card onPress={() => navigation.navigate('Chat', { chatId: chat.id })} style={styles.card}>
-      <IconAvatar icon={vehicle?.category ?? 'engine'} tone={getSeverityTone(chat.severity)} />
-      <View style={styles.content}>
-        <View style={styles.titleRow}>
-          <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
-            {chat.title}
+    <Card padded={false}>
+      <Touchable onPress={openChat} style={styles.summary}>
+        <IconAvatar icon={vehicle?.category ?? 'engine'} tone={getSeverityTone(chat.severity)} />
+        <View style={styles.content}>
+          <View style={styles.titleRow}>
+            <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
+              {chat.title}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {age}
+            </AppText>
+          </View>
+          <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+            {[vehicle ? getVehicleName(vehicle) : chat.make, authorName].filter(Boolean).join(' · ')}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {age}
-          </AppText>
+          {matchingLine ? (
+            <AppText variant="secondary" numberOfLines={3}>
+              {matchingLine}
+            </AppText>
+          ) : null}
         </View>
-        <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
-          {[vehicle ? getVehicleName(vehicle) : chat.make, authorName].filter(Boolean).join(' · ')}
-        </AppText>
-        {matchingLine ? (
-          <AppText variant="secondary" numberOfLines={3}>
-            {matchingLine}
-          </AppText>
-        ) : null}
-        <View style={styles.badges}>
-          <SeverityChip severity={chat.severity} />
-          {chat.isFixed && <Badge tone="primary" icon="checkmark-done" label={t('chat.list.fixed')} />}
-          {firstCode && <Badge variant="code" label={formatFaultCode(firstCode)} />}
-        </View>
-      </View>
+      </Touchable>
+      {/* Outside the button, because a screen reader cannot reach a control inside another. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={openChat} style={styles.badges}>
+        <SeverityChip severity={chat.severity} />
+        {chat.isFixed && <Badge tone="primary" icon="checkmark-done" label={t('chat.list.fixed')} />}
+        {firstCode && <FaultCodeBadge code={firstCode} />}
+      </Pressable>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.md },
+  summary: { flexDirection: 'row', gap: spacing.md, padding: spacing.card, paddingBottom: 0 },
   content: { flex: 1, gap: spacing.xxs },
   titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   title: { flex: 1 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    padding: spacing.card,
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.card + sizes.avatar + spacing.md,
+  },
 });
