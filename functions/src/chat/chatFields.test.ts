@@ -14,11 +14,14 @@ it.each([
   expect(createChatTitle(buildQuestion(text))).toBe(expectedTitle);
 });
 
-it.each(['spn100 fmi1', 'Scania, spn 100/fmi 1'])('titles "%s" with its component', (text) => {
-  const { component } = describeFaultCode({ kind: 'j1939', spn: 100, fmi: 1 }, 'da');
+it.each(['spn100 fmi1', 'Scania, spn 100/fmi 1', 'fejlkode 100-1'])(
+  'titles "%s" with its component',
+  (text) => {
+    const { component } = describeFaultCode({ kind: 'j1939', spn: 100, fmi: 1 }, 'da');
 
-  expect(createChatTitle(buildQuestion(text, { language: 'da' }))).toBe(`${component} · SPN 100 FMI 1`);
-});
+    expect(createChatTitle(buildQuestion(text, { language: 'da' }))).toBe(`${component} · SPN 100 FMI 1`);
+  },
+);
 
 it('titles an attachment alone with its name', () => {
   expect(createChatTitle(buildQuestion('', { attachments: [buildAttachmentSummary()] }))).toBe('Scan.pdf');
@@ -37,7 +40,7 @@ it('titles a photo alone without its file name', () => {
 });
 
 it('titles several codes with the most severe', () => {
-  expect(createChatTitle(buildQuestion('SPN 3226 FMI 2, SPN 100 FMI 1'))).toBe(
+  expect(createChatTitle(buildQuestion('SPN 3226 FMI 2 and SPN 100 FMI 1'))).toBe(
     'Engine oil pressure · SPN 100 FMI 1 +1',
   );
 });

@@ -18,6 +18,8 @@ import {
 const MAX_GENERATED_TITLE_LENGTH = 60;
 const MAX_LISTED_CODE_COUNT = 5;
 const MAX_CODE_KEY_COUNT = 200;
+/** Words that only introduce or join codes. */
+const CODE_LIST_WORD_PATTERN = /\b(?:and|og|fault|codes?|dtcs?|(?:fejl)?koder?)\b/gi;
 const PHOTO_TITLES: Localized<string> = { en: 'Photo', da: 'Billede' };
 
 export function createTitleFields(title: string): Pick<Chat, 'title' | 'searchTokens'> {
@@ -25,7 +27,7 @@ export function createTitleFields(title: string): Pick<Chat, 'title' | 'searchTo
 }
 
 function hasWords(text: string): boolean {
-  return /\p{L}{2}/u.test(removeFaultCodes(text));
+  return /\p{L}{2}/u.test(removeFaultCodes(text).replace(CODE_LIST_WORD_PATTERN, ''));
 }
 
 /** Names the most severe of `codes` and counts the others. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
+import { useHasLargeText } from './useHasLargeText';
 
 interface SearchFieldProps extends Omit<TextFieldProps, 'label'> {
   value: string;
@@ -14,6 +15,7 @@ interface SearchFieldProps extends Omit<TextFieldProps, 'label'> {
 export function SearchField(props: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { value, onChangeText, placeholder } = props;
+  const hasLargeText = useHasLargeText();
 
   return (
     <TextField
@@ -35,6 +37,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         )
       }
       {...props}
+      placeholder={hasLargeText ? t('ui.search') : placeholder}
     />
   );
 }

@@ -52,6 +52,7 @@ export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useContentPadding } from './useContentPadding';
 export { useFormField } from './useFormField';
+export { useHasLargeText } from './useHasLargeText';
 export { useListContentStyle } from './useListContentStyle';
 export { useReducedMotion } from './useReducedMotion';
 export { useScrollState } from './useScrollState';

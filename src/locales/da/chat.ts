@@ -30,6 +30,7 @@ export const chat: typeof english.chat = {
   },
   composer: {
     placeholder: 'Kode eller symptom',
+    shortPlaceholder: 'Besked',
     send: 'Send',
     stop: 'Stop',
     takePhoto: 'Tag et billede',

@@ -32,6 +32,7 @@ export const chat = {
   },
   composer: {
     placeholder: 'Code or symptom',
+    shortPlaceholder: 'Message',
     send: 'Send',
     stop: 'Stop',
     takePhoto: 'Take a photo',

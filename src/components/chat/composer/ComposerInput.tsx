@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from '../../../theme';
-import { IconButton } from '../../common';
+import { IconButton, useHasLargeText } from '../../common';
 
 interface ComposerInputProps {
   text: string;
@@ -31,6 +31,7 @@ export function ComposerInput({
   const styles = useStyles();
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={styles.row}>
@@ -50,7 +51,7 @@ export function ComposerInput({
           onChangeText={onChangeText}
           editable={isEditable}
           aria-label={t('chat.composer.placeholder')}
-          placeholder={t('chat.composer.placeholder')}
+          placeholder={t(hasLargeText ? 'chat.composer.shortPlaceholder' : 'chat.composer.placeholder')}
           placeholderTextColor={colors.textSecondary}
           style={[
             styles.input,
