@@ -1,13 +1,13 @@
 import { isHint } from './findings';
 import { formatFaultCode, getFaultCodeKey } from './formatFaultCode';
-import type { FaultCodeHint, FaultCodeMatch, Finding, TextSpan } from './matchTypes';
+import { type FaultCodeHint, type FaultCodeMatch, type Finding, type TextSpan } from './matchTypes';
 import { foldTypography } from './patterns';
 import { readLabelledCodes } from './readLabelledCodes';
 import { readAnnouncedCodes, readPrefixedCodes } from './readManufacturerCodes';
 import { readPairs } from './readPairs';
 import { readTables } from './readTables';
 import { replaceSpans } from './replaceSpans';
-import type { FaultCode } from './types';
+import { type FaultCode } from './types';
 
 /** In order of precedence: where two findings overlap, the earlier reader's is kept. */
 const READERS: readonly ((text: string, isClaimed: (span: TextSpan) => boolean) => Finding[])[] = [

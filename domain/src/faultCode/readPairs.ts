@@ -6,7 +6,7 @@ import {
   getMatchSpan,
   MAX_J1939_FMI,
 } from './findings';
-import type { Finding, TextSpan } from './matchTypes';
+import { type Finding, type TextSpan } from './matchTypes';
 import { CODE_WORD, CODE_WORD_GAP, LIST_SEPARATOR, NUMBER_END, UNIT, WORD_END, WORD_START } from './patterns';
 
 /** What announces a pair: a name of the standard, a Deere controller, a word like "code", or nothing. */

@@ -1,4 +1,4 @@
-import type { Language } from '../common/language';
+import { type Language } from '../common/language';
 import {
   buildLexicon,
   lookUpCompound,

@@ -1,9 +1,9 @@
-import type { Language } from '../common/language';
+import { type Language } from '../common/language';
 import { SEVERITIES } from '../common/severity';
 import { SYMPTOM_GUIDES } from './catalog';
 import { findConceptMentions, type ConceptMention } from './findConceptMentions';
 import { scoreGuide, type MentionsByConcept } from './scoreGuide';
-import type { SymptomGuide } from './types';
+import { type SymptomGuide } from './types';
 
 const MAX_GUIDE_COUNT = 3;
 /** Guides that score below this share of the best score are left out. */

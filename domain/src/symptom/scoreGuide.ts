@@ -1,5 +1,5 @@
-import type { ConceptMention } from './findConceptMentions';
-import type { SymptomGuideDefinition } from './types';
+import { type ConceptMention } from './findConceptMentions';
+import { type SymptomGuideDefinition } from './types';
 import { GENERIC_CONCEPTS } from './vocabulary';
 
 export type MentionsByConcept = Map<string, ConceptMention[]>;

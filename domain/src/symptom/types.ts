@@ -1,5 +1,5 @@
-import type { Localized } from '../common/language';
-import type { Severity } from '../common/severity';
+import { type Localized } from '../common/language';
+import { type Severity } from '../common/severity';
 
 export interface SymptomCause {
   cause: string;

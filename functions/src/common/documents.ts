@@ -27,6 +27,14 @@ export function queryCompanyDocuments<Document extends CompanyDocument>(
   return getCollection(firestore, collection).where('companyId', '==', companyId);
 }
 
+export function queryVehicleDocuments<Document extends CompanyDocument & { vehicleId: string | null }>(
+  scope: CompanyScope,
+  collection: Collection<Document>,
+  vehicleId: string,
+): Query<Document> {
+  return queryCompanyDocuments(scope, collection).where('vehicleId', '==', vehicleId);
+}
+
 /** Returns `null` if `id` is unused. It does not check the document's company: see `findCompanyDocument`. */
 export async function findDocument<Document>(
   firestore: Firestore,

@@ -11,8 +11,12 @@ import {
 } from '@rigwright/domain';
 
 import { queryOutcomes } from '../chat/context/readOutcomes';
-import { type CompanyScope, deleteDocuments, queryCompanyDocuments } from '../common/documents';
-import { queryVehicleDocuments } from '../fleet/vehicleState';
+import {
+  type CompanyScope,
+  deleteDocuments,
+  queryCompanyDocuments,
+  queryVehicleDocuments,
+} from '../common/documents';
 import { deleteAttachments } from '../media/deleteAttachments';
 import { editReceiptCollection } from '../serviceJob/editReceipts';
 

@@ -7,9 +7,8 @@ import {
 } from '@rigwright/domain';
 
 import { defineCallable } from '../common/defineCallable';
-import { findCompanyDocument } from '../common/documents';
+import { findCompanyDocument, queryVehicleDocuments } from '../common/documents';
 import { completeDeletion, startDeletion } from '../deletion/pendingDeletion';
-import { queryVehicleDocuments } from './vehicleState';
 
 export const deleteVehicle = defineCallable(
   deleteVehicleContract,

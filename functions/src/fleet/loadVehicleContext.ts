@@ -11,8 +11,12 @@ import {
   type Vehicle,
 } from '@rigwright/domain';
 
-import { type CompanyScope, findCompanyDocument, readDocuments } from '../common/documents';
-import { queryVehicleDocuments } from './vehicleState';
+import {
+  type CompanyScope,
+  findCompanyDocument,
+  queryVehicleDocuments,
+  readDocuments,
+} from '../common/documents';
 
 /** What an answer knows about a linked vehicle. Each list is newest first. */
 export interface VehicleContext {

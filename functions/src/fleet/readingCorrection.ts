@@ -11,10 +11,9 @@ import {
 } from '@rigwright/domain';
 import { type Transaction } from 'firebase-admin/firestore';
 
-import { getCompanyDocument, readDocuments } from '../common/documents';
+import { getCompanyDocument, queryVehicleDocuments, readDocuments } from '../common/documents';
 import { type MemberContext } from '../common/memberContext';
 import { validateNewReading, type MeteredVehicle } from './readingRules';
-import { queryVehicleDocuments } from './vehicleState';
 
 /** The documents as they are after a correction. */
 export interface ReadingCorrection {

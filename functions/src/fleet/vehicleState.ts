@@ -3,21 +3,19 @@ import {
   scheduleReminder,
   servicePlanCollection,
   vehicleCollection,
-  type Collection,
-  type CompanyDocument,
   type IsoDate,
   type ServicePlan,
   type Vehicle,
 } from '@rigwright/domain';
-import { type Query, type Transaction } from 'firebase-admin/firestore';
+import { type Transaction } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 
 import {
+  type CompanyScope,
   getCollection,
   getCompanyDocument,
-  queryCompanyDocuments,
+  queryVehicleDocuments,
   readDocuments,
-  type CompanyScope,
 } from '../common/documents';
 import { type MemberContext } from '../common/memberContext';
 
@@ -27,14 +25,6 @@ export interface VehicleState {
   plans: ServicePlan[];
   /** The date in the company's time zone. */
   today: IsoDate;
-}
-
-export function queryVehicleDocuments<Document extends CompanyDocument & { vehicleId: string | null }>(
-  scope: CompanyScope,
-  collection: Collection<Document>,
-  vehicleId: string,
-): Query<Document> {
-  return queryCompanyDocuments(scope, collection).where('vehicleId', '==', vehicleId);
 }
 
 /** Throws `not-found` unless `vehicleId` is a vehicle of the company. */

@@ -17,8 +17,13 @@ import {
 } from '@rigwright/domain';
 
 import { defineCallable } from '../common/defineCallable';
-import { findCompanyDocument, getCollection, getCompanyDocument, readDocuments } from '../common/documents';
-import { queryVehicleDocuments } from '../fleet/vehicleState';
+import {
+  findCompanyDocument,
+  getCollection,
+  getCompanyDocument,
+  queryVehicleDocuments,
+  readDocuments,
+} from '../common/documents';
 
 const PREVIOUS_JOB_COUNT = 6;
 

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrors } from '../../context/ErrorContext';
 import { useSession } from '../../context/SessionContext';
+import { useToast } from '../../context/ToastContext';
 import { useCallable } from '../../hooks/common/useCallable';
-import { ActionSheet, ConfirmSheet, IconButton, useToast, type SheetAction } from '../common';
+import { ActionSheet, ConfirmSheet, IconButton, type SheetAction } from '../common';
 import { RenameChatSheet } from './RenameChatSheet';
 
 interface ChatMenuProps {

@@ -1,7 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 
-import type { IconName } from './Icon';
+import { type IconName } from './Icon';
 import { IconAvatar } from './IconAvatar';
 import { ListRow } from './ListRow';
 import { Sheet, type SheetProps } from './Sheet';

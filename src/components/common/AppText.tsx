@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import {

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from './IconButton';
 
 interface BackButtonProps {
   variant?: 'plain' | 'onGradient';
-  /** Replaces `navigation.goBack`. */
-  onPress?: () => void;
 }
 
-export function BackButton({ variant, onPress }: BackButtonProps): ReactElement {
+export function BackButton({ variant }: BackButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -19,7 +17,7 @@ export function BackButton({ variant, onPress }: BackButtonProps): ReactElement 
       icon="chevron-back"
       variant={variant}
       accessibilityLabel={t('ui.back')}
-      onPress={onPress ?? (() => navigation.goBack())}
+      onPress={() => navigation.goBack()}
     />
   );
 }

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, type Tone, useTheme } from '../../theme';
 import { AppText } from './AppText';
@@ -15,8 +15,6 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   action?: LabeledAction;
-  style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function Banner({
@@ -25,15 +23,13 @@ export function Banner({
   tone = 'neutral',
   icon = TONE_ICONS[tone],
   action,
-  style,
-  testID,
 }: BannerProps): ReactElement {
   const { colors, tones } = useTheme();
   const isError = tone === 'danger';
   useAnnouncement(isError ? [title, text].filter(Boolean).join(' ') : undefined);
 
   return (
-    <View style={[styles.banner, { backgroundColor: tones[tone].container }, style]} testID={testID}>
+    <View style={[styles.banner, { backgroundColor: tones[tone].container }]}>
       <Icon name={icon} color={tone} />
       <View style={styles.content}>
         <View accessible role={isError ? 'alert' : undefined}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing, useTheme } from '../../theme';
@@ -22,7 +22,6 @@ interface ButtonProps {
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 /** A labelled action in a banner, header or state view. */
@@ -46,7 +45,6 @@ export function Button({
   isSelected,
   accessibilityLabel = label,
   style,
-  testID,
 }: ButtonProps): ReactElement {
   const { background, content } = getButtonColors(useTheme(), variant);
   const isCompact = compact || variant === 'text' || variant === 'dangerText';
@@ -60,7 +58,6 @@ export function Button({
       isDimmed={disabled && !isLoading}
       onPress={() => onPress()}
       style={[styles.button, isCompact && styles.compact, { backgroundColor: background }, style]}
-      testID={testID}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={content} />

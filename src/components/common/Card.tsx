@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
@@ -7,36 +7,20 @@ import { Touchable } from './Touchable';
 interface CardProps {
   children: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
-  /** Replaces the card's text for screen readers. */
-  accessibilityLabel?: string;
   /** `false` removes the padding and clips the content to the corners. */
   padded?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
-export function Card({
-  onPress,
-  onLongPress,
-  accessibilityLabel,
-  padded = true,
-  style,
-  ...viewProps
-}: CardProps): ReactElement {
+export function Card({ onPress, padded = true, style, ...viewProps }: CardProps): ReactElement {
   const styles = useStyles();
   const cardStyle = [styles.card, padded ? styles.padded : styles.clipped, style];
 
   return onPress ? (
-    <Touchable
-      aria-label={accessibilityLabel}
-      onPress={() => onPress()}
-      onLongPress={onLongPress}
-      style={cardStyle}
-      {...viewProps}
-    />
+    <Touchable onPress={() => onPress()} style={cardStyle} {...viewProps} />
   ) : (
-    <View aria-label={accessibilityLabel} style={cardStyle} {...viewProps} />
+    <View style={cardStyle} {...viewProps} />
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, opacities, radii, sizes, spacing, useTheme } from '../../theme';
@@ -8,24 +8,14 @@ import { Touchable } from './Touchable';
 
 interface CheckboxProps {
   label: string;
-  description?: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 /** A box and its label as one touch target. */
-export function Checkbox({
-  label,
-  description,
-  checked,
-  onChange,
-  disabled,
-  style,
-  testID,
-}: CheckboxProps): ReactElement {
+export function Checkbox({ label, checked, onChange, disabled, style }: CheckboxProps): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
 
@@ -34,24 +24,15 @@ export function Checkbox({
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
-      accessibilityHint={description}
       disabled={disabled}
       isDimmed={false}
       onPress={() => onChange(!checked)}
       style={[styles.row, style]}
-      testID={testID}
     >
       <View style={[styles.box, checked && styles.checked, disabled && styles.dimmed]}>
         {checked && <Icon name="checkmark" size={sizes.iconLarge} tintColor={tones.success.onSolid} />}
       </View>
-      <View style={styles.text}>
-        <AppText>{label}</AppText>
-        {description ? (
-          <AppText variant="caption" color="textSecondary">
-            {description}
-          </AppText>
-        ) : null}
-      </View>
+      <AppText style={styles.text}>{label}</AppText>
     </Touchable>
   );
 }

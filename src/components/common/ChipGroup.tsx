@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
-import type { ChoiceProps } from './choice';
+import { type ChoiceProps } from './choice';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';

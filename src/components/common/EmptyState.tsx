@@ -1,10 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type LabeledAction } from './Button';
-import type { IconName } from './Icon';
+import { type IconName } from './Icon';
 import { IconAvatar } from './IconAvatar';
 
 interface EmptyStateProps {

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
-import type { IconName } from './Icon';
+import { type IconName } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 
 interface ErrorStateProps {
@@ -12,7 +12,6 @@ interface ErrorStateProps {
   onRetry?: () => void;
   /** Replaces "Try again" when the next step is another action. */
   retryLabel?: string;
-  isRetrying?: boolean;
   icon?: IconName;
   compact?: boolean;
 }
@@ -22,7 +21,6 @@ export function ErrorState({
   nextStep,
   onRetry,
   retryLabel,
-  isRetrying,
   icon = 'alert-circle',
   compact,
 }: ErrorStateProps): ReactElement {
@@ -36,7 +34,7 @@ export function ErrorState({
       title={title}
       message={nextStep}
       compact={compact}
-      action={onRetry && { label: retryLabel ?? t('ui.retry'), onPress: onRetry, isLoading: isRetrying }}
+      action={onRetry && { label: retryLabel ?? t('ui.retry'), onPress: onRetry }}
     />
   );
 }

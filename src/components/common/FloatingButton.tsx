@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { useContentPadding } from './useContentPadding';
 
-type FloatingButtonProps = { icon?: IconName; onPress: () => void; testID?: string } & (
+type FloatingButtonProps = { icon?: IconName; onPress: () => void } & (
   { label: string; accessibilityLabel?: string } | { label?: undefined; accessibilityLabel: string }
 );
 
@@ -17,7 +17,6 @@ export function FloatingButton({
   label,
   accessibilityLabel,
   onPress,
-  testID,
 }: FloatingButtonProps): ReactElement {
   const styles = useStyles();
   const right = useContentPadding();
@@ -28,7 +27,6 @@ export function FloatingButton({
       aria-label={accessibilityLabel ?? label}
       onPress={() => onPress()}
       style={[styles.button, label !== undefined && styles.extended, { right, bottom }]}
-      testID={testID}
     >
       <Icon name={icon} size={sizes.iconLarge} color="onPrimary" />
       {label !== undefined && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import { ChipGroup, type ChipGroupProps } from './ChipGroup';
 import { useFormField } from './useFormField';

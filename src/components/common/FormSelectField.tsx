@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import { SelectField, type SelectFieldProps } from './SelectField';
 import { useFormField } from './useFormField';
@@ -8,27 +8,14 @@ interface FormSelectFieldProps<Value extends string> extends Omit<
   'value' | 'onChange' | 'error'
 > {
   name: string;
-  /** Called after the field's value is set. */
-  onChange?: (value: Value) => void;
 }
 
 /** A `SelectField` bound to a Formik field. */
 export function FormSelectField<Value extends string>({
   name,
-  onChange,
   ...controlProps
 }: FormSelectFieldProps<Value>): ReactElement {
   const field = useFormField<Value | null>(name);
 
-  return (
-    <SelectField
-      {...controlProps}
-      value={field.value}
-      error={field.error}
-      onChange={(value) => {
-        field.setValue(value);
-        onChange?.(value);
-      }}
-    />
-  );
+  return <SelectField {...controlProps} value={field.value} error={field.error} onChange={field.setValue} />;
 }

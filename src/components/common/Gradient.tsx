@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
+import { type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../../theme';
 

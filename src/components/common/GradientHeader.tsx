@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../../theme';
@@ -13,8 +13,6 @@ interface GradientHeaderProps {
   hasBackButton?: boolean;
   /** Controls at the end of the back button's row. */
   trailing?: ReactNode;
-  wide?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** The top of an `edgeToEdge` screen. It includes the top safe area. */
@@ -22,14 +20,12 @@ export function GradientHeader({
   children,
   hasBackButton = false,
   trailing,
-  wide,
-  style,
 }: GradientHeaderProps): ReactElement {
-  const paddingHorizontal = useContentPadding(wide);
+  const paddingHorizontal = useContentPadding();
   const paddingTop = useSafeAreaInsets().top + spacing.md;
 
   return (
-    <Gradient style={[styles.header, { paddingHorizontal, paddingTop }, style]}>
+    <Gradient style={[styles.header, { paddingHorizontal, paddingTop }]}>
       <LightStatusBar />
       {hasBackButton || trailing ? (
         <View style={styles.bar}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type HeaderTileProps = { onPress?: () => void; accessibilityLabel?: string; testID?: string } & (
+type HeaderTileProps = { onPress?: () => void; accessibilityLabel?: string } & (
   { icon: IconName; title: string; caption?: string } | { label: string; value: string }
 );
 
@@ -14,12 +14,7 @@ type HeaderTileProps = { onPress?: () => void; accessibilityLabel?: string; test
 const MIN_LINK_TILE_WIDTH = 84;
 
 /** A tile in a `HeaderTileRow`: a link with `icon` and `title`, or a figure with `label` and `value`. */
-export function HeaderTile({
-  onPress,
-  accessibilityLabel,
-  testID,
-  ...content
-}: HeaderTileProps): ReactElement {
+export function HeaderTile({ onPress, accessibilityLabel, ...content }: HeaderTileProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const isFigure = 'value' in content;
@@ -27,7 +22,6 @@ export function HeaderTile({
   const tileProps = {
     'aria-label': accessibilityLabel ?? textLines.filter(Boolean).join(', '),
     style: [styles.tile, isFigure ? styles.figure : { flexBasis: MIN_LINK_TILE_WIDTH * fontScale }],
-    testID,
   };
 
   const children = isFigure ? (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import { sizes } from '../../theme';
 import { AvatarCircle, type AvatarTone, getAvatarContentColor } from './AvatarCircle';

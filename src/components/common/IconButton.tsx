@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type ContentColor, getContentColor, radii, sizes, useTheme } from '../../theme';
@@ -14,10 +14,8 @@ interface IconButtonProps {
   /** Replaces the variant's icon colour. */
   color?: ContentColor;
   isLoading?: boolean;
-  isSelected?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function IconButton({
@@ -27,10 +25,8 @@ export function IconButton({
   variant = 'plain',
   color,
   isLoading = false,
-  isSelected,
   disabled = false,
   style,
-  testID,
 }: IconButtonProps): ReactElement {
   const theme = useTheme();
   const { background, content } = getButtonColors(theme, variant);
@@ -40,12 +36,10 @@ export function IconButton({
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
-      aria-selected={isSelected}
       disabled={disabled || isLoading}
       isDimmed={disabled && !isLoading}
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: background }, style]}
-      testID={testID}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={tintColor} />

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 /** Makes the status bar's content light while the enclosing screen is focused. */
 export function LightStatusBar(): ReactElement | null {

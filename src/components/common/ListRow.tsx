@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ContentColor, opacities, sizes, spacing } from '../../theme';
@@ -24,7 +24,6 @@ interface ListRowProps {
   isSelected?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
-  testID?: string;
 }
 
 export function ListRow({
@@ -40,7 +39,6 @@ export function ListRow({
   hasChevron = onPress !== undefined && isSelected === undefined && !trailing && !action,
   disabled,
   accessibilityLabel,
-  testID,
 }: ListRowProps): ReactElement {
   const content = (
     <>
@@ -66,7 +64,7 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.row} testID={testID}>
+    <View style={styles.row}>
       {onPress ? (
         <Touchable
           role={isSelected === undefined ? 'button' : 'radio'}

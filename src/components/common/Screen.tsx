@@ -31,8 +31,6 @@ interface ScreenProps {
   /** From `useScrollState`, for the list of an `edgeToEdge` screen. Puts a background behind the status bar. */
   isScrolled?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  footerStyle?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function Screen({
@@ -45,8 +43,6 @@ export function Screen({
   edgeToEdge = false,
   isScrolled = false,
   contentStyle,
-  footerStyle,
-  testID,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -59,14 +55,14 @@ export function Screen({
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
       style={[styles.footer, { paddingBottom: insets.bottom }]}
     >
-      <ScreenContent wide={wide} style={[styles.footerContent, footerStyle]}>
+      <ScreenContent wide={wide} style={styles.footerContent}>
         {footer}
       </ScreenContent>
     </View>
   ) : null;
 
   return (
-    <View style={[styles.screen, !edgeToEdge && { paddingTop: insets.top }]} testID={testID}>
+    <View style={[styles.screen, !edgeToEdge && { paddingTop: insets.top }]}>
       {!hasScrollingHeader && header}
       {scrollable ? (
         <>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
@@ -15,9 +15,6 @@ interface ScreenHeaderProps {
   trailing?: ReactNode;
   /** Content beside a large title, such as a count. */
   titleAccessory?: ReactNode;
-  hasBackButton?: boolean;
-  /** Replaces `navigation.goBack`. */
-  onBack?: () => void;
   wide?: boolean;
 }
 
@@ -27,8 +24,6 @@ export function ScreenHeader({
   variant = 'compact',
   trailing,
   titleAccessory,
-  hasBackButton = true,
-  onBack,
   wide,
 }: ScreenHeaderProps): ReactElement {
   const paddingHorizontal = useContentPadding(wide);
@@ -53,8 +48,8 @@ export function ScreenHeader({
 
   return (
     <View style={{ paddingHorizontal }}>
-      <View style={[styles.bar, hasBackButton && styles.barWithBackButton]}>
-        {hasBackButton && <BackButton onPress={onBack} />}
+      <View style={styles.bar}>
+        <BackButton />
         {!isLarge && titleView}
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
@@ -73,11 +68,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.largeTouchTarget,
+    // Aligns the arrow, not its touch target, with the content's edge.
+    marginLeft: -spacing.lg,
     marginRight: -spacing.sm,
     paddingVertical: spacing.xs,
   },
-  // Aligns the arrow, not its touch target, with the content's edge.
-  barWithBackButton: { marginLeft: -spacing.lg },
   titles: { flex: 1 },
   trailing: {
     flexDirection: 'row',

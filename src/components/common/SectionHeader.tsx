@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
@@ -10,14 +10,13 @@ interface SectionHeaderProps {
   /** `label` is the small heading in capitals. */
   variant?: 'title' | 'label';
   action?: LabeledAction;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function SectionHeader({ title, variant = 'title', action, style }: SectionHeaderProps): ReactElement {
+export function SectionHeader({ title, variant = 'title', action }: SectionHeaderProps): ReactElement {
   const isLabel = variant === 'label';
 
   return (
-    <View style={[styles.header, style]}>
+    <View style={styles.header}>
       <AppText
         role="heading"
         variant={isLabel ? 'label' : 'section'}

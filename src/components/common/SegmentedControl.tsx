@@ -1,16 +1,15 @@
-import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
-import type { ChoiceProps } from './choice';
+import { type ChoiceProps } from './choice';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> extends ChoiceProps<Value> {
   accessibilityLabel: string;
   /** `tab` for segments that switch the content below, `radio` for a setting. */
   segmentRole?: 'tab' | 'radio';
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Two to four short options in one row. The segments wrap when their labels do not fit. */
@@ -21,17 +20,12 @@ export function SegmentedControl<Value extends string>({
   disabled,
   accessibilityLabel,
   segmentRole = 'tab',
-  style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const isTabList = segmentRole === 'tab';
 
   return (
-    <View
-      role={isTabList ? 'tablist' : 'radiogroup'}
-      aria-label={accessibilityLabel}
-      style={[styles.track, style]}
-    >
+    <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={accessibilityLabel} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

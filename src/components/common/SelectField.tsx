@@ -1,13 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ChoiceProps } from './choice';
-import type { FieldProps } from './Field';
+import { type ChoiceProps } from './choice';
+import { type FieldProps } from './Field';
 import { SelectButton } from './SelectButton';
 import { SelectSheet } from './SelectSheet';
 
-export interface SelectFieldProps<Value extends string> extends ChoiceProps<Value>, FieldProps {
-  placeholder?: string;
-}
+export type SelectFieldProps<Value extends string> = ChoiceProps<Value> & FieldProps;
 
 export function SelectField<Value extends string>({
   options,

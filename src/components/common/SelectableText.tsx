@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Platform, type StyleProp, StyleSheet, TextInput, type TextStyle } from 'react-native';
 
-import type { ContentColor, TextVariant } from '../../theme';
+import { type ContentColor, type TextVariant } from '../../theme';
 import { AppText } from './AppText';
 
 interface SelectableTextProps {

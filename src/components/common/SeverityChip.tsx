@@ -1,10 +1,10 @@
-import type { Severity } from '@rigwright/domain';
-import type { ReactElement } from 'react';
+import { type Severity } from '@rigwright/domain';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getSeverityTone } from '../../theme';
 import { Badge } from './Badge';
-import type { IconName } from './Icon';
+import { type IconName } from './Icon';
 
 interface SeverityChipProps {
   /** `null` reads "Not assessed". */

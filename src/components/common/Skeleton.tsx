@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { Animated, type DimensionValue, Easing, type StyleProp, type ViewStyle } from 'react-native';
+import { Animated, type DimensionValue, Easing } from 'react-native';
 
 import { durations, opacities, radii, spacing, useTheme } from '../../theme';
 import { useReducedMotion } from './useReducedMotion';
@@ -8,7 +8,6 @@ interface SkeletonProps {
   width?: DimensionValue;
   height?: number;
   radius?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A pulsing placeholder for content that is loading. The default shape is one line of text. */
@@ -16,7 +15,6 @@ export function Skeleton({
   width = '100%',
   height = spacing.lg,
   radius = radii.full,
-  style,
 }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
@@ -41,7 +39,7 @@ export function Skeleton({
   return (
     <Animated.View
       aria-hidden
-      style={[{ width, height, opacity, borderRadius: radius, backgroundColor: colors.skeleton }, style]}
+      style={{ width, height, opacity, borderRadius: radius, backgroundColor: colors.skeleton }}
     />
   );
 }

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import { sizes } from '../../theme';
 import { Icon, type IconProps } from './Icon';
-import type { VehicleIconName } from './vehicleIconPaths';
+import { type VehicleIconName } from './vehicleIconPaths';
 
 interface VehicleIconProps extends Omit<IconProps, 'name'> {
   category: VehicleIconName;

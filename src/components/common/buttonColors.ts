@@ -1,4 +1,4 @@
-import type { Theme } from '../../theme';
+import { type Theme } from '../../theme';
 
 export type ButtonVariant =
   'primary' | 'secondary' | 'tonal' | 'danger' | 'dangerTonal' | 'text' | 'dangerText';

@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@rigwright/domain';
 
-import type { IconName } from './Icon';
+import { type IconName } from './Icon';
 
 export interface ChoiceOption<Value extends string> {
   value: Value;

@@ -2,9 +2,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
+import { ToastProvider, useToast } from '../../context/ToastContext';
 import { createI18n } from '../../locales/createI18n';
 import { durations } from '../../theme';
-import { Banner, Button, ProgressBar, SeverityChip, ToastProvider, useToast } from '.';
+import { Banner, Button, ProgressBar, SeverityChip } from '.';
 
 const i18n = createI18n('en');
 const wrapper = ({ children }) => <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;

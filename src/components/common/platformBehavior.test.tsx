@@ -2,9 +2,10 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { I18nextProvider } from 'react-i18next';
 import { Dimensions, Modal, Platform, ScrollView, TextInput } from 'react-native';
 
+import { ToastProvider, useToast } from '../../context/ToastContext';
 import { createI18n } from '../../locales/createI18n';
 import { durations } from '../../theme';
-import { Button, SelectableText, Sheet, TextField, ToastProvider, useToast } from '.';
+import { Button, SelectableText, Sheet, TextField } from '.';
 
 const i18n = createI18n('en');
 const wrapper = ({ children }) => (

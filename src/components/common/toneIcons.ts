@@ -1,5 +1,5 @@
-import type { Tone } from '../../theme';
-import type { IconName } from './Icon';
+import { type Tone } from '../../theme';
+import { type IconName } from './Icon';
 
 /** The default icon of a message in each tone. */
 export const TONE_ICONS: Record<Tone, IconName> = {

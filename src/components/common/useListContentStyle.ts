@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { ViewStyle } from 'react-native';
+import { type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../theme';

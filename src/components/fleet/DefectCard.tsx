@@ -3,13 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useToast } from '../../context/ToastContext';
 import { useLanguage } from '../../hooks/common/useLanguage';
 import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
 import { useDefectDiagnosis } from '../../hooks/fleet/useDefectDiagnosis';
 import { sizes, spacing } from '../../theme';
-import { AppText, Button, useToast } from '../common';
+import { AppText, Button } from '../common';
 import { PhotoThumbnail } from '../media/PhotoThumbnail';
-import { ConfirmCallSheet } from './ConfirmCallSheet';
+import { ConfirmCallSheet } from '../shell/ConfirmCallSheet';
 import { FindingCard } from './FindingCard';
 
 export function DefectCard({ defect }: { defect: Defect }): ReactElement {

@@ -24,7 +24,7 @@ import {
   ListRow,
   type SheetAction,
 } from '../common';
-import { ConfirmCallSheet } from './ConfirmCallSheet';
+import { ConfirmCallSheet } from '../shell/ConfirmCallSheet';
 import { CorrectReadingSheet } from './CorrectReadingSheet';
 
 type RecordSheetName = 'menu' | 'correct' | 'delete';

@@ -16,8 +16,8 @@ import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
 import { useAttachmentDetails } from '../../hooks/media/useAttachmentDetails';
 import { sizes } from '../../theme';
 import { ActionSheet, Button, FormTextField, IconAvatar, IconButton, ListRow, Sheet } from '../common';
+import { ConfirmCallSheet } from '../shell/ConfirmCallSheet';
 import { ErrorBanner } from '../shell/ErrorBanner';
-import { ConfirmCallSheet } from './ConfirmCallSheet';
 
 const renameSchema = object({ name: attachmentNameSchema });
 

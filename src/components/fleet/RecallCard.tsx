@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../context/ToastContext';
 import { useCanEditFleet } from '../../hooks/fleet/useCanEditFleet';
 import { AppText, Badge, Button } from '../common';
-import { ConfirmCallSheet } from './ConfirmCallSheet';
+import { ConfirmCallSheet } from '../shell/ConfirmCallSheet';
 import { FindingCard } from './FindingCard';
 
 export function RecallCard({ recall }: { recall: Recall }): ReactElement {

@@ -8,13 +8,13 @@ import { useVehicleRows, VEHICLE_FILTERS, type VehicleFilter } from '../../hooks
 import { spacing } from '../../theme';
 import {
   EmptyState,
+  ListCell,
   ListSeparator,
   NoResultsState,
   SearchField,
   SegmentedControl,
   useListContentStyle,
 } from '../common';
-import { ListCell } from '../list/ListCell';
 import { VehicleCard } from './VehicleCard';
 
 interface VehicleListProps {

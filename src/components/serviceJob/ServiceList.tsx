@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useMemberName } from '../../hooks/account/useMembers';
 import { type OpenJobSummary } from '../../hooks/serviceJob/useOpenJobs';
 import { useStartJob } from '../../hooks/serviceJob/useStartJob';
-import { ListSeparator, SectionHeader, useListContentStyle } from '../common';
-import { ListCell } from '../list/ListCell';
+import { ListCell, ListSeparator, SectionHeader, useListContentStyle } from '../common';
 import { DuePlanCard, OpenJobCard } from './ServiceCards';
 
 interface ServiceListProps {

@@ -11,11 +11,12 @@ import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../context/ConnectivityContext';
 import { useErrors } from '../../context/ErrorContext';
+import { useToast } from '../../context/ToastContext';
 import { useCallable } from '../../hooks/common/useCallable';
 import { useHasPassed } from '../../hooks/common/useHasPassed';
 import { useInviteRequest } from '../../hooks/team/useInviteRequest';
 import { spacing } from '../../theme';
-import { Button, ButtonRow, Card, ConfirmSheet, IconAvatar, IconButton, ListRow, useToast } from '../common';
+import { Button, ButtonRow, Card, ConfirmSheet, IconAvatar, IconButton, ListRow } from '../common';
 import { InviteLinkSheet } from './InviteLinkSheet';
 import { useHasRoomForAvatar } from './useHasRoomForAvatar';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '../common/useLanguage';
 
-type Finding = Pick<Defect, 'label' | 'note' | 'value' | 'unit' | 'min' | 'max'>;
+type DefectDetails = Pick<Defect, 'label' | 'note' | 'value' | 'unit' | 'min' | 'max'>;
 
 /** Returns a function that opens a new chat about `vehicleId` with `finding` as its draft. */
-export function useDefectDiagnosis(vehicleId: string, finding: Finding): () => void {
+export function useDefectDiagnosis(vehicleId: string, finding: DefectDetails): () => void {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();

@@ -10,13 +10,13 @@ import { SearchStatus } from '../../components/chat/SearchStatus';
 import {
   EmptyState,
   FloatingButton,
+  ListCell,
   Screen,
   ScreenContent,
   SearchField,
   useListContentStyle,
   useScrollState,
 } from '../../components/common';
-import { ListCell } from '../../components/list/ListCell';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { QueryFallback } from '../../components/shell/QueryFallback';
 import { useChats } from '../../hooks/chat/useChats';

@@ -13,10 +13,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Screen, ScreenHeader, SegmentedControl } from '../../components/common';
 import { ChecklistEditor } from '../../components/fleet/ChecklistEditor';
-import { ConfirmCallSheet } from '../../components/fleet/ConfirmCallSheet';
 import { FormScreen } from '../../components/fleet/FormScreen';
 import { ScheduleFields } from '../../components/fleet/ScheduleFields';
 import { VehicleGate } from '../../components/fleet/VehicleGate';
+import { ConfirmCallSheet } from '../../components/shell/ConfirmCallSheet';
 import { ErrorBanner } from '../../components/shell/ErrorBanner';
 import { QueryFallback } from '../../components/shell/QueryFallback';
 import { useSession } from '../../context/SessionContext';

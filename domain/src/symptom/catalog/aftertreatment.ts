@@ -1,4 +1,4 @@
-import type { SymptomGuideDefinition } from '../types';
+import { type SymptomGuideDefinition } from '../types';
 
 export const AFTERTREATMENT_GUIDES: readonly SymptomGuideDefinition[] = [
   {

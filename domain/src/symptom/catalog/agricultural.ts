@@ -1,4 +1,4 @@
-import type { SymptomGuideDefinition } from '../types';
+import { type SymptomGuideDefinition } from '../types';
 
 export const AGRICULTURAL_GUIDES: readonly SymptomGuideDefinition[] = [
   {

@@ -1,4 +1,4 @@
-import type { SymptomGuideDefinition } from '../types';
+import { type SymptomGuideDefinition } from '../types';
 
 export const HYDRAULICS_GUIDES: readonly SymptomGuideDefinition[] = [
   {

@@ -1,4 +1,4 @@
-import type { SymptomGuideDefinition } from '../types';
+import { type SymptomGuideDefinition } from '../types';
 import { AFTERTREATMENT_GUIDES } from './aftertreatment';
 import { AGRICULTURAL_GUIDES } from './agricultural';
 import { BRAKES_GUIDES } from './brakes';

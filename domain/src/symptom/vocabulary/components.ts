@@ -1,4 +1,4 @@
-import type { Localized } from '../../common/language';
+import { type Localized } from '../../common/language';
 
 export const COMPONENT_TERMS: Record<string, Localized<string>> = {
   engine: { en: 'engine, motor', da: 'motor, dieselmotor' },

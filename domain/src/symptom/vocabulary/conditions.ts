@@ -1,4 +1,4 @@
-import type { Localized } from '../../common/language';
+import { type Localized } from '../../common/language';
 
 export const CONDITION_TERMS: Record<string, Localized<string>> = {
   not: {

@@ -1,4 +1,4 @@
-import type { Localized } from '../../common/language';
+import { type Localized } from '../../common/language';
 import { COMPONENT_TERMS } from './components';
 import { CONDITION_TERMS } from './conditions';
 

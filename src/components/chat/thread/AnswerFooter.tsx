@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useErrors } from '../../../context/ErrorContext';
+import { useToast } from '../../../context/ToastContext';
 import { spacing } from '../../../theme';
-import { AppText, Button, useToast } from '../../common';
+import { AppText, Button } from '../../common';
 import { formatAnswerText } from './formatAnswerText';
 
 /** The answer's source and the Copy button. */

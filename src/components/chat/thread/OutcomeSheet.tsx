@@ -9,8 +9,9 @@ import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
+import { useToast } from '../../../context/ToastContext';
 import { useCallable } from '../../../hooks/common/useCallable';
-import { Button, FormTextField, SegmentedControl, Sheet, useToast } from '../../common';
+import { Button, FormTextField, SegmentedControl, Sheet } from '../../common';
 import { ErrorBanner } from '../../shell/ErrorBanner';
 
 export interface OutcomeTarget {
