@@ -2,7 +2,7 @@ import { isHiddenFromAccessibility, screen } from '@testing-library/react-native
 
 import { createDevice } from '../support/device';
 import { pressButton } from '../support/screenActions';
-import { createOpenJob } from '../support/serviceJob';
+import { createOpenJob } from '../support/serviceJob/operations';
 import { sendText } from './chat/chatActions';
 
 const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'tab'];

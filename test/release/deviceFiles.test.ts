@@ -12,11 +12,11 @@ import {
   moveContainer,
   readNativeFile,
   writeNativeFile,
-} from '../support/mediaExpoFileSystem';
+} from '../support/media/nativeFileSystem';
 
 jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => ({
   __esModule: true,
-  default: jest.requireActual('../support/mediaExpoFileSystem').nativeFileSystem,
+  default: jest.requireActual('../support/media/nativeFileSystem').nativeFileSystem,
 }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({

@@ -7,20 +7,20 @@ import {
   prepareRequest,
   readAllDocuments,
   setPlanForRole,
-} from '../support/accessCallers';
-import { createPhoto } from '../support/accessDocuments';
-import { getAuthorizationHeaders, serveEndpoints } from '../support/accessEndpoints';
-import { REQUEST_BUILDERS } from '../support/accessRequests';
+} from '../support/access/callers';
+import { createPhoto } from '../support/access/documents';
+import { getAuthorizationHeaders, serveEndpoints } from '../support/access/endpoints';
+import { REQUEST_BUILDERS } from '../support/access/requests';
 import {
   ALLOWED,
   CALLABLE_ACCESS,
   ENDPOINT_ACCESS,
   getFunctionName,
   SCHEDULED_FUNCTIONS,
-} from '../support/accessTable';
+} from '../support/access/table';
 import { backend } from '../support/backend';
-import { buildUploadRequest } from '../support/mediaUploads';
-import { createInviteToken } from '../support/team';
+import { buildUploadRequest } from '../support/media/uploads';
+import { createInviteToken } from '../support/team/operations';
 
 const CHUNK = Buffer.from('%PDF-1.7');
 

@@ -7,9 +7,9 @@ import {
   getContract,
   prepareRow,
   readAllDocuments,
-} from '../support/accessCallers';
-import * as documents from '../support/accessDocuments';
-import { CALLABLE_ACCESS, getAllowedRole } from '../support/accessTable';
+} from '../support/access/callers';
+import * as documents from '../support/access/documents';
+import { CALLABLE_ACCESS, getAllowedRole } from '../support/access/table';
 import { createTestCompany, createTestMember } from '../support/backend';
 
 /** The refusals other than `not-found`, by row and field. */

@@ -16,8 +16,8 @@ import {
   readAnswer,
   reportOutcome,
   startMessage,
-} from '../support/chat';
-import { createScriptedModel, formatModelAnswer, PARTIAL_OUTPUT } from '../support/chatModel';
+} from '../support/chat/operations';
+import { createScriptedModel, formatModelAnswer, PARTIAL_OUTPUT } from '../support/chat/scriptedModel';
 
 /** Runs `call` twice at once and then once more, as a client does that loses its responses. */
 async function repeatCall(call) {

@@ -15,8 +15,8 @@ import {
   getErrorCode,
   readCompanyDocuments,
 } from '../support/backend';
-import { createModelBackend, startMessage } from '../support/chat';
-import { createScriptedModel, formatModelAnswer } from '../support/chatModel';
+import { createModelBackend, startMessage } from '../support/chat/operations';
+import { createScriptedModel, formatModelAnswer } from '../support/chat/scriptedModel';
 
 let model;
 let modelBackend;

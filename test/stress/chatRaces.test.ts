@@ -10,8 +10,19 @@ import {
 import { GrpcStatus } from 'firebase-admin/firestore';
 
 import { backend, createTestCompany, getErrorCode, readCompanyDocuments } from '../support/backend';
-import { createModelBackend, readAnswer, requestStop, startMessage, waitForAnswer } from '../support/chat';
-import { createScriptedModel, formatModelAnswer, MODEL_ANSWER, PARTIAL_OUTPUT } from '../support/chatModel';
+import {
+  createModelBackend,
+  readAnswer,
+  requestStop,
+  startMessage,
+  waitForAnswer,
+} from '../support/chat/operations';
+import {
+  createScriptedModel,
+  formatModelAnswer,
+  MODEL_ANSWER,
+  PARTIAL_OUTPUT,
+} from '../support/chat/scriptedModel';
 
 jest.mock('firebase-functions/logger');
 

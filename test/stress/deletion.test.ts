@@ -3,16 +3,21 @@ import { deleteAccountContract, HOUR_MS, saveJobItemsContract, saveVehicleContra
 import { createInProcessBackend } from '../../dev/functions/inProcessBackend';
 import { createManualPdf } from '../../dev/media/samplePdfs';
 import { companyDeletionCollection } from '../../functions/src/account/companyDeletion';
-import { createAttachment } from '../../functions/src/media/createAttachment';
 import { uploadCollection } from '../../functions/src/media/collections';
+import { createAttachment } from '../../functions/src/media/createAttachment';
 import { deleteAttachment } from '../../functions/src/media/deleteAttachments';
-import { callRow, readAllDocuments } from '../support/accessCallers';
-import * as documents from '../support/accessDocuments';
-import { ALLOWED } from '../support/accessTable';
+import { callRow, readAllDocuments } from '../support/access/callers';
+import * as documents from '../support/access/documents';
+import { ALLOWED } from '../support/access/table';
 import { backend, createTestCompany, readDocument } from '../support/backend';
-import { buildVehicleRequest } from '../support/fleet';
-import { listMediaDocuments, loadContext, sendChunks } from '../support/mediaUploads';
-import { acceptInvite, createInviteToken, createShiftedBackend, createTestUser } from '../support/team';
+import { buildVehicleRequest } from '../support/fleet/operations';
+import { listMediaDocuments, loadContext, sendChunks } from '../support/media/uploads';
+import {
+  acceptInvite,
+  createInviteToken,
+  createShiftedBackend,
+  createTestUser,
+} from '../support/team/operations';
 
 /** Its deletions are old enough to be resumed, unlike those of the tests that run in parallel. */
 const earlierBackend = createShiftedBackend(-2 * HOUR_MS);

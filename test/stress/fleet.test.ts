@@ -15,13 +15,13 @@ import {
   createTestFleet,
   enterReading,
   readVehicle,
-} from '../support/fleet';
+} from '../support/fleet/operations';
 import {
   callFleetFunction,
   createFilledFleet,
   FLEET_REQUEST_BUILDERS,
   readFleetDocuments,
-} from '../support/fleetRequests';
+} from '../support/fleet/requests';
 
 function buildChecklist(itemCount) {
   return Array.from({ length: itemCount }, (_, index) => ({

@@ -19,7 +19,7 @@ import {
   sendChunks,
   setUsedBytes,
   storeTestFile,
-} from '../support/mediaUploads';
+} from '../support/media/uploads';
 
 const GIBIBYTE = 1024 * MEBIBYTE;
 

@@ -4,10 +4,10 @@ import { Query, WriteBatch } from 'firebase-admin/firestore';
 
 import { createPdfOfSize } from '../../dev/media/samplePdfs';
 import { chunkCollection } from '../../functions/src/media/collections';
-import { createAnswer, createVehicle } from '../support/accessDocuments';
+import { createAnswer, createVehicle } from '../support/access/documents';
 import { backend, createTestCompany } from '../support/backend';
-import { askQuestion } from '../support/chat';
-import { listMediaDocuments, storeTestFile } from '../support/mediaUploads';
+import { askQuestion } from '../support/chat/operations';
+import { listMediaDocuments, storeTestFile } from '../support/media/uploads';
 
 /** A deleted document counts toward it with its whole size. */
 const MAX_COMMIT_BYTES = 10 * MEBIBYTE;

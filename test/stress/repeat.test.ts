@@ -1,5 +1,5 @@
-import { callRow, createRecordingBackend, prepareRow, readAllDocuments } from '../support/accessCallers';
-import { ALLOWED, CALLABLE_ACCESS, getAllowedRole } from '../support/accessTable';
+import { callRow, createRecordingBackend, prepareRow, readAllDocuments } from '../support/access/callers';
+import { ALLOWED, CALLABLE_ACCESS, getAllowedRole } from '../support/access/table';
 
 /** The first request has taken away the caller's right to send the second. */
 const REPEAT_ERROR_CODES = { transferOwnership: 'owner-required' };

@@ -9,8 +9,8 @@ import { createJobStore } from '../../src/services/serviceJob/jobStore';
 import { createEditStorage } from '../../src/services/serviceJob/storedEdits';
 import { backend, createTestMember } from '../support/backend';
 import { createMemoryStorage } from '../support/memoryStorage';
-import { createOpenJob, readJob } from '../support/serviceJob';
-import { buildEdit, buildTemplateItem, getItem } from '../support/serviceJobBuilders';
+import { buildEdit, buildTemplateItem, getItem } from '../support/serviceJob/builders';
+import { createOpenJob, readJob } from '../support/serviceJob/operations';
 import { waitUntil } from '../support/waitUntil';
 
 const SEED = 8;

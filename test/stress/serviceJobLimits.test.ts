@@ -19,6 +19,7 @@ import {
   readCompanyDocuments,
   readDocument,
 } from '../support/backend';
+import { buildEdit, buildTemplateItem, getItem } from '../support/serviceJob/builders';
 import {
   createOpenJob,
   createPlannedVehicle,
@@ -27,8 +28,7 @@ import {
   saveEdits,
   startTestJob,
   uploadTestPhoto,
-} from '../support/serviceJob';
-import { buildEdit, buildTemplateItem, getItem } from '../support/serviceJobBuilders';
+} from '../support/serviceJob/operations';
 
 const repeat = (count, createValue) => Array.from({ length: count }, (_, index) => createValue(index));
 

@@ -35,7 +35,7 @@ import {
   createTestUser,
   readMembers,
   readOwnerIds,
-} from '../support/team';
+} from '../support/team/operations';
 
 function buildCompanyRequest() {
   return {

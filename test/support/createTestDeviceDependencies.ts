@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { readBrakePadPhoto } from '../../dev/media/samplePhotos';
 import { createDeviceFiles } from '../../src/adapters/device/deviceFiles';
 import { createEndpointMediaStore } from '../../src/adapters/device/endpointMediaStore';
-import { createTestFileSystem, readLocalFile, writeLocalFile } from './mediaFiles';
+import { createTestFileSystem, readLocalFile, writeLocalFile } from './media/localFiles';
 
 const fileSystemsByStorage = new WeakMap();
 

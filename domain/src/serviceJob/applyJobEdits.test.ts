@@ -1,4 +1,4 @@
-import { buildEdit, buildItem, buildJob, getItem } from '../../../test/support/serviceJobBuilders';
+import { buildEdit, buildItem, buildJob, getItem } from '../../../test/support/serviceJob/builders';
 import { applyJobEdits, formatLimits, getDefectReason, getJobProgress, jobEditSchema } from '..';
 
 describe('applyJobEdits', () => {

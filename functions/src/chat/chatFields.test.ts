@@ -1,6 +1,6 @@
 import { describeFaultCode } from '@rigwright/domain';
 
-import { buildAttachmentSummary, buildQuestion } from '../../../test/support/chatBuilders';
+import { buildAttachmentSummary, buildQuestion } from '../../../test/support/chat/builders';
 import { createChatTitle } from './chatFields';
 
 it.each([

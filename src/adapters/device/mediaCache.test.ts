@@ -1,4 +1,4 @@
-import { createTestFileSystem } from '../../../test/support/mediaFiles';
+import { createTestFileSystem } from '../../../test/support/media/localFiles';
 import { createMediaCache } from './mediaCache';
 
 function createCache() {

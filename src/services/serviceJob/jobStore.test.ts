@@ -1,7 +1,7 @@
 import { AppError, applyJobEdits } from '@rigwright/domain';
 
 import { createMemoryStorage } from '../../../test/support/memoryStorage';
-import { buildEdit, buildJob, getItem } from '../../../test/support/serviceJobBuilders';
+import { buildEdit, buildJob, getItem } from '../../../test/support/serviceJob/builders';
 import { createDeviceCache, MAX_ENTRY_LENGTH } from '../common/deviceCache';
 import { UPLOAD_DEBOUNCE_MS } from './editUploader';
 import { createJobCache } from './jobCache';

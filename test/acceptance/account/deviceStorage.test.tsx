@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestCompany } from '../../support/backend';
-import { askQuestion } from '../../support/chat';
+import { askQuestion } from '../../support/chat/operations';
 import { launchDevice } from '../../support/device';
 import { expectText } from '../../support/screenActions';
 

@@ -4,10 +4,10 @@ import { deleteAccountContract, removeMemberContract } from '@rigwright/domain';
 import { screen } from '@testing-library/react-native';
 
 import { backend, createTestCompany } from '../../support/backend';
-import { askQuestion } from '../../support/chat';
+import { askQuestion } from '../../support/chat/operations';
 import { launchDevice } from '../../support/device';
 import { expectText } from '../../support/screenActions';
-import { createTestTeam } from '../../support/team';
+import { createTestTeam } from '../../support/team/operations';
 import { waitUntil } from '../../support/waitUntil';
 import { EMPTY_CHATS_TITLE, readStoredText, signOut, submitSignIn } from './accountActions';
 

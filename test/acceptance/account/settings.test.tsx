@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestCompany, readDocument, TEST_PASSWORD } from '../../support/backend';
 import { launchDevice } from '../../support/device';
 import { expectText, pressButton, selectOption, typeText } from '../../support/screenActions';
-import { createTestTeam, hasAuthUser } from '../../support/team';
+import { createTestTeam, hasAuthUser } from '../../support/team/operations';
 import { waitUntil } from '../../support/waitUntil';
 import { EMPTY_CHATS_TITLE, openSetting, readStoredText, submitSignIn } from './accountActions';
 

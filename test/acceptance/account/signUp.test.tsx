@@ -11,7 +11,7 @@ import {
 } from '../../support/backend';
 import { launchDevice } from '../../support/device';
 import { expectText, pressButton, typeText } from '../../support/screenActions';
-import { createTestUser } from '../../support/team';
+import { createTestUser } from '../../support/team/operations';
 import { EMPTY_CHATS_TITLE, submitSignIn } from './accountActions';
 
 async function submitSignUp(email, password = TEST_PASSWORD) {

@@ -2,10 +2,10 @@ import { describeFaultCode, findSymptomGuides, messageCollection } from '@rigwri
 import { screen, within } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
-import { lightTheme } from '../../../src/theme/themes';
 import { getSeverityTone } from '../../../src/theme';
+import { lightTheme } from '../../../src/theme/themes';
 import { backend, createTestCompany, readCompanyDocuments } from '../../support/backend';
-import { askQuestion } from '../../support/chat';
+import { askQuestion } from '../../support/chat/operations';
 import { launchDevice } from '../../support/device';
 import { expectText, pressButton } from '../../support/screenActions';
 import { waitUntil } from '../../support/waitUntil';

@@ -8,9 +8,9 @@ import {
 import { screen } from '@testing-library/react-native';
 
 import { backend, createTestCompany, createTestMember } from '../../support/backend';
-import { askQuestion } from '../../support/chat';
+import { askQuestion } from '../../support/chat/operations';
 import { launchDevice } from '../../support/device';
-import { createTestFleet } from '../../support/fleet';
+import { createTestFleet } from '../../support/fleet/operations';
 import { expectText, pressButton, typeText, waitForTextToDisappear } from '../../support/screenActions';
 
 const SEARCH_LABEL = 'Search text or fault code';

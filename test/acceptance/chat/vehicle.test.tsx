@@ -2,7 +2,7 @@ import { chatCollection } from '@rigwright/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readCompanyDocuments } from '../../support/backend';
-import { addVehicle } from '../../support/fleet';
+import { addVehicle } from '../../support/fleet/operations';
 import { pressButton } from '../../support/screenActions';
 import { waitUntil } from '../../support/waitUntil';
 import { launchNewChat, sendText } from './chatActions';

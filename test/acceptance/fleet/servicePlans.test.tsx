@@ -2,7 +2,7 @@ import { servicePlanCollection } from '@rigwright/domain';
 import { screen } from '@testing-library/react-native';
 
 import { backend, readCompanyDocuments } from '../../support/backend';
-import { addPlan, addRecord, createTestFleet, readPlan } from '../../support/fleet';
+import { addPlan, addRecord, createTestFleet, readPlan } from '../../support/fleet/operations';
 import { expectText, pressButton, selectOption, typeText } from '../../support/screenActions';
 import { launchVehicle, selectDate } from './fleetActions';
 

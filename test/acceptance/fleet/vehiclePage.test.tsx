@@ -2,8 +2,8 @@ import { linkChatVehicleContract, saveOutcomeContract, setVehicleStatusContract 
 import { screen } from '@testing-library/react-native';
 
 import { backend } from '../../support/backend';
-import { askQuestion } from '../../support/chat';
-import { addRecord, createTestFleet, insertDefect, readVehicle } from '../../support/fleet';
+import { askQuestion } from '../../support/chat/operations';
+import { addRecord, createTestFleet, insertDefect, readVehicle } from '../../support/fleet/operations';
 import {
   expectText,
   pressButton,
@@ -11,7 +11,7 @@ import {
   typeText,
   waitForTextToDisappear,
 } from '../../support/screenActions';
-import { createOpenJob } from '../../support/serviceJob';
+import { createOpenJob } from '../../support/serviceJob/operations';
 import { waitUntil } from '../../support/waitUntil';
 import { launchVehicle, selectDate, selectMenuAction } from './fleetActions';
 

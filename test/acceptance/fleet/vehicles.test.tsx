@@ -16,7 +16,7 @@ import {
   addVehicles,
   createTestFleet,
   readVehicle,
-} from '../../support/fleet';
+} from '../../support/fleet/operations';
 import {
   expectText,
   pressButton,

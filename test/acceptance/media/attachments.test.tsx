@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createScannedPdf, createScanReportPdf } from '../../../dev/media/samplePdfs';
 import { readCompanyDocuments } from '../../support/backend';
-import { listMediaDocuments } from '../../support/mediaUploads';
+import { listMediaDocuments } from '../../support/media/uploads';
 import { expectText, pressButton, typeText } from '../../support/screenActions';
 import { waitUntil } from '../../support/waitUntil';
 import { COMPOSER_LABEL, launchNewChat } from '../chat/chatActions';

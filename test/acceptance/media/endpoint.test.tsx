@@ -4,7 +4,7 @@ import { readBrakePadPhoto } from '../../../dev/media/samplePhotos';
 import { readChunk } from '../../../functions/src/media/chunks';
 import { backend, createTestCompany, createTestMember } from '../../support/backend';
 import { createClient } from '../../support/client';
-import { buildUploadRequest, loadContext, storeTestFile } from '../../support/mediaUploads';
+import { buildUploadRequest, loadContext, storeTestFile } from '../../support/media/uploads';
 
 const photo = readBrakePadPhoto();
 

@@ -8,7 +8,7 @@ import { readBrakePadPhoto } from '../../../dev/media/samplePhotos';
 import { createEndpointMediaStore } from '../../../src/adapters/device/endpointMediaStore';
 import { createTestCompany, getErrorCode } from '../../support/backend';
 import { createClient } from '../../support/client';
-import { createTestFileSystem, readLocalFile, writeLocalFile } from '../../support/mediaFiles';
+import { createTestFileSystem, readLocalFile, writeLocalFile } from '../../support/media/localFiles';
 import { emulatorPorts } from '../../support/ports';
 import { startTcpProxy } from '../../support/tcpProxy';
 

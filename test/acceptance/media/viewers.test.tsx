@@ -3,9 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createManualPdf } from '../../../dev/media/samplePdfs';
 import { readBrakePadPhoto } from '../../../dev/media/samplePhotos';
 import { createTestCompany } from '../../support/backend';
-import { askQuestion } from '../../support/chat';
+import { askQuestion } from '../../support/chat/operations';
 import { launchDevice } from '../../support/device';
-import { storeTestFile } from '../../support/mediaUploads';
+import { storeTestFile } from '../../support/media/uploads';
 import { pressButton } from '../../support/screenActions';
 
 /** Opens a chat whose attachment was sent from another device. */

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestCompany } from '../../support/backend';
-import { askQuestion, createModelBackend, startMessage } from '../../support/chat';
-import { createScriptedModel, PARTIAL_OUTPUT } from '../../support/chatModel';
+import { askQuestion, createModelBackend, startMessage } from '../../support/chat/operations';
+import { createScriptedModel, PARTIAL_OUTPUT } from '../../support/chat/scriptedModel';
 import { launchDevice } from '../../support/device';
 import { pressButton } from '../../support/screenActions';
 import { findRenderedText, listTextOutside } from './findRenderedText';

@@ -5,7 +5,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { backend } from '../../support/backend';
 import { launchDevice } from '../../support/device';
-import { addPlan, createTestFleet } from '../../support/fleet';
+import { addPlan, createTestFleet } from '../../support/fleet/operations';
 import { pressButton } from '../../support/screenActions';
 import { findRenderedText, listTextOutside } from './findRenderedText';
 

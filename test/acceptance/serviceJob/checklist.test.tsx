@@ -5,14 +5,14 @@ import * as checkboxModule from '../../../src/components/common/Checkbox';
 import { createTestCompany, createTestMember, setPlanState } from '../../support/backend';
 import { launchDevice } from '../../support/device';
 import { expectText, pressButton, typeText } from '../../support/screenActions';
+import { buildEdit } from '../../support/serviceJob/builders';
 import {
   createOpenJob,
   createPlannedVehicle,
   readJob,
   saveEdits,
   uploadTestPhoto,
-} from '../../support/serviceJob';
-import { buildEdit } from '../../support/serviceJobBuilders';
+} from '../../support/serviceJob/operations';
 import { waitUntil } from '../../support/waitUntil';
 import { launchOnJob, openService, tickItem, waitForSavedItem } from './jobActions';
 

@@ -4,8 +4,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { backend, readDocument } from '../../support/backend';
 import { launchDevice } from '../../support/device';
 import { pressButton, typeText } from '../../support/screenActions';
-import { createOpenJob, createPlannedVehicle, readJob } from '../../support/serviceJob';
-import { getItem } from '../../support/serviceJobBuilders';
+import { getItem } from '../../support/serviceJob/builders';
+import { createOpenJob, createPlannedVehicle, readJob } from '../../support/serviceJob/operations';
 import { finishOnAnotherDevice, launchOnJob, openJobFromChats, openService, tickItem } from './jobActions';
 
 async function enterReading(text) {

@@ -5,8 +5,8 @@ import { callFunction } from '../../../src/services/common/callFunction';
 import { createClient } from '../../support/client';
 import { launchDevice } from '../../support/device';
 import { pressButton, selectOption } from '../../support/screenActions';
-import { buildFinishRequest, readJob } from '../../support/serviceJob';
-import { getItem } from '../../support/serviceJobBuilders';
+import { getItem } from '../../support/serviceJob/builders';
+import { buildFinishRequest, readJob } from '../../support/serviceJob/operations';
 import { waitUntil } from '../../support/waitUntil';
 
 export async function openService() {

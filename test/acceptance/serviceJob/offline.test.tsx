@@ -4,7 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createTestMember, readDocument } from '../../support/backend';
 import { launchDevice } from '../../support/device';
 import { pressButton, typeText, waitForTextToDisappear } from '../../support/screenActions';
-import { createOpenJob } from '../../support/serviceJob';
+import { createOpenJob } from '../../support/serviceJob/operations';
 import {
   finishOnAnotherDevice,
   launchOnJob,

@@ -9,7 +9,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { backend, createTestCompany, createTestEmail, TEST_PASSWORD } from '../../support/backend';
-import { askQuestion } from '../../support/chat';
+import { askQuestion } from '../../support/chat/operations';
 import { launchDevice } from '../../support/device';
 import { waitForEmail } from '../../support/mailCatcher';
 import { expectText, pressButton, typeText } from '../../support/screenActions';
@@ -20,7 +20,7 @@ import {
   createTestTeam,
   createTestUser,
   readMembers,
-} from '../../support/team';
+} from '../../support/team/operations';
 import { EMPTY_CHATS_TITLE } from '../account/accountActions';
 
 /** Makes the next start of the app a cold start from `url`. */

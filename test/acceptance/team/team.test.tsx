@@ -6,7 +6,7 @@ import { backend, createTestEmail } from '../../support/backend';
 import { launchDevice } from '../../support/device';
 import { waitForEmail } from '../../support/mailCatcher';
 import { expectText, pressButton, typeText, waitForTextToDisappear } from '../../support/screenActions';
-import { createInviteToken, createTestTeam, readMembers, readOwnerIds } from '../../support/team';
+import { createInviteToken, createTestTeam, readMembers, readOwnerIds } from '../../support/team/operations';
 
 async function launchTeamScreen() {
   const team = await createTestTeam();

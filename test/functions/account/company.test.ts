@@ -14,7 +14,7 @@ import {
   getErrorCode,
   readDocument,
 } from '../../support/backend';
-import { createTestUser } from '../../support/team';
+import { createTestUser } from '../../support/team/operations';
 
 function buildRequest(fields = {}) {
   return {

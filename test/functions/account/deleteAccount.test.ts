@@ -13,7 +13,7 @@ import {
 import { createInProcessBackend } from '../../../dev/functions/inProcessBackend';
 import { companyDeletionCollection } from '../../../functions/src/account/companyDeletion';
 import { backend, createTestCompany, getErrorCode, readDocument } from '../../support/backend';
-import { askQuestion } from '../../support/chat';
+import { askQuestion } from '../../support/chat/operations';
 import {
   acceptInvite,
   createInviteToken,
@@ -21,7 +21,7 @@ import {
   createTestUser,
   hasAuthUser,
   readMembers,
-} from '../../support/team';
+} from '../../support/team/operations';
 
 function deleteAccount(caller, deletesCompany, targetBackend = backend) {
   return targetBackend.call(caller, deleteAccountContract, { deletesCompany });

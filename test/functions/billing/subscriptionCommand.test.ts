@@ -9,7 +9,7 @@ import {
   runSubscriptionCommand,
 } from '../../../functions/scripts/subscriptionCommand';
 import { backend, createTestCompany, readDocument } from '../../support/backend';
-import { createTestTeam } from '../../support/team';
+import { createTestTeam } from '../../support/team/operations';
 
 const NOW = Date.now();
 

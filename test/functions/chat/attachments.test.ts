@@ -22,8 +22,8 @@ import {
   createModelBackend,
   startMessage,
   storeFile,
-} from '../../support/chat';
-import { createScriptedModel, formatModelAnswer } from '../../support/chatModel';
+} from '../../support/chat/operations';
+import { createScriptedModel, formatModelAnswer } from '../../support/chat/scriptedModel';
 
 const MANUAL_PAGES = {
   7: 'Outlet NOx sensor\nSPN 3226 FMI 2: dry the connector.',

@@ -10,8 +10,8 @@ import {
   requestStop,
   startMessage,
   waitForAnswer,
-} from '../../support/chat';
-import { formatModelAnswer, MODEL_ANSWER, PARTIAL_OUTPUT } from '../../support/chatModel';
+} from '../../support/chat/operations';
+import { formatModelAnswer, MODEL_ANSWER, PARTIAL_OUTPUT } from '../../support/chat/scriptedModel';
 
 jest.mock('firebase-functions/logger');
 

@@ -22,13 +22,13 @@ import {
   requestStop,
   startMessage,
   waitForAnswer,
-} from '../../support/chat';
+} from '../../support/chat/operations';
 import {
   createScriptedModel,
   formatModelAnswer,
   MODEL_ANSWER,
   PARTIAL_OUTPUT,
-} from '../../support/chatModel';
+} from '../../support/chat/scriptedModel';
 
 jest.mock('firebase-functions/logger');
 

@@ -13,7 +13,7 @@ import {
   readCompanyDocuments,
   readDocument,
 } from '../../support/backend';
-import { askQuestion, captureModelRequest, reportOutcome } from '../../support/chat';
+import { askQuestion, captureModelRequest, reportOutcome } from '../../support/chat/operations';
 
 const CODE = 'SPN 3226 FMI 2';
 const NOTE = 'Dried and sealed the sensor plug';

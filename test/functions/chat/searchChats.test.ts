@@ -10,7 +10,7 @@ import {
 import { DocumentReference, Query } from 'firebase-admin/firestore';
 
 import { backend, createTestCompany, readDocument } from '../../support/backend';
-import { askQuestion, reportOutcome } from '../../support/chat';
+import { askQuestion, reportOutcome } from '../../support/chat/operations';
 
 let owner;
 

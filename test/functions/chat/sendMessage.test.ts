@@ -18,8 +18,8 @@ import {
   readCompanyDocuments,
   readDocument,
 } from '../../support/backend';
-import { askQuestion, createModelBackend, reportOutcome, startMessage } from '../../support/chat';
-import { createScriptedModel, formatModelAnswer } from '../../support/chatModel';
+import { askQuestion, createModelBackend, reportOutcome, startMessage } from '../../support/chat/operations';
+import { createScriptedModel, formatModelAnswer } from '../../support/chat/scriptedModel';
 
 const FAULT_CODE = { kind: 'j1939', spn: 3226, fmi: 2 };
 

@@ -19,8 +19,14 @@ import {
   readDocument,
   setPlanState,
 } from '../../support/backend';
-import { askQuestion, captureModelRequest, reportOutcome, startMessage, storeFile } from '../../support/chat';
-import { addVehicle } from '../../support/fleet';
+import {
+  askQuestion,
+  captureModelRequest,
+  reportOutcome,
+  startMessage,
+  storeFile,
+} from '../../support/chat/operations';
+import { addVehicle } from '../../support/fleet/operations';
 
 const CODE = 'SPN 3226 FMI 2';
 

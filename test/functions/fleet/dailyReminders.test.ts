@@ -7,7 +7,7 @@ import { SMTPServer } from 'smtp-server';
 import { createInProcessBackend } from '../../../dev/functions/inProcessBackend';
 import { createSmtpMailer } from '../../../functions/src/adapters/smtpMailer';
 import { createTestCompany, createTestEmail } from '../../support/backend';
-import { addPlan, addRecord, addVehicle, enterReading, readPlan } from '../../support/fleet';
+import { addPlan, addRecord, addVehicle, enterReading, readPlan } from '../../support/fleet/operations';
 
 // A run reads the plans of every company. A clock in the past leaves those of other test files alone.
 const START_TIME = Date.parse('2020-03-02T05:00:00Z');

@@ -1,12 +1,12 @@
 import { fleetFunctions } from '../../../functions/src/fleet';
 import { createTestCompany, createTestMember, getErrorCode, setPlanState } from '../../support/backend';
-import { addVehicle } from '../../support/fleet';
+import { addVehicle } from '../../support/fleet/operations';
 import {
   callFleetFunction,
   createFilledFleet,
   FLEET_REQUEST_BUILDERS,
   readFleetDocuments,
-} from '../../support/fleetRequests';
+} from '../../support/fleet/requests';
 
 const requestBuilders = Object.entries(FLEET_REQUEST_BUILDERS);
 

@@ -22,7 +22,7 @@ import {
   insertDefect,
   readPlan,
   readVehicle,
-} from '../../support/fleet';
+} from '../../support/fleet/operations';
 
 const COMBINED_SCHEDULE = {
   intervalDays: 180,

@@ -18,7 +18,7 @@ import {
   enterReading,
   readPlan,
   readVehicle,
-} from '../../support/fleet';
+} from '../../support/fleet/operations';
 
 function correctReading(member, vehicle, previousReading, reading, fields = {}) {
   const request = { entryId: randomUUID(), vehicleId: vehicle.id, reason: 'typo', previousReading, reading };

@@ -21,7 +21,7 @@ import {
   createTestFleet,
   insertDefect,
   readVehicle,
-} from '../../support/fleet';
+} from '../../support/fleet/operations';
 
 function editVehicle(member, vehicle, fields) {
   return backend.call(member, saveVehicleContract, {

@@ -3,7 +3,7 @@ import { parseFaultCodes } from '@rigwright/domain';
 import { createManualPdf, createScanReportPdf } from '../../../dev/media/samplePdfs';
 import { findMatchingPages } from '../../../functions/src/media/findMatchingPages';
 import { backend, createTestCompany } from '../../support/backend';
-import { insertVehicleStub, loadContext, storeTestFile } from '../../support/mediaUploads';
+import { insertVehicleStub, loadContext, storeTestFile } from '../../support/media/uploads';
 
 const PAGE_TEXTS = {
   40: 'Brakes\nMeasure the brake pads and discs. Replace pads that are thinner than 2 mm.',

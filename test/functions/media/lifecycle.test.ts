@@ -17,7 +17,7 @@ import {
   readUsedBytes,
   sendChunks,
   storeTestFile,
-} from '../../support/mediaUploads';
+} from '../../support/media/uploads';
 
 const MESSAGE_TARGET = { chatId: 'chat-1', messageId: 'message-1' };
 const JOB_TARGET = { jobId: 'job-1', vehicleId: 'vehicle-1' };

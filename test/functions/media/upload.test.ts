@@ -23,7 +23,7 @@ import {
   listMediaDocuments,
   readUsedBytes,
   sendChunks,
-} from '../../support/mediaUploads';
+} from '../../support/media/uploads';
 
 async function uploadFile(member, bytes, fields) {
   return backend.call(member, completeUploadContract, await sendChunks(member, bytes, fields));

@@ -28,7 +28,9 @@ import {
   readCompanyDocuments,
   readDocument,
 } from '../../support/backend';
-import { loadContext } from '../../support/mediaUploads';
+import { loadContext } from '../../support/media/uploads';
+import { buildEdit } from '../../support/serviceJob/builders';
+import { extractPages } from '../../support/serviceJob/extractPages';
 import {
   buildFinishRequest,
   createOpenJob,
@@ -36,9 +38,7 @@ import {
   readJob,
   saveEdits,
   uploadTestPhoto,
-} from '../../support/serviceJob';
-import { buildEdit } from '../../support/serviceJobBuilders';
-import { extractPages } from '../../support/serviceJobReport';
+} from '../../support/serviceJob/operations';
 
 async function readReportText({ owner, jobId }) {
   const { reportAttachment } = await readJob(jobId);

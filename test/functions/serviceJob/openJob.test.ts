@@ -22,6 +22,7 @@ import {
   readDocument,
   setPlanState,
 } from '../../support/backend';
+import { buildEdit, CHECKLIST, getItem } from '../../support/serviceJob/builders';
 import {
   buildFinishRequest,
   createOpenJob,
@@ -31,8 +32,7 @@ import {
   saveEdits,
   startTestJob,
   uploadTestPhoto,
-} from '../../support/serviceJob';
-import { buildEdit, CHECKLIST, getItem } from '../../support/serviceJobBuilders';
+} from '../../support/serviceJob/operations';
 
 describe('startJob', () => {
   it("creates a draft with a copy of the plan's checklist", async () => {

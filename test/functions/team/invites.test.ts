@@ -28,7 +28,7 @@ import {
   createTestTeam,
   createTestUser,
   readMembers,
-} from '../../support/team';
+} from '../../support/team/operations';
 
 async function createInvitedUser() {
   const { company, owner } = await createTestCompany();

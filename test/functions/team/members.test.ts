@@ -23,9 +23,9 @@ import {
   getErrorCode,
   readDocument,
 } from '../../support/backend';
-import { askQuestion } from '../../support/chat';
+import { askQuestion } from '../../support/chat/operations';
 import { createClient } from '../../support/client';
-import { buildInviteRequest, createTestTeam, readOwnerIds } from '../../support/team';
+import { buildInviteRequest, createTestTeam, readOwnerIds } from '../../support/team/operations';
 
 describe('removeMember', () => {
   it('ends access in rules and callables, and keeps the member’s chats', async () => {

@@ -1,8 +1,8 @@
 import { DAY_MS, formatInviteCode, getInviteLink } from '@rigwright/domain';
 
-import { serveEndpoints } from '../../support/accessEndpoints';
+import { serveEndpoints } from '../../support/access/endpoints';
 import { backend, createTestCompany } from '../../support/backend';
-import { createInviteToken, createShiftedBackend } from '../../support/team';
+import { createInviteToken, createShiftedBackend } from '../../support/team/operations';
 
 let endpoints;
 

@@ -5,7 +5,7 @@ import {
   buildDiagnosisRequest,
   buildOutcome,
   buildQuestion,
-} from '../../../../test/support/chatBuilders';
+} from '../../../../test/support/chat/builders';
 import { selectFaultCodes } from '../../chat/context/selectFaultCodes';
 import { parseCompleteAnswer } from '../../chat/generation/parseModelOutput';
 import { catalogModel } from './catalogModel';

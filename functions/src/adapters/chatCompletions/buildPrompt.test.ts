@@ -5,7 +5,7 @@ import {
   buildDiagnosisRequest,
   buildOutcome,
   buildQuestion,
-} from '../../../../test/support/chatBuilders';
+} from '../../../../test/support/chat/builders';
 import { buildPrompt } from './buildPrompt';
 
 const NO_MACHINE_QUESTION = 'Do not ask which machine';

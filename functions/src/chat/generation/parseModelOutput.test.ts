@@ -1,4 +1,4 @@
-import { formatModelAnswer, MODEL_ANSWER } from '../../../../test/support/chatModel';
+import { formatModelAnswer, MODEL_ANSWER } from '../../../../test/support/chat/scriptedModel';
 import { extractPlainText, parseCompleteAnswer, parsePartialAnswer } from './parseModelOutput';
 
 it.each([

@@ -1,6 +1,6 @@
 import { readBrakePadPhoto } from '../../../../dev/media/samplePhotos';
-import { buildFinishedJob, buildItem } from '../../../../test/support/serviceJobBuilders';
-import { extractPages } from '../../../../test/support/serviceJobReport';
+import { buildFinishedJob, buildItem } from '../../../../test/support/serviceJob/builders';
+import { extractPages } from '../../../../test/support/serviceJob/extractPages';
 import { renderReport } from './renderReport';
 import { getReportFileName } from './reportText';
 

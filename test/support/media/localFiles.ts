@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createMemoryFileSystem } from '../../dev/device/memoryFileSystem';
+import { createMemoryFileSystem } from '../../../dev/device/memoryFileSystem';
 
 export function createTestFileSystem() {
   return createMemoryFileSystem({

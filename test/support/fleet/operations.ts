@@ -10,7 +10,7 @@ import {
   vehicleCollection,
 } from '@rigwright/domain';
 
-import { backend, createTestCompany, readDocument } from './backend';
+import { backend, createTestCompany, readDocument } from '../backend';
 
 export function buildVehicleRequest(fields = {}) {
   return {

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { attachmentCollection, CHUNK_BYTES, getChunkIndices, startUploadContract } from '@rigwright/domain';
 
-import { loadMemberContext } from '../../functions/src/common/memberContext';
-import { getCollection } from '../../functions/src/common/documents';
-import { writeChunk } from '../../functions/src/media/chunks';
-import * as collections from '../../functions/src/media/collections';
-import { backend, getErrorCode, readDocument } from './backend';
+import { getCollection } from '../../../functions/src/common/documents';
+import { loadMemberContext } from '../../../functions/src/common/memberContext';
+import { writeChunk } from '../../../functions/src/media/chunks';
+import * as collections from '../../../functions/src/media/collections';
+import { backend, getErrorCode, readDocument } from '../backend';
 
 export function loadContext(member) {
   return loadMemberContext(backend, member.id);

@@ -1,6 +1,6 @@
 import { PassThrough } from 'node:stream';
 
-import { waitUntil } from './waitUntil';
+import { waitUntil } from '../waitUntil';
 
 export const MODEL_ANSWER = {
   severity: 'medium',

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import * as domain from '@rigwright/domain';
 
-import { backend, readCompanyDocuments } from './backend';
+import { backend, readCompanyDocuments } from '../backend';
 import {
   addPlan,
   addRecord,
@@ -11,7 +11,7 @@ import {
   buildVehicleRequest,
   createTestFleet,
   insertDefect,
-} from './fleet';
+} from './operations';
 
 const FLEET_COLLECTIONS = [
   domain.vehicleCollection,

@@ -3,14 +3,14 @@ import { randomUUID } from 'node:crypto';
 
 import * as domain from '@rigwright/domain';
 
-import { createScannedPdf } from '../../dev/media/samplePdfs';
-import { readBrakePadPhoto } from '../../dev/media/samplePhotos';
-import { getInviteId } from '../../functions/src/team/inviteTokens';
-import { backend, createTestEmail, readCompanyDocuments } from './backend';
-import { askQuestion } from './chat';
-import { addVehicle } from './fleet';
-import { storeTestFile } from './mediaUploads';
-import { createInviteToken } from './team';
+import { createScannedPdf } from '../../../dev/media/samplePdfs';
+import { readBrakePadPhoto } from '../../../dev/media/samplePhotos';
+import { getInviteId } from '../../../functions/src/team/inviteTokens';
+import { backend, createTestEmail, readCompanyDocuments } from '../backend';
+import { askQuestion } from '../chat/operations';
+import { addVehicle } from '../fleet/operations';
+import { storeTestFile } from '../media/uploads';
+import { createInviteToken } from '../team/operations';
 
 export const PLAN_DETAILS = {
   name: '30,000 km service',

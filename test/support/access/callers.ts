@@ -1,11 +1,11 @@
 import * as domain from '@rigwright/domain';
 
-import { createInProcessBackend } from '../../dev/functions/inProcessBackend';
-import { catalogModel } from '../../functions/src/adapters/catalogModel/catalogModel';
-import { REQUEST_BUILDERS } from './accessRequests';
-import { ALLOWED, getFunctionName } from './accessTable';
-import { backend, createTestCompany, createTestMember, getErrorCode, setPlanState } from './backend';
-import { createTestUser } from './team';
+import { createInProcessBackend } from '../../../dev/functions/inProcessBackend';
+import { catalogModel } from '../../../functions/src/adapters/catalogModel/catalogModel';
+import { backend, createTestCompany, createTestMember, getErrorCode, setPlanState } from '../backend';
+import { createTestUser } from '../team/operations';
+import { REQUEST_BUILDERS } from './requests';
+import { ALLOWED, getFunctionName } from './table';
 
 const PLAN_STATE_BY_ROLE = { freeOwner: 'free', expiredOwner: 'expired' };
 

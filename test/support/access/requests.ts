@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, finishJobContract } from '@rigwright/domain';
 
-import { formatFakePurchaseId } from '../../dev/billing/fakePurchase';
-import { createScannedPdf } from '../../dev/media/samplePdfs';
-import { readBrakePadPhoto } from '../../dev/media/samplePhotos';
-import * as documents from './accessDocuments';
-import { backend, createTestEmail, createTestMember } from './backend';
-import { buildMessageRequest, reportOutcome } from './chat';
-import { buildVehicleRequest } from './fleet';
-import { buildUploadRequest, sendChunks } from './mediaUploads';
-import { buildInviteRequest, createInviteToken } from './team';
+import { formatFakePurchaseId } from '../../../dev/billing/fakePurchase';
+import { createScannedPdf } from '../../../dev/media/samplePdfs';
+import { readBrakePadPhoto } from '../../../dev/media/samplePhotos';
+import { backend, createTestEmail, createTestMember } from '../backend';
+import { buildMessageRequest, reportOutcome } from '../chat/operations';
+import { buildVehicleRequest } from '../fleet/operations';
+import { buildUploadRequest, sendChunks } from '../media/uploads';
+import { buildInviteRequest, createInviteToken } from '../team/operations';
+import * as documents from './documents';
 
 const PROFILE = { displayName: 'Jonas', language: 'da' };
 

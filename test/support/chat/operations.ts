@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { getAnswerId, messageCollection, saveOutcomeContract, sendMessageContract } from '@rigwright/domain';
 
-import { createInProcessBackend } from '../../dev/functions/inProcessBackend';
-import { backend, readDocument } from './backend';
-import { createScriptedModel, formatModelAnswer } from './chatModel';
-import { waitUntil } from './waitUntil';
+import { createInProcessBackend } from '../../../dev/functions/inProcessBackend';
+import { backend, readDocument } from '../backend';
+import { waitUntil } from '../waitUntil';
+import { createScriptedModel, formatModelAnswer } from './scriptedModel';
 
 export function createModelBackend(model, overrides = {}) {
   return createInProcessBackend({ getModel: () => model, ...overrides });

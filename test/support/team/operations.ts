@@ -7,7 +7,7 @@ import {
   parseInviteToken,
 } from '@rigwright/domain';
 
-import { createInProcessBackend } from '../../dev/functions/inProcessBackend';
+import { createInProcessBackend } from '../../../dev/functions/inProcessBackend';
 import {
   backend,
   createTestCompany,
@@ -15,7 +15,7 @@ import {
   createTestMember,
   readCompanyDocuments,
   TEST_PASSWORD,
-} from './backend';
+} from '../backend';
 
 /** Creates an auth user without a member document. */
 export async function createTestUser(email = createTestEmail()) {

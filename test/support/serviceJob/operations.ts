@@ -7,11 +7,11 @@ import {
   startJobContract,
 } from '@rigwright/domain';
 
-import { readBrakePadPhoto } from '../../dev/media/samplePhotos';
-import { backend, readDocument } from './backend';
-import { addPlan, createTestFleet } from './fleet';
-import { storeTestFile } from './mediaUploads';
-import { CHECKLIST } from './serviceJobBuilders';
+import { readBrakePadPhoto } from '../../../dev/media/samplePhotos';
+import { backend, readDocument } from '../backend';
+import { addPlan, createTestFleet } from '../fleet/operations';
+import { storeTestFile } from '../media/uploads';
+import { CHECKLIST } from './builders';
 
 /** Creates a Pro company with a truck at 100,000 km and a plan with an interval of 30,000 km and 180 days. */
 export async function createPlannedVehicle({

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 
 import express from 'express';
 
-import { TEST_PASSWORD } from './backend';
+import { TEST_PASSWORD } from '../backend';
 
 /** Serves the HTTP functions of `server` on a free loopback port, until `close`. */
 export async function serveEndpoints({ functions }) {
