@@ -1,4 +1,4 @@
-import { array, boolean, object, string } from 'yup';
+import { array, object } from 'yup';
 
 import { type CallableContract } from '../common/callable';
 import { type Language } from '../common/language';
