@@ -30,6 +30,8 @@ function restrictPackages(files, group, message) {
 module.exports = defineConfig([
   globalIgnores([
     '**/dist/',
+    // A link to the pdf.js build in node_modules.
+    'dev/public/',
     'functions/dist-dev/',
     '**/.expo/',
     '.tmp/',

@@ -26,11 +26,9 @@ async function openChat(context: SceneContext, title: string): Promise<void> {
   await context.page.getByPlaceholder(context.t('chat.list.search')).fill(title);
   await context.page.getByText(title, { exact: true }).first().click();
   await context.page.getByTestId('severity-chip').first().waitFor();
-  await context.page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
 }
 
 const SEEDED_CHAT_TITLES = {
-  photo: 'Oil pressure drops when hot',
   'scan-report': 'Readout from the customer',
   failed: 'Clutch slips under load on the DAF CF',
   thread: 'Brakes pull to the left',
@@ -64,6 +62,28 @@ export const scenes: Scene[] = [
     name: 'list-long-names',
     user: 'danishOwner',
     run: ({ page }) => page.getByText('Mister kraft').first().waitFor(),
+  },
+  {
+    name: 'photo',
+    user: 'owner',
+    async run(context) {
+      await openChat(context, 'Oil pressure drops when hot');
+      await context.page.locator('img').last().waitFor();
+    },
+  },
+  {
+    name: 'loading',
+    user: 'owner',
+    async run({ page, capture, setOffline }) {
+      const chatTitle = page.getByText('ABS lamp stays on');
+      await chatTitle.waitFor();
+      // The handler never answers, so the chat's listeners stay pending.
+      await page.route(/Listen\/channel/, () => undefined);
+      await chatTitle.click();
+      await capture();
+      await setOffline(true);
+      await capture('not-cached');
+    },
   },
   {
     name: 'vehicle-answer',
