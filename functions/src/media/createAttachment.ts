@@ -11,7 +11,7 @@ import {
 
 import { findCompanyDocument, getCollection, getCompanyDocument } from '../common/documents';
 import { type MemberContext } from '../common/memberContext';
-import { readAttachmentBytes, readChunk } from './chunks';
+import { readChunk } from './chunks';
 import { uploadCollection, type Upload } from './collections';
 import { deleteAttachment, deleteParts } from './deleteAttachments';
 import { indexPdf, type PdfFields } from './indexPdf';
@@ -27,7 +27,7 @@ async function inspectContent(
   if (upload.kind === 'photo' || upload.kind === 'report') {
     return { mime, textStatus: null, pageCount: null, faultCodes: [] };
   }
-  return { mime, ...(await indexPdf(context, upload, await readAttachmentBytes(context, upload))) };
+  return { mime, ...(await indexPdf(context, upload)) };
 }
 
 function insertAttachment(context: MemberContext, attachment: Attachment): Promise<Attachment> {

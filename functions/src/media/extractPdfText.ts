@@ -25,9 +25,10 @@ const MIN_TEXT_PAGE_LENGTH = 10;
 // pdf.js cannot be interrupted inside a page, so it runs in a thread that can be terminated. The source
 // is a string because the functions are deployed as one bundled file.
 const WORKER_SOURCE = String.raw`
+const { once } = require('node:events');
 const { parentPort, workerData } = require('node:worker_threads');
-const { bytes, unpdfPath, maxPageCount, maxPageLength } = workerData;
-const { getDocumentProxy } = require(unpdfPath);
+const { unpdfPath, maxPageCount, maxPageLength } = workerData;
+const { getDocumentProxy, getResolvedPDFJS } = require(unpdfPath);
 
 async function readPageText(pdf, pageNumber) {
   const page = await pdf.getPage(pageNumber);
@@ -38,7 +39,8 @@ async function readPageText(pdf, pageNumber) {
 }
 
 async function readPages() {
-  const pdf = await getDocumentProxy(bytes, { verbosity: 0 });
+  const [[buffer]] = await Promise.all([once(parentPort, 'message'), getResolvedPDFJS()]);
+  const pdf = await getDocumentProxy(new Uint8Array(buffer), { verbosity: 0 });
   const pageTexts = [];
   if (pdf.numPages <= maxPageCount) {
     for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
@@ -53,16 +55,17 @@ readPages()
   .then((result) => parentPort.postMessage(result));
 `;
 
-async function runWorker(buffer: ArrayBuffer, limits: ExtractionLimits): Promise<WorkerResult> {
-  const deadline = Date.now() + limits.timeoutMs;
+async function runWorker(
+  pendingBuffer: Promise<ArrayBuffer>,
+  limits: ExtractionLimits,
+): Promise<WorkerResult> {
+  let deadline = Infinity;
   const maxResidentBytes = process.memoryUsage.rss() + limits.memoryBytes;
   const worker = new Worker(WORKER_SOURCE, {
     eval: true,
     execArgv: [],
-    transferList: [buffer],
     resourceLimits: { maxYoungGenerationSizeMb: 8 },
     workerData: {
-      bytes: new Uint8Array(buffer),
       unpdfPath: require.resolve('unpdf'),
       maxPageCount: MAX_PDF_PAGE_COUNT,
       maxPageLength: MAX_PAGE_LENGTH,
@@ -72,6 +75,12 @@ async function runWorker(buffer: ArrayBuffer, limits: ExtractionLimits): Promise
   try {
     return await new Promise<WorkerResult>((resolve, reject) => {
       worker.once('message', resolve).once('error', reject);
+      pendingBuffer
+        .then((buffer) => {
+          deadline = Date.now() + limits.timeoutMs;
+          worker.postMessage(buffer, [buffer]);
+        })
+        .catch(reject);
       // `resourceLimits` does not count decompressed streams, so the process's resident size is watched.
       intervalId = setInterval(() => {
         const isOverLimit = Date.now() > deadline || process.memoryUsage.rss() > maxResidentBytes;
@@ -84,9 +93,15 @@ async function runWorker(buffer: ArrayBuffer, limits: ExtractionLimits): Promise
   }
 }
 
-/** Detaches `buffer`. A file that exceeds `limits` is `damaged`. Throws `pdf-too-many-pages`. */
-export async function extractPdfText(buffer: ArrayBuffer, limits = DEFAULT_LIMITS): Promise<PdfText> {
-  const result = await runWorker(buffer, limits);
+/**
+ * Detaches `buffer`, and loads pdf.js while a promise of it is pending. A file that exceeds `limits` is
+ * `damaged`. Throws `pdf-too-many-pages`.
+ */
+export async function extractPdfText(
+  buffer: ArrayBuffer | Promise<ArrayBuffer>,
+  limits = DEFAULT_LIMITS,
+): Promise<PdfText> {
+  const result = await runWorker(Promise.resolve(buffer), limits);
   if ('errorName' in result) {
     const textStatus = result.errorName === 'PasswordException' ? 'encrypted' : 'damaged';
     return { textStatus, pageCount: null, pageTexts: [] };

@@ -1,6 +1,7 @@
 import { type AttachmentSummary, type Collection } from '@rigwright/domain';
 
 import { getCollection, type CompanyScope } from '../common/documents';
+import { readAttachmentBytes } from './chunks';
 import {
   getPartId,
   indexShardCollection,
@@ -37,13 +38,10 @@ async function writeParts<Part extends AttachmentPart>(
   }
 }
 
-/** Extracts the text of `bytes`, which it detaches, and stores the pages and their index. */
-export async function indexPdf(
-  scope: CompanyScope,
-  upload: Upload,
-  bytes: Uint8Array<ArrayBuffer>,
-): Promise<PdfFields> {
-  const { textStatus, pageCount, pageTexts } = await extractPdfText(bytes.buffer);
+/** Extracts the text of `upload`, and stores the pages and their index. */
+export async function indexPdf(scope: CompanyScope, upload: Upload): Promise<PdfFields> {
+  const pendingBuffer = readAttachmentBytes(scope, upload).then(({ buffer }) => buffer);
+  const { textStatus, pageCount, pageTexts } = await extractPdfText(pendingBuffer);
 
   function createPart(partNumber: number): AttachmentPart {
     return { id: getPartId(upload.id, partNumber), companyId: scope.companyId, attachmentId: upload.id };
