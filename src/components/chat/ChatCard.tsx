@@ -26,7 +26,7 @@ export const ChatCard = memo(function ChatCard({ chat, matchingLine }: ChatCardP
   const authorName = useMemberName()(chat.createdBy);
   const vehicle = useVehicle(chat.vehicleId).data;
   const [firstCode] = chat.faultCodes;
-  const openChat = (): void => navigation.navigate('Chat', { chatId: chat.id });
+  const openChat = (): void => navigation.navigate('Chat', { chatId: chat.id, title: chat.title });
 
   return (
     <Card padded={false}>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ChatHeader } from '../../components/chat/ChatHeader';
 import { ChatIntro } from '../../components/chat/ChatIntro';
 import { Composer } from '../../components/chat/composer/Composer';
+import { ThreadSkeleton } from '../../components/chat/thread/ThreadSkeleton';
 import { ThreadView } from '../../components/chat/thread/ThreadView';
 import { EmptyState, Screen, ScreenContent } from '../../components/common';
 import { VehiclePickerSheet } from '../../components/fleet/VehiclePickerSheet';
@@ -18,7 +19,12 @@ import { type ScreenProps } from '../../navigation/types';
 
 export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactElement {
   const { t } = useTranslation();
-  const { chatId: openedChatId, vehicleId: initialVehicleId = null, draftText = '' } = route.params ?? {};
+  const {
+    chatId: openedChatId,
+    vehicleId: initialVehicleId = null,
+    draftText = '',
+    title = '',
+  } = route.params ?? {};
   const [chatId] = useState(() => openedChatId ?? randomUUID());
   const { chat, status } = useChat(chatId, openedChatId === undefined);
   const isNewChat = status === 'new';
@@ -56,7 +62,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
     if (isNewChat) return <ChatIntro vehicle={vehicle} onPickVehicle={pickVehicle} />;
     return (
       <ScreenContent>
-        <QueryFallback result={thread} />
+        <QueryFallback result={thread} skeleton={<ThreadSkeleton />} />
       </ScreenContent>
     );
   }
@@ -66,7 +72,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
       scrollable={false}
       header={
         <ChatHeader
-          title={chat?.title ?? (isNewChat ? t('chat.newDiagnosis') : '')}
+          title={chat?.title ?? (isNewChat ? t('chat.newDiagnosis') : title)}
           chat={chat}
           vehicle={vehicle}
           onPickVehicle={pickVehicle}

@@ -49,19 +49,24 @@ export function watchAnswer(
   attemptId: AttemptId,
   onCancel: () => void,
 ): AnswerWatch {
+  const reference = getCollection(firestore, messageCollection).doc(attemptId.id);
+  // The next batch or lease renewal detects the cancellation instead.
+  const logFailure = (error: unknown): void => logError(`watching message ${attemptId.id} failed`, error);
+
+  async function handleSnapshot(snapshot: DocumentSnapshot<Message>): Promise<void> {
+    watch.snapshot = snapshot;
+    // A snapshot without this attempt can predate the commit that stored it, so a read decides.
+    const latestSnapshot = isSameAttempt(snapshot.data(), attemptId) ? snapshot : await reference.get();
+    if (!acceptsBatches(latestSnapshot.data(), attemptId)) onCancel();
+  }
+
   const watch: AnswerWatch = {
     attemptId,
     snapshot: null,
-    unsubscribe: getCollection(firestore, messageCollection)
-      .doc(attemptId.id)
-      .onSnapshot(
-        (snapshot) => {
-          watch.snapshot = snapshot;
-          if (!acceptsBatches(snapshot.data(), attemptId)) onCancel();
-        },
-        // The next batch or lease renewal detects the cancellation instead.
-        (error) => logError(`the listener on message ${attemptId.id} failed`, error),
-      ),
+    unsubscribe: reference.onSnapshot(
+      (snapshot) => void handleSnapshot(snapshot).catch(logFailure),
+      logFailure,
+    ),
   };
   return watch;
 }
