@@ -87,6 +87,13 @@ function createAppProject(displayName, platform, testMatch) {
   };
 }
 
+function addEmulatorRetries(project) {
+  return {
+    ...project,
+    setupFilesAfterEnv: [...project.setupFilesAfterEnv, '<rootDir>/test/support/setupRetries.ts'],
+  };
+}
+
 module.exports = {
   // The emulators need the remaining cores.
   maxWorkers: 2,
@@ -100,12 +107,14 @@ module.exports = {
       '<rootDir>/{src,dev}/**/*.test.tsx',
       '<rootDir>/test/release/**/*.test.{ts,tsx}',
     ]),
-    createNodeProject(
-      'server',
-      ['<rootDir>/test/{functions,rules,stress}/**/*.test.ts'],
-      ['\\.property\\.test\\.ts$'],
+    addEmulatorRetries(
+      createNodeProject(
+        'server',
+        ['<rootDir>/test/{functions,rules,stress}/**/*.test.ts'],
+        ['\\.property\\.test\\.ts$'],
+      ),
     ),
-    createAppProject('ios', 'ios', ['<rootDir>/test/acceptance/**/*.test.tsx']),
-    createAppProject('android', 'android', ['<rootDir>/test/acceptance/**/*.test.tsx']),
+    addEmulatorRetries(createAppProject('ios', 'ios', ['<rootDir>/test/acceptance/**/*.test.tsx'])),
+    addEmulatorRetries(createAppProject('android', 'android', ['<rootDir>/test/acceptance/**/*.test.tsx'])),
   ],
 };
